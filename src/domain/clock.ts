@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Milliseconds from an arbitrary origin; unaffected by changes of the system time. */
+  getMonotonicMs: () => number;
+  /** Milliseconds since the Unix epoch. Use it for dates only, never for durations. */
+  getEpochMs: () => number;
+  /** Calls `callback` once after `delayMs` of monotonic time. The result cancels the call. */
+  scheduleTimeout: (callback: () => void, delayMs: number) => () => void;
+}

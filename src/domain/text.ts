@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** Free text from a rider. PostgreSQL stores neither NUL nor an unpaired surrogate. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the unreadable character from this text.');
+}
