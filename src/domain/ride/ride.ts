@@ -4,8 +4,8 @@ import { ftpSchema } from '../profile';
 import { segmentSchema, workoutCategorySchema, workoutSchema } from '../workout/workout';
 
 export const MAX_RIDE_DURATION_SEC = 24 * 3600;
-const MAX_LAP_COUNT = 10_000;
-const MAX_PAUSE_COUNT = 10_000;
+export const MAX_LAP_COUNT = 10_000;
+export const MAX_PAUSE_COUNT = 10_000;
 
 /** The largest plausible reading of each sensor value. Decoders and importers drop larger ones. */
 export const MAX_READINGS = { powerW: 3000, hr: 250, cadence: 220, speedMs: 42 } as const;
@@ -38,6 +38,14 @@ const lapSchema = z.object({
 });
 export type Lap = z.infer<typeof lapSchema>;
 
+const isAfterPreviousPause = (pause: Pause, index: number, pauses: Pause[]) =>
+  pause.t >= (pauses[index - 1]?.t ?? 0);
+
+function isAfterPreviousLap(lap: Lap, index: number, laps: Lap[]): boolean {
+  const previousLap = laps[index - 1];
+  return !previousLap || lap.startT >= previousLap.startT + previousLap.durationSec;
+}
+
 export const effortRatingSchema = z.enum(['easy', 'moderate', 'hard', 'maximal']);
 export type EffortRating = z.infer<typeof effortRatingSchema>;
 
@@ -62,8 +70,14 @@ export const rideHeaderSchema = z.object({
   /** The difficulty at the end of the ride. */
   difficultyPct: z.int().min(50).max(150),
   effortRating: effortRatingSchema.nullable(),
-  pauses: z.array(pauseSchema).max(MAX_PAUSE_COUNT),
-  laps: z.array(lapSchema).max(MAX_LAP_COUNT),
+  pauses: z
+    .array(pauseSchema)
+    .max(MAX_PAUSE_COUNT)
+    .refine((pauses) => pauses.every(isAfterPreviousPause), 'pauses must be ordered by t'),
+  laps: z
+    .array(lapSchema)
+    .max(MAX_LAP_COUNT)
+    .refine((laps) => laps.every(isAfterPreviousLap), 'laps must be ordered and must not overlap'),
 });
 export type RideHeader = z.infer<typeof rideHeaderSchema>;
 
@@ -90,7 +104,10 @@ export const rideSummarySchema = rideHeaderSchema.extend({
   tss: nullableNumberSchema,
   isTssEstimated: z.boolean(),
   workKj: nullableNumberSchema,
+  /** Seconds whose 30-second power is at least 95 % of FTP. */
+  highIntensitySec: z.number(),
   avgHr: nullableNumberSchema,
+  /** Excludes coasting. */
   avgCadence: nullableNumberSchema,
   timeInZoneSec: z.array(z.number()).length(7),
   /** One entry for each of `BEST_POWER_DURATIONS_SEC`. */
