@@ -1,0 +1,49 @@
+import { MAX_READINGS } from '../ride/ride';
+import { SENSOR_TIMEOUT_MS } from './readingWindow';
+import type { SensorReading } from './sensorReading';
+
+const MAX_COUNTER_STEP_M = (MAX_READINGS.speedMs * SENSOR_TIMEOUT_MS) / 1000;
+
+/** Follows the trainer's distance counter while that works, and integrates speed otherwise. */
+export interface Odometer {
+  distanceM: number;
+  counterM: number;
+  counterTimestampMs: number;
+}
+
+export function createOdometer(distanceM = 0): Odometer {
+  return { distanceM, counterM: 0, counterTimestampMs: -Infinity };
+}
+
+function hasWorkingCounter({ counterM, counterTimestampMs }: Odometer, nowMs: number): boolean {
+  return counterM > 0 && nowMs - counterTimestampMs < SENSOR_TIMEOUT_MS;
+}
+
+/** A counter that resets, jumps or advances during a pause only sets the next baseline. */
+export function addCounterReading(
+  odometer: Odometer,
+  { timestampMs, measurement: { distanceM: counterM } }: SensorReading,
+  isTimerRunning: boolean,
+): Odometer {
+  if (counterM === undefined) return odometer;
+  const stepM = counterM - odometer.counterM;
+  const isRidden =
+    isTimerRunning &&
+    hasWorkingCounter(odometer, timestampMs) &&
+    stepM > 0 &&
+    stepM <= MAX_COUNTER_STEP_M;
+  return {
+    distanceM: odometer.distanceM + (isRidden ? stepM : 0),
+    counterM,
+    counterTimestampMs: timestampMs,
+  };
+}
+
+export function addRiddenSecond(
+  odometer: Odometer,
+  speedMs: number | null,
+  endMs: number,
+): Odometer {
+  if (!speedMs || hasWorkingCounter(odometer, endMs)) return odometer;
+  return { ...odometer, distanceM: odometer.distanceM + speedMs };
+}
