@@ -14,6 +14,7 @@ export default defineConfig({
   },
   test: {
     include: ['{src,server,dev,test}/**/*.test.ts'],
+    setupFiles: ['test/vitestSetup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
