@@ -8,3 +8,10 @@ export function createTextSchema(maxLength: number) {
     .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
     .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the unreadable character from this text.');
 }
+
+/** Accepts surrounding spaces and a decimal comma. Returns null for no text, NaN for other text. */
+export function parseTypedNumber(text: string): number | null {
+  const normalizedText = text.normalize('NFKC').trim().replace(',', '.');
+  if (normalizedText === '') return null;
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
+}

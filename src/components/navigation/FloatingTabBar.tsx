@@ -1,0 +1,92 @@
+import { BlurView } from 'expo-blur';
+import * as Haptics from 'expo-haptics';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GUTTER, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { TabHighlight } from './TabHighlight';
+import { TAB_BAR_HEIGHT } from './useBottomClearance';
+
+export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const { colors, isDark } = useTheme();
+
+  function selectTab({ key, name }: (typeof state.routes)[number]) {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (event.defaultPrevented) return;
+    if (Platform.OS !== 'web') void Haptics.selectionAsync();
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="navigation" style={[styles.container, { bottom: Math.max(insets.bottom, GUTTER) }]}>
+      <View style={[styles.bar, { borderColor: colors.track }]}>
+        {/* Android can blur only a wrapped target view, so its bar is opaque. */}
+        {Platform.OS !== 'android' && (
+          <BlurView
+            intensity={52}
+            tint={isDark ? 'dark' : 'light'}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View
+          style={[
+            styles.surface,
+            { backgroundColor: Platform.OS === 'android' ? colors.card : colors.glass },
+          ]}
+        >
+          <View role="tablist" style={styles.tabs}>
+            <TabHighlight tabIndex={state.index} tabCount={state.routes.length} />
+            {state.routes.map((route, index) => {
+              const { title, tabBarIcon } = descriptors[route.key]!.options;
+              const isSelected = index === state.index;
+              const tone = isSelected ? 'accent' : 'secondary';
+              return (
+                <Touchable
+                  key={route.key}
+                  role="tab"
+                  aria-label={title}
+                  aria-selected={isSelected}
+                  onPress={() => selectTab(route)}
+                  style={styles.tab}
+                >
+                  {tabBarIcon?.({ focused: isSelected, color: colors[tone], size: 24 })}
+                  <Text
+                    variant="caption"
+                    tone={tone}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.15}
+                  >
+                    {title}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACE.xl,
+    right: SPACE.xl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_WIDTH.dialog,
+    height: TAB_BAR_HEIGHT,
+    borderRadius: RADIUS.pill,
+    borderWidth: 0.75,
+    overflow: 'hidden',
+  },
+  surface: { flex: 1, padding: SPACE.xs },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

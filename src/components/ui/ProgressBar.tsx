@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+interface ProgressBarProps {
+  label: string;
+  /** Clamped to the range 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.track }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: RADIUS.pill } });
