@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useServices } from '@/services/services';
+import { useStorageStatus } from '@/storage/persistedStore';
+import { useTheme } from '@/theme/useTheme';
+import { startBackgroundWork } from './backgroundWork';
+import { useStorageFaultDialog } from './useStorageFaultDialog';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Stays true once the stores of the first bundle have loaded, also while a later one loads. */
+function useHasHydrated(): boolean {
+  const isIdle = useStorageStatus(({ hydratingCount }) => hydratingCount === 0);
+  const [hasHydrated, setHasHydrated] = useState(isIdle);
+  if (isIdle && !hasHydrated) setHasHydrated(true);
+  return hasHydrated;
+}
+
+export function AppShell() {
+  return useHasHydrated() && <RootStack />;
+}
+
+function RootStack() {
+  const services = useServices();
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useStorageFaultDialog();
+
+  useEffect(() => {
+    SplashScreen.hide();
+    return startBackgroundWork(services);
+  }, [services]);
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack screenOptions={{ headerShown: false }} />
+      <OverlayHost />
+    </ThemeProvider>
+  );
+}
