@@ -1,9 +1,13 @@
 import { createContext, use } from 'react';
+import type { Api } from '@/api/api';
 import type { BleClient } from '@/bluetooth/bleClient';
 import type { Clock } from '@/domain/clock';
+import type { Billing } from './billing';
 
 /** Everything that an entry point chooses for the app. */
 export interface Services {
+  api: Api;
+  billing: Billing;
   bleClient: BleClient;
   clock: Clock;
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { QueryCacheProvider } from '@/api/QueryCacheProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useServices } from '@/services/services';
 import { useStorageStatus } from '@/storage/persistedStore';
@@ -37,7 +38,9 @@ function RootStack() {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack screenOptions={{ headerShown: false }} />
+      <QueryCacheProvider queryClient={services.api.queryClient}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </QueryCacheProvider>
       <OverlayHost />
     </ThemeProvider>
   );

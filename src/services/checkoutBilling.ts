@@ -1,0 +1,44 @@
+import type { CallEndpoint } from '@/api/httpClient';
+import { entitlementEndpoints } from '@/domain/contract/entitlement';
+import type { Billing } from './billing';
+
+interface CheckoutBillingOptions {
+  callEndpoint: CallEndpoint;
+  /** Resolves to null if the rider closes the checkout before it redirects to `returnUrl`. */
+  openBrowserSession: (url: string, returnUrl: string) => Promise<string | null>;
+  returnUrl: string;
+}
+
+/** Sells through the operator's web checkout. */
+export function createCheckoutBilling({
+  callEndpoint,
+  openBrowserSession,
+  returnUrl,
+}: CheckoutBillingOptions): Billing {
+  const getEntitlement = () => callEndpoint(entitlementEndpoints.getEntitlement, {});
+  const getCatalog = () => callEndpoint(entitlementEndpoints.getOffers, {});
+
+  return {
+    getEntitlement,
+    restore: getEntitlement,
+    getOffers: async () => (await getCatalog()).offers,
+    async purchase(plan) {
+      const [{ checkoutUrl }, { active, customerReference }] = await Promise.all([
+        getCatalog(),
+        getEntitlement(),
+      ]);
+      // Another device can have subscribed since the paywall was shown.
+      if (active) return 'purchased';
+      if (checkoutUrl === null) throw new Error('the server has no CHECKOUT_URL');
+
+      const url = new URL(checkoutUrl);
+      for (const [name, value] of Object.entries({ customerReference, plan, returnUrl }))
+        url.searchParams.set(name, value);
+      const redirectUrl = await openBrowserSession(url.toString(), returnUrl);
+
+      const entitlement = await getEntitlement().catch(() => null);
+      if (entitlement?.active) return 'purchased';
+      return redirectUrl === null ? 'cancelled' : 'pending';
+    },
+  };
+}
