@@ -1,0 +1,1 @@
+export { AuthorizationReturnScreen as default } from '@/features/account/AuthorizationReturnScreen';
