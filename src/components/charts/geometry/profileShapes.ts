@@ -1,0 +1,105 @@
+import type { Sample } from '@/domain/ride/ride';
+import type { ZoneIndex } from '@/domain/workout/zones';
+import { buildBlocksPath, buildZoneShapes } from './blockShapes';
+import type { ChartProfile } from './chartProfile';
+import { clampToRange, createLinearScale, type Range } from './scale';
+import { buildLinePath, buildRectPath, type Shape } from './shapes';
+import { buildTracePath } from './trace';
+import type { Viewport } from './viewport';
+
+export interface ChartColors {
+  zones: Readonly<Record<ZoneIndex, string>>;
+  /** Ridden power, the cursor and the highlight. */
+  foreground: string;
+  /** Reference lines, and segments that were skipped or have no target. */
+  muted: string;
+  heartRate: string;
+}
+
+const ZONE_OPACITIES = { finished: 0.32, upcoming: 0.6, solid: 1 } as const;
+/** Heart rate has a fixed axis of its own, so that its line looks the same in every ride. */
+const HEART_RATE_RANGE: Range = [50, 230];
+const REFERENCE_HR = 150;
+
+function createHeartRateScale({ height }: Viewport) {
+  const scale = createLinearScale(HEART_RATE_RANGE, [height, 0]);
+  return (hr: number) => scale(clampToRange(hr, HEART_RATE_RANGE));
+}
+
+function buildHighlightPath(highlightRange: Range | null, { timeRange, toX, height }: Viewport) {
+  if (!highlightRange) return '';
+  const left = toX(clampToRange(highlightRange[0], timeRange));
+  return buildRectPath(left, 0, toX(clampToRange(highlightRange[1], timeRange)) - left, height);
+}
+
+/** Returns the highlight and the segments of `profile`. */
+export function buildSegmentShapes(
+  { blocks, highlightRange }: ChartProfile,
+  viewport: Viewport,
+  { zones, foreground, muted }: ChartColors,
+): Shape[] {
+  const highlightPath = buildHighlightPath(highlightRange, viewport);
+  const freeRidePath = buildBlocksPath(blocks.freeRide ?? [], viewport);
+  const skippedPath = buildBlocksPath(blocks.skipped ?? [], viewport);
+  const shapes: Shape[] = [
+    { key: 'highlight', path: highlightPath, color: foreground, opacity: 0.1 },
+    { key: 'free-ride', path: freeRidePath, color: muted, opacity: 0.2 },
+    { key: 'skipped', path: skippedPath, color: muted, strokeWidth: 1, dashLengths: [2, 3] },
+    ...(['finished', 'upcoming', 'solid'] as const).flatMap((style) =>
+      buildZoneShapes(blocks[style] ?? [], viewport, {
+        keyPrefix: style,
+        zoneColors: zones,
+        opacity: ZONE_OPACITIES[style],
+      }),
+    ),
+  ];
+  return shapes.filter(({ path }) => path !== '');
+}
+
+/** Returns the lines of ridden heart rate and power. */
+export function buildTraceShapes(
+  getSample: (timeSec: number) => Sample | undefined,
+  ftpW: number,
+  viewport: Viewport,
+  colors: ChartColors,
+): Shape[] {
+  // A downsampled line fills the band between its extremes, so it needs less weight.
+  const strokeWidth = viewport.toX(4) - viewport.toX(0) < 1 ? 1.1 : 1.75;
+  const heartRatePath = buildTracePath(
+    { getValue: (timeSec) => getSample(timeSec)?.hr ?? null, toY: createHeartRateScale(viewport) },
+    viewport,
+  );
+  const powerPath = buildTracePath(
+    {
+      getValue: (timeSec) => getSample(timeSec)?.powerW ?? null,
+      toY: (powerW) => viewport.toY((powerW * 100) / ftpW),
+    },
+    viewport,
+  );
+  return [
+    { key: 'heart-rate', path: heartRatePath, color: colors.heartRate, strokeWidth },
+    { key: 'power', path: powerPath, color: colors.foreground, strokeWidth },
+  ].filter(({ path }) => path !== '');
+}
+
+/** Locates the line that gives the plot its scale: FTP, or a heart rate in a ride without power. */
+export function findReference({ ftpW, hasPower }: ChartProfile, viewport: Viewport) {
+  return hasPower
+    ? { y: viewport.toY(100), text: `FTP ${ftpW}` }
+    : { y: createHeartRateScale(viewport)(REFERENCE_HR), text: `${REFERENCE_HR} bpm` };
+}
+
+/** Returns the segments, the reference line and the ridden lines of `profile`. */
+export function buildDetailedShapes(
+  profile: ChartProfile,
+  viewport: Viewport,
+  colors: ChartColors,
+): Shape[] {
+  const { y } = findReference(profile, viewport);
+  const path = buildLinePath([0, viewport.width].map((x) => ({ x, y })));
+  return [
+    ...buildSegmentShapes(profile, viewport, colors),
+    { key: 'reference', path, color: colors.muted, strokeWidth: 1, dashLengths: [2, 4] },
+    ...buildTraceShapes((timeSec) => profile.timeline[timeSec], profile.ftpW, viewport, colors),
+  ];
+}
