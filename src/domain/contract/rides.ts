@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { effortRatingSchema, rideSummarySchema } from '../ride/ride';
+import { rideRecordingSchema, sampleColumnsSchema } from '../ride/sampleColumns';
+import type { Endpoint } from './endpoint';
+import { rideParamsSchema, uploadStatusSchema } from './upload';
+
+const MAX_RIDE_BODY_BYTES = 16 * 1024 * 1024;
+const MAX_PAGE_SIZE = 500;
+
+const accountRideSchema = rideSummarySchema.extend(
+  uploadStatusSchema.pick({ uploadState: true, externalActivityId: true }).shape,
+);
+export type AccountRide = z.infer<typeof accountRideSchema>;
+
+const accountRideListItemSchema = accountRideSchema.pick({
+  id: true,
+  source: true,
+  workoutId: true,
+  workoutName: true,
+  workoutCategory: true,
+  startedAt: true,
+  localDate: true,
+  durationSec: true,
+  distanceM: true,
+  tss: true,
+  isTssEstimated: true,
+  timeInZoneSec: true,
+  uploadState: true,
+  externalActivityId: true,
+});
+export type AccountRideListItem = z.infer<typeof accountRideListItemSchema>;
+
+export const rideEndpoints = {
+  /** Idempotent by `header.id`. A manual entry has empty sample columns. */
+  saveRide: {
+    method: 'POST',
+    path: '/rides',
+    access: 'rider',
+    body: rideRecordingSchema,
+    maxBodyBytes: MAX_RIDE_BODY_BYTES,
+    response: z.object({
+      /** `duplicate`: an imported file covers the same time as `ride`, and was not stored. */
+      outcome: z.enum(['created', 'already_saved', 'duplicate']),
+      ride: accountRideListItemSchema,
+    }),
+  },
+  /** Newest first. */
+  listRides: {
+    method: 'GET',
+    path: '/rides',
+    access: 'rider',
+    query: z.object({
+      /** The `nextCursor` of the previous page. */
+      cursor: z.string().max(100).optional(),
+      limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(100),
+    }),
+    response: z.object({
+      rides: z.array(accountRideListItemSchema),
+      nextCursor: z.string().nullable(),
+    }),
+  },
+  getRide: {
+    method: 'GET',
+    path: '/rides/:rideId',
+    access: 'rider',
+    params: rideParamsSchema,
+    response: z.object({ ride: accountRideSchema, samples: sampleColumnsSchema }),
+  },
+  rateRide: {
+    method: 'PATCH',
+    path: '/rides/:rideId',
+    access: 'rider',
+    params: rideParamsSchema,
+    body: z.object({ effortRating: effortRatingSchema.nullable() }),
+    response: accountRideListItemSchema,
+  },
+  /** Succeeds also if the account has no such ride. Strava's copy stays. */
+  deleteRide: {
+    method: 'DELETE',
+    path: '/rides/:rideId',
+    access: 'rider',
+    params: rideParamsSchema,
+    response: z.null(),
+  },
+} as const satisfies Record<string, Endpoint>;
