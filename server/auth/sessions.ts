@@ -1,0 +1,75 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { MS_PER_DAY } from '@/domain/calendar';
+import type { Endpoint } from '@/domain/contract/endpoint';
+import { getTimestamp, type ServerContext } from '../context';
+import { connections } from '../db/schema/connections';
+import { sessions } from '../db/schema/sessions';
+import { users, type Rider } from '../db/schema/users';
+import { matchSubscribers } from '../entitlement/entitlements';
+import { HttpError } from '../http/httpError';
+import { generateToken, hashToken } from '../secrets';
+
+/** Counted from the last use, to the nearest `RENEWAL_INTERVAL_MS`. */
+const SESSION_LIFETIME_MS = 90 * MS_PER_DAY;
+const RENEWAL_INTERVAL_MS = MS_PER_DAY;
+
+export interface RiderSession {
+  rider: Rider;
+  tokenHash: string;
+}
+
+export async function createSessionToken(context: ServerContext, userId: string): Promise<string> {
+  const token = generateToken();
+  await context.db.insert(sessions).values({
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: getTimestamp(context, SESSION_LIFETIME_MS),
+  });
+  return token;
+}
+
+async function findSession(context: ServerContext, tokenHash: string) {
+  const [session] = await context.db
+    .select({
+      rider: users,
+      tokenHash: sessions.tokenHash,
+      expiresAt: sessions.expiresAt,
+      isConnected: sql<boolean>`${connections.userId} is not null`,
+      isSubscriber: sql<boolean>`${matchSubscribers(context)}`,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      connections,
+      and(eq(connections.userId, users.id), eq(connections.provider, context.rideService.id)),
+    )
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, getTimestamp(context))));
+  return session;
+}
+
+/** Returns the session of the bearer token in `headers`, or throws the 401 or 403 for `access`. */
+export async function authenticateRequest(
+  context: ServerContext,
+  headers: IncomingHttpHeaders,
+  access: Endpoint['access'],
+): Promise<RiderSession> {
+  const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const session = token && (await findSession(context, hashToken(token)));
+  if (!session) throw new HttpError('unauthenticated', 'Connect with Strava to continue.');
+  if (access === 'subscriber' && !session.isConnected) {
+    throw new HttpError('unauthenticated', 'Strava access has ended. Connect with Strava again.');
+  }
+  if (access === 'subscriber' && !session.isSubscriber) {
+    throw new HttpError('subscription_required', 'This is part of the Coach subscription.');
+  }
+
+  const { rider, tokenHash, expiresAt } = session;
+  if (expiresAt < getTimestamp(context, SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS)) {
+    await context.db
+      .update(sessions)
+      .set({ expiresAt: getTimestamp(context, SESSION_LIFETIME_MS) })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
+  return { rider, tokenHash };
+}

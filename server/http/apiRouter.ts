@@ -1,0 +1,71 @@
+import compression from 'compression';
+import { Router, type RequestHandler, type Response } from 'express';
+import type { Endpoint } from '@/domain/contract/endpoint';
+import { authenticateRequest, type RiderSession } from '../auth/sessions';
+import { createRedirectRouter } from '../connections/authorization';
+import type { ServerContext } from '../context';
+import type { ServerFeature } from '../feature';
+import { HttpError } from './httpError';
+import { getRouterMethod, type EndpointImplementation } from './implementEndpoint';
+import { createJsonBodyParser } from './jsonBody';
+import { createRateLimit } from './rateLimit';
+import { validateRequest } from './validation';
+
+function getSession(response: Response): RiderSession | undefined {
+  return response.locals.session as RiderSession | undefined;
+}
+
+function createAccessCheck(context: ServerContext, { access }: Endpoint): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.session = await authenticateRequest(context, request.headers, access);
+    next();
+  };
+}
+
+function createEndpointHandler(
+  context: ServerContext,
+  { endpoint, handleRequest }: EndpointImplementation,
+): RequestHandler {
+  return async (request, response) => {
+    const input = { ...validateRequest(endpoint, request), ...getSession(response) };
+    const result = await handleRequest(context, input as never);
+    response.json(endpoint.response.parse(result ?? null));
+  };
+}
+
+export function createApiRouter(context: ServerContext, features: ServerFeature[]): Router {
+  const { requestsPerMinute } = context.settings;
+  const anonymousRateLimit = createRateLimit(requestsPerMinute.anonymous);
+  const riderRateLimit = createRateLimit(requestsPerMinute.rider, {
+    keyGenerator: (_request, response) => getSession(response)!.rider.id,
+  });
+
+  const router = Router();
+  router.use(compression(), (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  router.get('/health', async (_request, response) => {
+    await context.db.execute('select 1');
+    response.json({ status: 'ok' });
+  });
+
+  for (const implementation of features.flatMap(({ endpoints = [] }) => endpoints)) {
+    const { endpoint } = implementation;
+    // The access check precedes the parser, so that only a rider can make it buffer a large body.
+    router[getRouterMethod(endpoint)](endpoint.path, [
+      ...(endpoint.access === 'public'
+        ? [anonymousRateLimit]
+        : [createAccessCheck(context, endpoint), riderRateLimit]),
+      ...(endpoint.body ? [createJsonBodyParser(endpoint)] : []),
+      createEndpointHandler(context, implementation),
+    ]);
+  }
+
+  // Webhooks come in bursts from few addresses, so they precede the anonymous limit.
+  for (const { createRouter } of features) if (createRouter) router.use(createRouter(context));
+  router.use(anonymousRateLimit, createRedirectRouter(context), () => {
+    throw new HttpError('not_found', 'No endpoint has this method and path.');
+  });
+  return router;
+}

@@ -1,0 +1,54 @@
+import { hash } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import type { QueryResult } from 'pg';
+import type PgBoss from 'pg-boss';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+
+export interface JobDefinition<Data extends object = object> {
+  name: string;
+  /** A cron expression in UTC. One process runs each occurrence, with empty data. */
+  schedule?: string;
+  /**
+   * Must be idempotent: it runs again, with backoff, after it throws, and when its process dies or
+   * it exceeds `timeoutSec`.
+   */
+  run: (context: ServerContext, data: Data) => Promise<void>;
+  /** Defaults to 60. */
+  timeoutSec?: number;
+}
+
+/** Lets pg-boss run its `$n`-parameterized statements in a Drizzle transaction. */
+function adaptDatabase(db: Database): PgBoss.Db {
+  return {
+    executeSql: async (text, values: unknown[]): Promise<QueryResult> => {
+      const chunks = text
+        .split(/\$(\d+)/)
+        .map((part, index) => (index % 2 ? sql.param(values[Number(part) - 1]) : sql.raw(part)));
+      return db.execute(sql.join(chunks));
+    },
+  };
+}
+
+/**
+ * Does nothing if the same job with the same `data` is waiting. In a transaction, the job exists
+ * only if the transaction commits.
+ */
+export async function enqueueJob<Data extends object>(
+  { db, jobQueue }: ServerContext,
+  job: JobDefinition<Data>,
+  data: Data,
+  delaySec = 0,
+): Promise<void> {
+  await jobQueue.send(job.name, data, {
+    db: adaptDatabase(db),
+    startAfter: delaySec,
+    singletonKey: hash('sha256', JSON.stringify(data)),
+  });
+}
+
+/** Deletes every job whose data has this `userId`. */
+export async function deleteRiderJobs({ db }: ServerContext, userId: string): Promise<void> {
+  await db.execute(sql`delete from pgboss.job where data ->> 'userId' = ${userId}`);
+  await db.execute(sql`delete from pgboss.archive where data ->> 'userId' = ${userId}`);
+}

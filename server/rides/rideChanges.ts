@@ -1,0 +1,140 @@
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { countDaysBetween, MS_PER_DAY } from '@/domain/calendar';
+import type { EndpointResponse } from '@/domain/contract/endpoint';
+import type { AccountRideListItem, rideEndpoints } from '@/domain/contract/rides';
+import type { EffortRating, RideHeader, RideSummary } from '@/domain/ride/ride';
+import {
+  convertToColumns,
+  convertToSamples,
+  type RideRecording,
+  type SampleColumns,
+} from '@/domain/ride/sampleColumns';
+import { summarizeRide } from '@/domain/ride/summarizeRide';
+import { getTimestamp, type ServerContext } from '../context';
+import { rides, rideSamples } from '../db/schema/rides';
+import type { Rider } from '../db/schema/users';
+import { runWithRiderLock } from '../db/transaction';
+import { HttpError } from '../http/httpError';
+import { getRideWithSamples, matchRide, selectListItems } from './rideQueries';
+
+/** A head unit that has lost its clock dates rides from the FIT epoch, 1989-12-31. */
+const MIN_RIDE_DATE = '2000-01-01';
+/** Two recordings are of the same ride if they share more than this fraction of the longer one. */
+const MIN_DUPLICATE_OVERLAP = 0.5;
+
+function checkRideDate(context: ServerContext, { startedAt, localDate }: RideHeader): void {
+  if (startedAt < MIN_RIDE_DATE || startedAt > getTimestamp(context, MS_PER_DAY)) {
+    throw new HttpError(
+      'refused',
+      `This ride is dated ${startedAt.slice(0, 10)}. Check the date on the device that recorded it.`,
+    );
+  }
+  if (Math.abs(countDaysBetween(startedAt.slice(0, 10), localDate)) > 1) {
+    throw new HttpError(
+      'invalid_request',
+      `body.header.localDate: ${localDate} is more than a day from startedAt ${startedAt}`,
+    );
+  }
+}
+
+/** Counts at most a day of pauses: the schema allows totals beyond the range of a date. */
+function calculateEndedAt({ startedAt, durationSec, pauses }: RideHeader): string {
+  const pausedMs = pauses.reduce((totalMs, pause) => totalMs + pause.durationSec * 1000, 0);
+  const elapsedMs = durationSec * 1000 + Math.min(pausedMs, MS_PER_DAY);
+  return new Date(Date.parse(startedAt) + elapsedMs).toISOString();
+}
+
+/** Manual entries have no `endedAt`, so they never match. */
+function findOverlappingRides(context: ServerContext, userId: string, header: RideHeader) {
+  const startedAt = sql`${header.startedAt}::timestamptz`;
+  const endedAt = sql`${calculateEndedAt(header)}::timestamptz`;
+  const overlap = sql`least(${rides.endedAt}, ${endedAt}) - greatest(${rides.startedAt}, ${startedAt})`;
+  const longerDuration = sql`greatest(${rides.endedAt} - ${rides.startedAt}, ${endedAt} - ${startedAt})`;
+  return selectListItems(context).where(
+    and(
+      eq(rides.userId, userId),
+      lt(rides.startedAt, endedAt),
+      gt(rides.startedAt, sql`${startedAt} - interval '2 days'`),
+      sql`${rides.endedAt} > ${startedAt} and ${overlap} > ${longerDuration} * ${MIN_DUPLICATE_OVERLAP}`,
+    ),
+  );
+}
+
+/** Stores rides whose figures the caller has calculated. A manual entry has no `samples`. */
+export function insertRides(
+  context: ServerContext,
+  userId: string,
+  newRides: { summary: RideSummary; samples?: SampleColumns }[],
+): Promise<void> {
+  return runWithRiderLock(context, userId, async (transaction) => {
+    for (const { summary, samples = convertToColumns([]) } of newRides) {
+      const endedAt = samples.powerW.length > 0 ? calculateEndedAt(summary) : null;
+      const { rowCount } = await transaction.db
+        .insert(rides)
+        .values({ ...summary, userId, endedAt })
+        .onConflictDoNothing();
+      if (rowCount === 0) throw new HttpError('refused', 'This ride belongs to another account.');
+      await transaction.db.insert(rideSamples).values({ rideId: summary.id, samples });
+    }
+    const savedRideIds = newRides.map(({ summary }) => summary.id);
+    await context.publishRidesChange(transaction, { userId, savedRideIds });
+  });
+}
+
+/**
+ * An imported file is not stored if the account has another recording of the same ride. A ride
+ * recorded in the app replaces an imported one, since only it has the workout's targets.
+ */
+export function saveRide(
+  context: ServerContext,
+  rider: Rider,
+  { header: receivedHeader, samples }: RideRecording,
+): Promise<EndpointResponse<typeof rideEndpoints.saveRide>> {
+  const header = { ...receivedHeader, startedAt: new Date(receivedHeader.startedAt).toISOString() };
+  checkRideDate(context, header);
+  const summary = summarizeRide(header, convertToSamples(samples), rider);
+
+  return runWithRiderLock(context, rider.id, async (transaction) => {
+    const [savedRide] = await selectListItems(transaction).where(matchRide(rider.id, header.id));
+    if (savedRide) return { outcome: 'already_saved', ride: savedRide };
+
+    const duplicates =
+      samples.powerW.length > 0 ? await findOverlappingRides(transaction, rider.id, header) : [];
+    if (duplicates[0]) {
+      if (header.source === 'imported') return { outcome: 'duplicate', ride: duplicates[0] };
+      const importedIds = duplicates
+        .filter(({ source }) => source === 'imported')
+        .map(({ id }) => id);
+      await transaction.db.delete(rides).where(inArray(rides.id, importedIds));
+    }
+    await insertRides(transaction, rider.id, [{ summary, samples }]);
+    return {
+      outcome: 'created',
+      ride: { ...summary, uploadState: 'none', externalActivityId: null },
+    };
+  });
+}
+
+/** An estimated TSS can depend on the rating, so it is calculated again. */
+export function rateRide(
+  context: ServerContext,
+  rider: Rider,
+  rideId: string,
+  effortRating: EffortRating | null,
+): Promise<AccountRideListItem> {
+  return runWithRiderLock(context, rider.id, async (transaction) => {
+    const { ride, samples } = await getRideWithSamples(transaction, rider.id, rideId);
+    if (ride.effortRating === effortRating) return ride;
+    const { tss } = summarizeRide({ ...ride, effortRating }, convertToSamples(samples), rider);
+    await transaction.db.update(rides).set({ effortRating, tss }).where(eq(rides.id, rideId));
+    await context.publishRidesChange(transaction, { userId: rider.id, savedRideIds: [ride.id] });
+    return { ...ride, tss };
+  });
+}
+
+export function deleteRide(context: ServerContext, userId: string, rideId: string): Promise<void> {
+  return runWithRiderLock(context, userId, async (transaction) => {
+    const { rowCount } = await transaction.db.delete(rides).where(matchRide(userId, rideId));
+    if (rowCount) await context.publishRidesChange(transaction, { userId, savedRideIds: [] });
+  });
+}

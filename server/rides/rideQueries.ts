@@ -1,0 +1,87 @@
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { AccountRideListItem } from '@/domain/contract/rides';
+import type { UploadState } from '@/domain/ride/ride';
+import type { ServerContext } from '../context';
+import { rides, rideSamples } from '../db/schema/rides';
+import { uploads } from '../db/schema/uploads';
+import { HttpError } from '../http/httpError';
+import { validateInput } from '../http/validation';
+
+const CURSOR_SEPARATOR = '_';
+const cursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[^0]/), z.uuid()]);
+
+/** For a query of `rides` left-joined with `uploads`. */
+export const uploadColumns = {
+  uploadState: sql<UploadState>`coalesce(${uploads.uploadState}, 'none')`,
+  externalActivityId: uploads.externalActivityId,
+};
+
+export function matchRide(userId: string, rideId: string) {
+  return and(eq(rides.userId, userId), eq(rides.id, rideId));
+}
+
+/** Another rider's ride gives the same error as one that does not exist. */
+export function requireRide<Row>([row]: Row[]): Row {
+  if (!row) throw new HttpError('not_found', 'This ride is not in your account.');
+  return row;
+}
+
+export function selectListItems({ db }: ServerContext) {
+  return db
+    .select({
+      id: rides.id,
+      source: rides.source,
+      workoutId: rides.workoutId,
+      workoutName: rides.workoutName,
+      workoutCategory: rides.workoutCategory,
+      startedAt: rides.startedAt,
+      localDate: rides.localDate,
+      durationSec: rides.durationSec,
+      distanceM: rides.distanceM,
+      tss: rides.tss,
+      isTssEstimated: rides.isTssEstimated,
+      timeInZoneSec: rides.timeInZoneSec,
+      ...uploadColumns,
+    })
+    .from(rides)
+    .leftJoin(uploads, eq(uploads.rideId, rides.id));
+}
+
+function matchRidesAfterCursor(cursor: string) {
+  const [startedAt, id] = validateInput(
+    cursorSchema,
+    cursor.split(CURSOR_SEPARATOR),
+    'query.cursor',
+  );
+  return sql`(${rides.startedAt}, ${rides.id}) < (${startedAt}, ${id})`;
+}
+
+export async function listRides(
+  context: ServerContext,
+  userId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<{ rides: AccountRideListItem[]; nextCursor: string | null }> {
+  const rows = await selectListItems(context)
+    .where(and(eq(rides.userId, userId), cursor ? matchRidesAfterCursor(cursor) : undefined))
+    .orderBy(desc(rides.startedAt), desc(rides.id))
+    .limit(limit + 1);
+  const lastRide = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    rides: rows.slice(0, limit),
+    nextCursor: lastRide ? lastRide.startedAt + CURSOR_SEPARATOR + lastRide.id : null,
+  };
+}
+
+/** Throws `not_found` unless the ride belongs to `userId`. */
+export async function getRideWithSamples({ db }: ServerContext, userId: string, rideId: string) {
+  const { samples, ...ride } = requireRide(
+    await db
+      .select({ ...getTableColumns(rides), ...uploadColumns, samples: rideSamples.samples })
+      .from(rides)
+      .innerJoin(rideSamples, eq(rideSamples.rideId, rides.id))
+      .leftJoin(uploads, eq(uploads.rideId, rides.id))
+      .where(matchRide(userId, rideId)),
+  );
+  return { ride, samples };
+}
