@@ -55,3 +55,10 @@ export const workoutSchema = z.object({
   bundled: z.boolean(),
 });
 export type Workout = z.infer<typeof workoutSchema>;
+
+export interface BundledWorkout extends Workout {
+  /** Workouts of one family share a structure and form a progression. */
+  familyId: string;
+  /** Difficulty of the main set from 1.0 to 10.0, comparable within a category. */
+  level: number;
+}

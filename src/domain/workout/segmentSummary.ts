@@ -1,0 +1,40 @@
+import { formatClockTime } from '../units';
+import { groupRepeats, type SegmentGroup } from './repeatGroups';
+import type { Segment } from './workout';
+
+/** Formats as `116` or, for a ramp, `45–75`. */
+export function formatRange(startValue: number, endValue: number): string {
+  const [start, end] = [Math.round(startValue), Math.round(endValue)];
+  return start === end ? `${start}` : `${start}–${end}`;
+}
+
+/** Formats as `3:00 at 116 %`. */
+export function formatSegmentTarget({
+  durationSec,
+  startPct,
+  endPct,
+  isFreeRide,
+}: Segment): string {
+  const target = isFreeRide ? 'free ride' : `at ${formatRange(startPct, endPct)} %`;
+  return `${formatClockTime(durationSec)} ${target}`;
+}
+
+/** Formats as `5 × 3:00 at 116 %` or `3 × (3:00 at 92 %, 1:00 at 108 %)`, without recoveries. */
+export function formatSegmentGroup(group: SegmentGroup): string {
+  if (group.kind === 'segment') return formatSegmentTarget(group.segment);
+  const repetition = group.children.map(formatSegmentGroup).join(', ');
+  return `${group.repeatCount} × ${group.children.length > 1 ? `(${repetition})` : repetition}`;
+}
+
+/** Returns the segments from the first work segment to the last. */
+export function sliceMainSet(segments: readonly Segment[]): Segment[] {
+  const roles = segments.map(({ role }) => role);
+  return segments.slice(roles.indexOf('work'), roles.lastIndexOf('work') + 1);
+}
+
+export function summarizeMainSet(segments: readonly Segment[]): string {
+  return groupRepeats(sliceMainSet(segments))
+    .filter((group) => group.kind === 'repeat' || group.segment.role === 'work')
+    .map(formatSegmentGroup)
+    .join(', ');
+}
