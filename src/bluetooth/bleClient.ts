@@ -47,10 +47,12 @@ export interface BleConnection {
   read: (characteristic: Characteristic) => Promise<Uint8Array>;
   /** Writes with response. */
   write: (characteristic: Characteristic, bytes: Uint8Array) => Promise<void>;
+  /** No platform-independent event says when the subscription takes effect. */
   subscribe: (
     characteristic: Characteristic,
     onValue: (bytes: Uint8Array) => void,
-  ) => Promise<void>;
+    onError?: () => void,
+  ) => void;
   /** Resolves to null where the platform reports no signal strength. */
   readRssi: () => Promise<number | null>;
 }
@@ -58,6 +60,8 @@ export interface BleConnection {
 export interface ConnectOptions {
   /** The characteristics to discover. */
   characteristics: readonly Characteristic[];
+  /** A pending `low` attempt never delays a `high` one. */
+  priority: 'high' | 'low';
   /** Aborting cancels the attempt or closes the connection, without calling `onDisconnect`. */
   signal: AbortSignal;
   /** Called once when an established connection is lost, and never for a failed attempt. */

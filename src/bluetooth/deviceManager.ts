@@ -61,7 +61,7 @@ export interface PowerRange {
 }
 
 export type PairingFailure =
-  | { reason: 'discovery_failed' }
+  | { reason: 'discovery_failed' | 'nothing_found' }
   | { reason: 'connection_failed' | 'unsupported_device'; deviceName: string };
 
 /** A notification changes this state only when it changes a source, a capability or `ergStatus`. */
@@ -75,7 +75,7 @@ export interface DeviceState {
   pairingFailure: PairingFailure | null;
   /** At most one device per type, in the order trainer, power, hr, cadence. */
   devices: PairedDevice[];
-  /** The id of the device that feeds each metric; null while no device reports it. */
+  /** The id of the device that feeds each metric; null until a connected device reports it. */
   sources: Record<Metric, string | null>;
   ergStatus: ErgStatus;
   /** The range that the connected trainer reports. Targets are clamped to it. */
@@ -94,6 +94,8 @@ export interface DeviceManager {
   requestTrainerMode: (mode: TrainerMode) => void;
   /** While a ride is active, reconnection never gives up. */
   setRideActive: (isRideActive: boolean) => void;
+  /** A hidden app with no active ride disconnects, so that other apps can use the devices. */
+  setAppVisible: (isAppVisible: boolean) => void;
   /** Starts connecting each `autoConnect` device. Without one, it shows no permission prompt. */
   connectRememberedDevices: () => Promise<void>;
   /** Starts a scan; in a browser, opens the chooser and pairs the choice. Call it from a press. */

@@ -1,0 +1,96 @@
+import type { TrainerMode } from '@/domain/player/trainerMode';
+import type { PowerRange } from '../deviceManager';
+import {
+  encodeLevelRoad,
+  encodeTargetPower,
+  encodeTargetResistance,
+  type TargetSupport,
+} from '../gatt/fitnessMachine';
+
+export interface TrainerFeatures extends TargetSupport {
+  powerRange: PowerRange | null;
+  /** In units of 0.1. */
+  minResistance: number;
+}
+
+type Method = 'power' | 'simulation' | 'resistance_s16' | 'resistance_u8';
+
+export interface Command {
+  method: Method;
+  request: Uint8Array;
+  /** The clamped target of a `power` command. */
+  targetPowerW?: number;
+}
+
+// FTMS has no procedure that leaves ERG. A target of 0 W is last, because it leaves ERG active.
+const RELEASE_METHODS: Method[] = ['simulation', 'resistance_s16', 'resistance_u8', 'power'];
+// Without ERG, a flat road lets the rider reach the targets with the gears.
+const ERG_METHODS: Method[] = ['power', 'simulation'];
+
+const FLAT_ROAD_REQUEST = encodeLevelRoad(0.004, 0.51);
+const NO_LOAD_REQUEST = encodeLevelRoad(0, 0);
+
+const ENCODABLE_RANGE: PowerRange = { minW: 0, maxW: 0x7fff };
+/** A target that is within the range of every trainer. */
+const UNIVERSAL_TARGET_W = 100;
+const MIN_POWER_STEP_W = 25;
+const MAX_POWER_STEP_W = 50;
+
+/** Returns `range` without `rejectedW`, or null when the range cannot explain the rejection. */
+function narrowPowerRange(range: PowerRange, rejectedW: number): PowerRange | null {
+  if (rejectedW === UNIVERSAL_TARGET_W) return null;
+  const narrowedRange =
+    rejectedW > UNIVERSAL_TARGET_W
+      ? { ...range, maxW: (Math.ceil(rejectedW / MAX_POWER_STEP_W) - 1) * MAX_POWER_STEP_W }
+      : { ...range, minW: (Math.floor(rejectedW / MIN_POWER_STEP_W) + 1) * MIN_POWER_STEP_W };
+  return narrowedRange.minW <= narrowedRange.maxW ? narrowedRange : null;
+}
+
+/** Maps modes to commands, and learns from the rejections of one connection. */
+export function createCommandSelector(features: TrainerFeatures) {
+  let { powerRange } = features;
+  const isMethodAvailable: Record<Method, boolean> = {
+    power: features.supportsPower,
+    simulation: features.supportsSimulation,
+    resistance_s16: features.supportsResistance,
+    resistance_u8: features.supportsResistance,
+  };
+
+  function buildCommand(method: Method, mode: TrainerMode): Command {
+    switch (method) {
+      case 'simulation':
+        return { method, request: mode.kind === 'released' ? NO_LOAD_REQUEST : FLAT_ROAD_REQUEST };
+      case 'resistance_s16':
+        return { method, request: encodeTargetResistance(features.minResistance, 's16') };
+      case 'resistance_u8':
+        return { method, request: encodeTargetResistance(features.minResistance, 'u8') };
+      case 'power': {
+        const { minW, maxW } = powerRange ?? ENCODABLE_RANGE;
+        const requestedW = mode.kind === 'erg' ? Math.round(mode.targetPowerW) : 0;
+        const targetPowerW = Math.min(maxW, Math.max(minW, requestedW));
+        return { method, request: encodeTargetPower(targetPowerW), targetPowerW };
+      }
+    }
+  }
+
+  return {
+    supportsErg: () => isMethodAvailable.power,
+    getPowerRange: () => powerRange,
+    /** Returns null when the trainer has no procedure for `mode`. */
+    selectCommand(mode: TrainerMode): Command | null {
+      const methods = mode.kind === 'erg' ? ERG_METHODS : RELEASE_METHODS;
+      const method = methods.find((candidate) => isMethodAvailable[candidate]);
+      return method ? buildCommand(method, mode) : null;
+    },
+    excludeMethod({ method }: Command) {
+      isMethodAvailable[method] = false;
+    },
+    /** An invalid target reveals a limit that the trainer did not report. */
+    excludeParameter({ method, targetPowerW }: Command) {
+      const narrowedRange =
+        targetPowerW !== undefined && narrowPowerRange(powerRange ?? ENCODABLE_RANGE, targetPowerW);
+      if (narrowedRange) powerRange = narrowedRange;
+      else isMethodAvailable[method] = false;
+    },
+  };
+}
