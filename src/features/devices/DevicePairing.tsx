@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { Column } from '@/components/ui/Flex';
+import { AdapterNotice } from './components/AdapterNotice';
+import { DeviceDiscovery } from './components/DeviceDiscovery';
+import { DeviceWarnings } from './components/DeviceWarnings';
+import { PairedDeviceList } from './components/PairedDeviceList';
+import { useDeviceManager } from './useDeviceManager';
+
+/** The paired devices, their warnings and the means to pair more. Mount it in a card or a sheet. */
+export function DevicePairing() {
+  const { connectRememberedDevices, stopScan } = useDeviceManager();
+  useEffect(() => {
+    void connectRememberedDevices();
+    return stopScan;
+  }, [connectRememberedDevices, stopScan]);
+
+  return (
+    <Column gap="md">
+      <AdapterNotice />
+      <PairedDeviceList />
+      <DeviceWarnings />
+      <DeviceDiscovery />
+    </Column>
+  );
+}

@@ -1,0 +1,24 @@
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import type { DeviceManager, DeviceState } from '@/bluetooth/deviceManager';
+import { createDeviceManager } from '@/bluetooth/devices/createDeviceManager';
+import { defineSingleton, useServices } from '@/services/services';
+import { rememberedDeviceStore } from './rememberedDeviceStore';
+
+/** The first call starts connecting the remembered devices. */
+export const getDeviceManager = defineSingleton(({ bleClient, clock }) => {
+  const deviceManager = createDeviceManager({ bleClient, clock, rememberedDeviceStore });
+  void rememberedDeviceStore.hydration.then(deviceManager.connectRememberedDevices);
+  AppState.addEventListener('change', (status) =>
+    deviceManager.setAppVisible(status !== 'background'),
+  );
+  return deviceManager;
+});
+
+export function useDeviceManager(): DeviceManager {
+  return getDeviceManager(useServices());
+}
+
+export function useDeviceState<T>(selectValue: (state: DeviceState) => T): T {
+  return useStore(useDeviceManager().store, selectValue);
+}
