@@ -6,7 +6,7 @@ import { hasErrorCode } from './requestError';
 
 export interface Api {
   callEndpoint: CallEndpoint;
-  /** The first element of every query key is the user id, so no account sees another's cache. */
+  /** The key of each server query starts with the user id, so no account sees another's data. */
   queryClient: QueryClient;
 }
 

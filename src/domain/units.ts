@@ -45,3 +45,8 @@ export function formatSignedInteger(value: number): string {
   const integer = Math.round(value);
   return `${integer > 0 ? '+' : integer < 0 ? '−' : ''}${Math.abs(integer)}`;
 }
+
+/** Formats as `1 ride` or `3 rides`. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,5 +1,6 @@
 import { describeRequestError } from '@/api/requestError';
 import { authorizationResultSchema, type AuthorizationResult } from '@/domain/contract/auth';
+import { exportEndpoints } from '@/domain/contract/exports';
 import type { Services } from '@/services/services';
 import { takePendingAuthorization } from './browserAuthorization';
 import { signIn } from './session';
@@ -27,7 +28,12 @@ async function redeemResult(
 
   const proof = { code: result.code, codeVerifier: pending.codeVerifier };
   try {
-    await signIn(api, proof);
+    if (result.provider === 'strava') {
+      await signIn(api, proof);
+    } else {
+      const params = { providerId: result.provider };
+      await api.callEndpoint(exportEndpoints.completeExportConnection, { params, body: proof });
+    }
     void api.queryClient.invalidateQueries();
     return { returnPath };
   } catch (error) {

@@ -1,8 +1,10 @@
 import { getDeviceManager } from '@/features/devices/useDeviceManager';
+import { startAccountSync } from '@/features/sync/accountSync';
 import type { Services } from '@/services/services';
 
-/** Starts what runs regardless of the visible screen. */
-export function startBackgroundWork(services: Services) {
+/** Starts what runs regardless of the visible screen. The result ends the subscriptions. */
+export function startBackgroundWork(services: Services): () => void {
   // Creating the device manager reconnects the remembered devices.
   getDeviceManager(services);
+  return startAccountSync(services);
 }

@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { AccountCard } from '@/features/account/AccountCard';
+import { DisplayCard } from './DisplayCard';
+import { RiderCard } from './RiderCard';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings" maxWidth="wide">
+      <TwoColumns
+        first={
+          <>
+            <RiderCard />
+            <DisplayCard />
+          </>
+        }
+        second={
+          <>
+            <AccountCard />
+          </>
+        }
+      />
+      <Text variant="caption" align="center">
+        Crankwise {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { RequestErrorNotice } from '@/components/ui/QueryView';
+import type { UploadStatus } from '@/domain/contract/upload';
+import { ConnectButton } from '@/features/account/ConnectButton';
+import { useAccount } from '@/features/account/useAccount';
+import { useCurrentUserId } from '@/storage/sessionStore';
+import { UPLOAD_BADGES } from './UploadBadge';
+import { useRideSync } from './useRideSync';
+import { useUploadStatus, type SyncedRide } from './useUploadStatus';
+
+function describeUpload({ uploadState, externalActivityId, failure }: UploadStatus): string {
+  return {
+    none: 'Send this ride to Strava.',
+    pending: 'It goes to Strava as soon as Crankwise can be reached.',
+    uploading: 'You can leave this screen.',
+    uploaded: `Activity ${externalActivityId}`,
+    failed: failure?.message ?? 'The ride itself is safe.',
+  }[uploadState];
+}
+
+/** The state of a saved ride on Strava, with the rider's next step. */
+export function UploadCard({ ride }: { ride: SyncedRide }) {
+  const rideSync = useRideSync();
+  const userId = useCurrentUserId();
+  const rideServiceStatus = useAccount().data?.rideServiceStatus ?? 'connected';
+  const status = useUploadStatus(ride);
+  const upload = useMutation({ mutationFn: () => rideSync.requestUpload(ride) });
+
+  const { uploadState, externalActivityId } = status;
+  const { label, icon } = UPLOAD_BADGES[uploadState];
+  const isOfAnotherAccount = userId !== null && (ride.ownerUserId ?? userId) !== userId;
+
+  function renderAction() {
+    if (uploadState === 'uploaded') {
+      const activityUrl = `https://www.strava.com/activities/${externalActivityId}`;
+      return (
+        <Button
+          role="link"
+          label="View on Strava"
+          onPress={() => void Linking.openURL(activityUrl)}
+        />
+      );
+    }
+    if (userId === null || rideServiceStatus !== 'connected')
+      return <ConnectButton variant="neutral" />;
+    if (isOfAnotherAccount) return null;
+    return (
+      <Button
+        label={
+          { none: 'Upload', pending: 'Try now', uploading: 'Upload', failed: 'Retry' }[uploadState]
+        }
+        isBusy={upload.isPending || uploadState === 'uploading'}
+        onPress={() => upload.mutate()}
+      />
+    );
+  }
+
+  return (
+    <Card title="Strava" testID="upload-card" aria-live="polite">
+      <MenuRow
+        icon={icon}
+        title={label}
+        detail={
+          isOfAnotherAccount ? 'This ride belongs to another account.' : describeUpload(status)
+        }
+      />
+      <RequestErrorNotice error={upload.error} />
+      {renderAction()}
+    </Card>
+  );
+}

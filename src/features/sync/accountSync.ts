@@ -1,0 +1,36 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { syncProfile } from '@/features/account/profileSync';
+import type { Services } from '@/services/services';
+import { useProfileStore } from '@/storage/profileStore';
+import { getCurrentUserId, useSessionStore } from '@/storage/sessionStore';
+import { offerUnownedRides } from './offerUnownedRides';
+import { createRetryLoop } from './retryLoop';
+import { getRideSync } from './useRideSync';
+
+/** Syncs at launch, at sign-in, and when the app or the network returns. The result stops it. */
+export function startAccountSync(services: Services): () => void {
+  const requestProfileSync = createRetryLoop(services.clock, async () => {
+    if (getCurrentUserId() !== null) await syncProfile(services.api);
+    return 'finished';
+  });
+
+  function requestFullSync() {
+    requestProfileSync();
+    getRideSync(services).requestSync();
+  }
+
+  const subscriptions = [
+    onlineManager.subscribe((isOnline) => isOnline && requestFullSync()),
+    focusManager.subscribe((isFocused) => isFocused && requestFullSync()),
+    useSessionStore.subscribe(({ session }, previous) => {
+      if (session === null || session.token === previous.session?.token) return;
+      requestFullSync();
+      void offerUnownedRides(services);
+    }),
+    useProfileStore.subscribe(
+      ({ unsyncedFields }) => unsyncedFields.length > 0 && requestProfileSync(),
+    ),
+  ];
+  requestFullSync();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

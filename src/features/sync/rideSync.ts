@@ -1,0 +1,98 @@
+import type { Api } from '@/api/api';
+import type { Clock } from '@/domain/clock';
+import type { EffortRating, RideSummary, Sample } from '@/domain/ride/ride';
+import type { RideOverview, RideRepository } from '@/storage/rides/rideRepository';
+import { getCurrentUserId } from '@/storage/sessionStore';
+import { createRetryLoop } from './retryLoop';
+import { runSyncPass } from './syncPass';
+import { addTask, removeTasks, useTaskStore } from './taskStore';
+
+type OwnedRide = Pick<RideOverview, 'id' | 'ownerUserId'>;
+
+const getRideIds = (rides: RideOverview[]) => rides.map(({ id }) => id);
+
+/** Every change to a ride that the account must learn of. All of them work offline. */
+export function createRideSync(api: Api, repository: RideRepository, clock: Clock) {
+  const requestSync = createRetryLoop(clock, async () => {
+    await useTaskStore.hydration;
+    const userId = getCurrentUserId();
+    return userId === null ? 'finished' : runSyncPass(api, repository, userId);
+  });
+
+  /** Queues the stored rides among `rideIds`, except those of another account. */
+  async function addRidesToAccount(rideIds: readonly string[]) {
+    const ownerUserId = getCurrentUserId();
+    if (ownerUserId === null) return;
+    const { rides } = await repository.listRides();
+    const unsyncedRides = rides.filter(
+      (ride) =>
+        rideIds.includes(ride.id) &&
+        ride.syncState !== 'synced' &&
+        (ride.ownerUserId ?? ownerUserId) === ownerUserId,
+    );
+    await repository.updateSyncFields(getRideIds(unsyncedRides), {
+      ownerUserId,
+      syncState: 'pending',
+    });
+    requestSync();
+  }
+
+  return {
+    requestSync,
+    addRidesToAccount,
+
+    /** Stores a new ride, for the signed-in account if there is one. */
+    async saveRide(summary: RideSummary, samples: readonly Sample[]) {
+      const ownerUserId = getCurrentUserId();
+      await repository.saveRide(
+        summary,
+        samples,
+        ownerUserId === null ? {} : { ownerUserId, syncState: 'pending' },
+      );
+      requestSync();
+    },
+
+    /** Also retries a failed upload. */
+    async requestUpload({ id: rideId, ownerUserId }: OwnedRide) {
+      const userId = getCurrentUserId();
+      if (userId === null || (ownerUserId ?? userId) !== userId)
+        throw new Error(`ride ${rideId} does not belong to user ${userId}`);
+      await addRidesToAccount([rideId]);
+      await repository.updateSyncFields([rideId], { uploadState: 'pending' });
+      addTask({
+        kind: 'upload',
+        userId,
+        rideId,
+        status: { uploadState: 'pending', externalActivityId: null, failure: null },
+      });
+      requestSync();
+    },
+
+    sendEffortRating(
+      { id: rideId, ownerUserId: userId }: OwnedRide,
+      effortRating: EffortRating | null,
+    ) {
+      if (userId !== null) addTask({ kind: 'rate', userId, rideId, effortRating });
+      requestSync();
+    },
+
+    removeFromAccount({ id: rideId, ownerUserId: userId }: OwnedRide) {
+      if (userId !== null) addTask({ kind: 'delete', userId, rideId });
+      requestSync();
+    },
+
+    /** Frees the local rides of a deleted account, so that a later account can take them. */
+    async releaseRides(userId: string) {
+      removeTasks((task) => task.userId === userId);
+      const ownedRides = (await repository.listRides()).rides.filter(
+        (ride) => ride.ownerUserId === userId,
+      );
+      const notUploadedRides = ownedRides.filter((ride) => ride.uploadState !== 'uploaded');
+      await repository.updateSyncFields(getRideIds(notUploadedRides), { uploadState: 'none' });
+      await repository.updateSyncFields(getRideIds(ownedRides), {
+        ownerUserId: null,
+        syncState: 'local',
+      });
+    },
+  };
+}
