@@ -1,0 +1,69 @@
+import { Parser } from 'htmlparser2';
+import { FileError } from '../fileError';
+import {
+  assertStepCount,
+  quoteExcerpt,
+  type SourceStep,
+  type WorkoutSource,
+} from './workoutSource';
+import { convertZwoElement } from './zwoSteps';
+
+/** Uses a tolerant parser: Zwift accepts a bare `&`, mismatched tags and any letter case. */
+export function parseZwo(text: string): WorkoutSource {
+  const steps: SourceStep[] = [];
+  const textsByTag = new Map<string, string>();
+  let textTag: string | null = null;
+  let isInWorkout = false;
+  let openStep: SourceStep | undefined;
+
+  const parser = new Parser(
+    {
+      onopentag(tag, attributes) {
+        textTag = textsByTag.has(tag) ? null : tag;
+        if (tag === 'workout') {
+          isInWorkout = true;
+        } else if (tag === 'textevent') {
+          if (openStep && Number(attributes.timeoffset) === 0)
+            openStep.label ??= attributes.message;
+        } else if (isInWorkout) {
+          assertTimedBikeWorkout(textsByTag);
+          const elementSteps = convertZwoElement(tag, attributes);
+          steps.push(...elementSteps);
+          assertStepCount(steps.length);
+          openStep = elementSteps.length === 1 ? elementSteps[0] : undefined;
+        }
+      },
+      ontext(content) {
+        if (textTag) textsByTag.set(textTag, (textsByTag.get(textTag) ?? '') + content);
+      },
+      onclosetag(tag) {
+        textTag = null;
+        if (tag === 'workout') isInWorkout = false;
+      },
+    },
+    { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
+  );
+  parser.end(text);
+
+  assertTimedBikeWorkout(textsByTag);
+  if (steps.length > 0 && !/<\/workout(_file)?\s*>/i.test(text)) {
+    throw new FileError('This file is incomplete: it ends in the middle of the workout.');
+  }
+  return {
+    name: textsByTag.get('name') ?? '',
+    description: textsByTag.get('description') ?? '',
+    steps,
+  };
+}
+
+function assertTimedBikeWorkout(textsByTag: ReadonlyMap<string, string>): void {
+  const sport = textsByTag.get('sporttype')?.trim();
+  if (sport && !/^(bike|ride|cycling)$/i.test(sport)) {
+    throw new FileError(
+      `The sport in this file is ${quoteExcerpt(sport)}. Only bike workouts can be imported.`,
+    );
+  }
+  if (textsByTag.get('durationtype')?.trim().toLowerCase() === 'distance') {
+    throw new FileError('This workout’s steps are distances. Only timed steps can be imported.');
+  }
+}
