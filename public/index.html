@@ -11,6 +11,10 @@
       content="Indoor cycling with smart-trainer control and an adaptive weekly plan."
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#f6f8fa" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Crankwise</title>
     <style>
       html,

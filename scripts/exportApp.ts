@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { addServiceWorker } from './addServiceWorker';
 
 /** Keeps the Expo CLI from using the network or starting React Native DevTools. */
 export const EXPO_ENVIRONMENT = {
@@ -42,4 +43,5 @@ export async function exportApp({
     ],
     { env: EXPO_ENVIRONMENT },
   );
+  if (entry === 'production' && platforms.includes('web')) await addServiceWorker(outputDirectory);
 }
