@@ -12,7 +12,7 @@ export interface StorageFault {
 /** The app shell waits for `hydratingCount` to reach 0, and reports `faults` to the rider. */
 export const useStorageStatus = create(() => ({ hydratingCount: 0, faults: [] as StorageFault[] }));
 
-function reportFault(fault: StorageFault) {
+export function reportStorageFault(fault: StorageFault) {
   useStorageStatus.setState(({ faults }) => ({
     faults: [...faults.filter(({ label }) => label !== fault.label), fault],
   }));
@@ -56,7 +56,7 @@ function createValidatedStorage<Schema extends z.ZodObject>({
     try {
       await storage.setItem(key, text);
     } catch {
-      reportFault({ operation: 'write', label });
+      reportStorageFault({ operation: 'write', label });
     }
   }
 
@@ -68,7 +68,7 @@ function createValidatedStorage<Schema extends z.ZodObject>({
         text = await storage.getItem(key);
         if (text !== null) readFields(text, state);
       } catch {
-        reportFault({ operation: 'read', label });
+        reportStorageFault({ operation: 'read', label });
         if (text !== null) {
           await writeText(`${key}.corrupt`, text);
           await writeText(key, JSON.stringify({ state }));
