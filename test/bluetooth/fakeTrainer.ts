@@ -134,6 +134,7 @@ export class FakeTrainer extends FakePeripheral {
       this.overlapCount += 1;
       throw new Error('ATT error FE: a procedure is in progress');
     }
+    if (this.quirks.unansweredOpcodes.includes(opcode)) return;
 
     this.isProcedureRunning = true;
     const { indicationDelayMs, controlGrantDelayMs } = this.quirks;

@@ -12,6 +12,8 @@ export interface TrainerQuirks {
   /** Targets outside this range, or by default outside `powerRange`, are invalid parameters. */
   acceptedPowerRange: PowerRange | null;
   unsupportedOpcodes: number[];
+  /** Accepted as writes, but neither run nor answered. */
+  unansweredOpcodes: number[];
   resistanceByteCount: 1 | 2;
   indicationDelayMs: number;
   /** Replaces `indicationDelayMs` for Request Control. */
@@ -37,6 +39,7 @@ export const DEFAULT_TRAINER_QUIRKS: TrainerQuirks = {
   hasSensorServices: false,
   acceptedPowerRange: null,
   unsupportedOpcodes: [],
+  unansweredOpcodes: [],
   resistanceByteCount: 2,
   indicationDelayMs: 60,
   controlGrantDelayMs: null,

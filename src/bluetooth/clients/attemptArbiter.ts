@@ -8,30 +8,39 @@ export type AttemptArbiter = ReturnType<typeof createAttemptArbiter>;
  * block, but are slow. A low-priority attempt is therefore direct only while nothing else waits.
  */
 export function createAttemptArbiter() {
-  const blockingAttempts = new Set<() => void>();
+  /** The cancel functions of the pending low-priority attempts. */
+  const directAttempts = new Set<() => void>();
+  const passiveAttempts = new Set<() => void>();
   let reservationCount = 0;
+  const isQueueFree = () => reservationCount === 0 && directAttempts.size === 0;
 
-  /** Cancels the blocking attempts, and keeps new ones passive until the result is called. */
+  /** Cancels the direct low-priority attempt, and keeps new ones passive until the result is called. */
   function reserveQueue(): () => void {
     reservationCount += 1;
-    for (const cancelAttempt of blockingAttempts) cancelAttempt();
+    for (const cancelAttempt of directAttempts) cancelAttempt();
     return () => (reservationCount -= 1);
+  }
+
+  function registerAttempt(attempts: Set<() => void>, cancelAttempt: () => void) {
+    attempts.add(cancelAttempt);
+    return () => attempts.delete(cancelAttempt);
   }
 
   return {
     reserveQueue,
-    async runAttempt<T>(
+    async runAttempt(
       priority: ConnectOptions['priority'],
-      startAttempt: (isPassive: boolean) => Promise<T>,
+      startAttempt: (isPassive: boolean) => Promise<unknown>,
       cancelAttempt: () => void,
-    ): Promise<T> {
-      if (priority === 'high') {
-        const releaseQueue = reserveQueue();
-        return startAttempt(false).finally(releaseQueue);
-      }
-      if (reservationCount > 0) return startAttempt(true);
-      blockingAttempts.add(cancelAttempt);
-      return startAttempt(false).finally(() => blockingAttempts.delete(cancelAttempt));
+    ): Promise<void> {
+      const isPassive = priority === 'low' && !isQueueFree();
+      const finishAttempt =
+        priority === 'high'
+          ? reserveQueue()
+          : registerAttempt(isPassive ? passiveAttempts : directAttempts, cancelAttempt);
+      await startAttempt(isPassive).finally(finishAttempt);
+      // The caller repeats a cancelled attempt, which can then be direct.
+      if (isQueueFree()) for (const cancelPassiveAttempt of passiveAttempts) cancelPassiveAttempt();
     },
   };
 }

@@ -5,7 +5,9 @@ import type { BleConnection, Characteristic, ConnectOptions } from '../bleClient
 import { expandUuid } from '../gatt/characteristics';
 import type { AttemptArbiter } from './attemptArbiter';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const DIRECT_TIMEOUT_MS = 10_000;
+/** A passive attempt can spend `DIRECT_TIMEOUT_MS` in Android's queue before it starts. */
+const PASSIVE_TIMEOUT_MS = 60_000;
 /** Indoor Bike Data can be 30 bytes long, but Android's default MTU carries only 20. */
 const REQUESTED_MTU = 64;
 
@@ -56,7 +58,10 @@ export async function openNativeConnection(
   }
 
   const startAttempt = (autoConnect: boolean) =>
-    manager.connectToDevice(deviceId, { autoConnect, timeout: CONNECTION_TIMEOUT_MS });
+    manager.connectToDevice(deviceId, {
+      autoConnect,
+      timeout: autoConnect ? PASSIVE_TIMEOUT_MS : DIRECT_TIMEOUT_MS,
+    });
 
   async function connectAndDiscover() {
     await (Platform.OS === 'android'

@@ -5,7 +5,7 @@ import { waitForAbort } from '../timers';
 import { readDeviceProfile, type DeviceProfile } from './deviceProfile';
 
 /** Bounds an attempt whose connection, discovery or first reads never settle. */
-const ATTEMPT_TIMEOUT_MS = 20_000;
+const ATTEMPT_TIMEOUTS_MS = { high: 20_000, low: 70_000 };
 
 /** A connection to an identified device. */
 export interface DeviceLink {
@@ -36,7 +36,7 @@ export async function openDeviceLink(
     return { connection, profile: await readDeviceProfile(connection) };
   }
 
-  const cancelTimeout = clock.scheduleTimeout(close, ATTEMPT_TIMEOUT_MS);
+  const cancelTimeout = clock.scheduleTimeout(close, ATTEMPT_TIMEOUTS_MS[priority]);
   cancelSignal?.addEventListener('abort', close);
   const result = await Promise.race([connectAndIdentify().catch(close), waitForAbort(signal)]);
   cancelSignal?.removeEventListener('abort', close);

@@ -1,4 +1,5 @@
 import type { TrainerMode } from '@/domain/player/trainerMode';
+import { MAX_READINGS } from '@/domain/ride/ride';
 import type { PowerRange } from '../deviceManager';
 import {
   encodeLevelRoad,
@@ -6,6 +7,7 @@ import {
   encodeTargetResistance,
   type TargetSupport,
 } from '../gatt/fitnessMachine';
+import type { ProcedureResult } from './controlPoint';
 
 export interface TrainerFeatures extends TargetSupport {
   powerRange: PowerRange | null;
@@ -27,10 +29,16 @@ const RELEASE_METHODS: Method[] = ['simulation', 'resistance_s16', 'resistance_u
 // Without ERG, a flat road lets the rider reach the targets with the gears.
 const ERG_METHODS: Method[] = ['power', 'simulation'];
 
+type FailureCounts = Partial<Record<ProcedureResult, number>>;
+/** The number of consecutive failures at which each result rules a command out. */
+const REJECTION_COUNTS: FailureCounts = { unsupported: 1, invalid_parameter: 1 };
+/** For a method with a fallback. A third attempt follows a handshake that the trainer answered. */
+const FALLBACK_COUNTS: FailureCounts = { ...REJECTION_COUNTS, failed: 2, no_response: 3 };
+
 const FLAT_ROAD_REQUEST = encodeLevelRoad(0.004, 0.51);
 const NO_LOAD_REQUEST = encodeLevelRoad(0, 0);
 
-const ENCODABLE_RANGE: PowerRange = { minW: 0, maxW: 0x7fff };
+const DEFAULT_RANGE: PowerRange = { minW: 0, maxW: MAX_READINGS.powerW };
 /** A target that is within the range of every trainer. */
 const UNIVERSAL_TARGET_W = 100;
 const MIN_POWER_STEP_W = 25;
@@ -65,7 +73,7 @@ export function createCommandSelector(features: TrainerFeatures) {
       case 'resistance_u8':
         return { method, request: encodeTargetResistance(features.minResistance, 'u8') };
       case 'power': {
-        const { minW, maxW } = powerRange ?? ENCODABLE_RANGE;
+        const { minW, maxW } = powerRange ?? DEFAULT_RANGE;
         const requestedW = mode.kind === 'erg' ? Math.round(mode.targetPowerW) : 0;
         const targetPowerW = Math.min(maxW, Math.max(minW, requestedW));
         return { method, request: encodeTargetPower(targetPowerW), targetPowerW };
@@ -82,15 +90,22 @@ export function createCommandSelector(features: TrainerFeatures) {
       const method = methods.find((candidate) => isMethodAvailable[candidate]);
       return method ? buildCommand(method, mode) : null;
     },
-    excludeMethod({ method }: Command) {
-      isMethodAvailable[method] = false;
-    },
-    /** An invalid target reveals a limit that the trainer did not report. */
-    excludeParameter({ method, targetPowerW }: Command) {
+    /** Returns whether the failure rules `command` out, so that another is selected from now on. */
+    excludeIfRejected(
+      { method, targetPowerW }: Command,
+      result: ProcedureResult,
+      failureCount: number,
+    ) {
+      const maxFailureCounts = method === 'power' ? REJECTION_COUNTS : FALLBACK_COUNTS;
+      if (failureCount < (maxFailureCounts[result] ?? Infinity)) return false;
+      // An invalid target reveals a limit that the trainer did not report.
       const narrowedRange =
-        targetPowerW !== undefined && narrowPowerRange(powerRange ?? ENCODABLE_RANGE, targetPowerW);
+        result === 'invalid_parameter' &&
+        targetPowerW !== undefined &&
+        narrowPowerRange(powerRange ?? DEFAULT_RANGE, targetPowerW);
       if (narrowedRange) powerRange = narrowedRange;
       else isMethodAvailable[method] = false;
+      return true;
     },
   };
 }

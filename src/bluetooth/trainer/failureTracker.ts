@@ -15,7 +15,6 @@ export function createFailureTracker(clock: Clock) {
   let problem: ErgProblem | null = null;
 
   return {
-    hasFailures: () => failureCount > 0,
     getProblem: () => problem,
     recordSuccess() {
       failureCount = 0;

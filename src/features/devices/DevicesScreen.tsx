@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/theme/useIsWide';
+import { TwoColumns } from '@/components/ui/TwoColumns';
 import { AdapterNotice } from './components/AdapterNotice';
 import { DeviceDiscovery } from './components/DeviceDiscovery';
 import { DeviceWarnings } from './components/DeviceWarnings';
@@ -13,12 +13,42 @@ import { PairedDeviceList } from './components/PairedDeviceList';
 import { SupportedDevicesCard } from './components/SupportedDevicesCard';
 import { useDeviceManager, useDeviceState } from './useDeviceManager';
 
-export function DevicesScreen() {
-  const { connectRememberedDevices, stopScan } = useDeviceManager();
+function DeviceCards() {
   const hasDevices = useDeviceState(({ devices }) => devices.length > 0);
   const canDiscover = useDeviceState(({ adapterState }) => adapterState !== 'unsupported');
-  const isWide = useIsWide();
-  const Layout = isWide ? Row : Column;
+  return (
+    <>
+      <AdapterNotice />
+      {hasDevices && (
+        <>
+          <LiveReadingsCard />
+          <Card title="Your devices">
+            <PairedDeviceList />
+            <DeviceWarnings />
+          </Card>
+        </>
+      )}
+      {canDiscover && (
+        <Card>
+          {!hasDevices && (
+            <Column gap="xs">
+              <Text variant="cardTitle" headingLevel={2}>
+                Connect your trainer
+              </Text>
+              <Text tone="secondary">
+                Crankwise sets the resistance for every interval, so all you do is pedal.
+              </Text>
+            </Column>
+          )}
+          <DeviceDiscovery isMainAction={!hasDevices} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function DevicesScreen() {
+  const { connectRememberedDevices, stopScan } = useDeviceManager();
   useFocusEffect(
     useCallback(() => {
       void connectRememberedDevices();
@@ -28,38 +58,7 @@ export function DevicesScreen() {
 
   return (
     <Screen title="Devices" maxWidth="wide">
-      <Layout gap="md" align="stretch">
-        <Column fill={isWide} gap="md">
-          <AdapterNotice />
-          {hasDevices && (
-            <>
-              <LiveReadingsCard />
-              <Card title="Your devices">
-                <PairedDeviceList />
-                <DeviceWarnings />
-              </Card>
-            </>
-          )}
-          {canDiscover && (
-            <Card>
-              {!hasDevices && (
-                <Column gap="xs">
-                  <Text variant="cardTitle" headingLevel={2}>
-                    Connect your trainer
-                  </Text>
-                  <Text tone="secondary">
-                    Crankwise sets the resistance for every interval, so all you do is pedal.
-                  </Text>
-                </Column>
-              )}
-              <DeviceDiscovery isMainAction={!hasDevices} />
-            </Card>
-          )}
-        </Column>
-        <Column fill={isWide}>
-          <SupportedDevicesCard />
-        </Column>
-      </Layout>
+      <TwoColumns first={<DeviceCards />} second={<SupportedDevicesCard />} />
     </Screen>
   );
 }
