@@ -1,7 +1,7 @@
 import { ftpSchema } from '../profile';
 import { BEST_POWER_DURATIONS_SEC, type RideSummary } from '../ride/ride';
 import { MAX_SEGMENT_PCT, type Segment } from '../workout/workout';
-import type { RideProgram } from './rideProgram';
+import type { RideMode, RideProgram } from './rideProgram';
 import type { Timeline } from './timeline';
 
 const WARM_UP_SEC = 300;
@@ -42,7 +42,8 @@ export const RAMP_TEST_PROGRAM: RideProgram = {
 };
 
 /** Keeps steps ahead of the rider, so that a test from an underestimated FTP does not run out. */
-export function appendRampStep(timeline: Timeline): Timeline {
+export function appendRampStep(timeline: Timeline, mode: RideMode): Timeline {
+  if (mode !== 'ramp_test') return timeline;
   const { segments, lapSegment } = timeline;
   if (segments.length - 1 - lapSegment.index >= MIN_UPCOMING_STEP_COUNT) return timeline;
   const step = createRampSegment(segments.length);

@@ -118,14 +118,16 @@ export type RideSummary = z.infer<typeof rideSummarySchema>;
 export const uploadStateSchema = z.enum(['none', 'pending', 'uploading', 'uploaded', 'failed']);
 export type UploadState = z.infer<typeof uploadStateSchema>;
 
-/** A ride as this device stores it. */
-export interface Ride extends RideSummary {
-  state: 'recording' | 'paused' | 'completed' | 'discarded';
+export const syncFieldsSchema = z.object({
   /** The account that the ride belongs to; it is never sent under another. */
-  ownerUserId: string | null;
+  ownerUserId: z.string().nullable(),
   /** Whether the Crankwise server has the ride. */
-  syncState: 'local' | 'pending' | 'synced' | 'failed';
+  syncState: z.enum(['local', 'pending', 'synced', 'failed']),
   /** Whether Strava has the ride. */
-  uploadState: UploadState;
-  externalActivityId: string | null;
-}
+  uploadState: uploadStateSchema,
+  externalActivityId: z.string().nullable(),
+});
+export type SyncFields = z.infer<typeof syncFieldsSchema>;
+
+/** A saved ride as this device stores it. */
+export type Ride = RideSummary & SyncFields;

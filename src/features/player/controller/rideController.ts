@@ -5,6 +5,7 @@ import type { RideMode, RideProgram } from '@/domain/player/rideProgram';
 import type { LiveMetric } from '@/domain/player/sensors';
 import type { EffortRating, Lap, RideSummary, Sample } from '@/domain/ride/ride';
 import type { Segment } from '@/domain/workout/workout';
+import type { UnfinishedRide } from '@/storage/rides/rideRepository';
 
 /**
  * The current ride. Each field is a primitive or keeps its identity until it changes, so a
@@ -64,7 +65,11 @@ export interface RideState extends LiveRide {
   /** The latest write failed. The ride is intact in memory and the write is being retried. */
   hasStorageFailure: boolean;
   /** A stored ride that was neither saved nor discarded; see `findInterruptedRide`. */
-  interruptedRide: { summary: RideSummary; isFinished: boolean } | null;
+  interruptedRide: (UnfinishedRide & { summary: RideSummary }) | null;
+}
+
+export function isRideActive({ status }: LiveRide): boolean {
+  return status === 'riding' || status === 'paused';
 }
 
 export interface RideEvents {
@@ -109,7 +114,7 @@ export interface RideController {
   /** Finishes the ride and moves it to History. If the promise rejects, the ride is kept. */
   saveRide: () => Promise<void>;
   discardRide: () => void;
-  /** Sets `interruptedRide` to the newest stored ride that is unfinished and not current. */
+  /** While there is no current ride, sets `interruptedRide` to the newest unfinished one. */
   findInterruptedRide: () => Promise<void>;
   /** Makes `interruptedRide` the current ride: paused, or finished if it was. */
   recoverRide: () => void;

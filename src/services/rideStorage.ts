@@ -1,0 +1,28 @@
+import { createRideRepository } from '@/storage/rides/createRideRepository';
+import type { RideRepository } from '@/storage/rides/rideRepository';
+import { acquireStorageLock, requestPersistentStorage } from '@/storage/sqlite/storageAccess';
+import { defineSingleton, useServices } from './services';
+
+/** SQLite and Drizzle load with the first operation, so they are not part of the first screen. */
+async function openDeviceTables() {
+  const [{ openExpoConnection }, { openRideTables }] = await Promise.all([
+    import('@/storage/sqlite/expoConnection'),
+    import('@/storage/rides/rideTables'),
+    acquireStorageLock(),
+  ]);
+  return openRideTables(await openExpoConnection());
+}
+
+export const getRideRepository = defineSingleton(() => {
+  const repository = createRideRepository(openDeviceTables);
+  // A browser may ask the rider about this, so it waits until there is a ride to keep.
+  const unsubscribe = repository.subscribeToChanges(() => {
+    unsubscribe();
+    requestPersistentStorage();
+  });
+  return repository;
+});
+
+export function useRideRepository(): RideRepository {
+  return getRideRepository(useServices());
+}
