@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import cookieParser from 'cookie-parser';
+import express, { Router, type Request } from 'express';
+import { HttpError } from '@server/http/httpError';
+import { validateInput } from '@server/http/validation';
+import { faultsSchema, type Faults } from './devApi';
+
+const COOKIE_NAME = 'crankwise_faults';
+const CODE_BY_STATUS = {
+  401: 'unauthenticated',
+  403: 'subscription_required',
+  500: 'internal',
+} as const;
+
+function readFaults(request: Request): Faults {
+  return faultsSchema.safeParse(request.cookies[COOKIE_NAME]).data ?? faultsSchema.parse({});
+}
+
+/** Delays, drops or refuses API calls. The switches are a cookie, so each browser has its own. */
+export function createFaultsRouter(): Router {
+  const router = Router().use(['/dev/faults', '/api'], cookieParser());
+
+  router.get('/dev/faults', (request, response) => void response.json(readFaults(request)));
+  router.put('/dev/faults', express.json(), (request, response) => {
+    const faults = validateInput(faultsSchema, request.body, 'body');
+    response.cookie(COOKIE_NAME, faults, { sameSite: 'strict' }).json(faults);
+  });
+
+  return router.use('/api', async (request, _response, next) => {
+    const { delayMs, isOffline, refusalStatus } = readFaults(request);
+    if (delayMs > 0) await sleep(delayMs, null, { ref: false });
+    if (isOffline) return void request.socket.destroy();
+    if (refusalStatus) {
+      throw new HttpError(CODE_BY_STATUS[refusalStatus], 'The simulator refused this request.');
+    }
+    next();
+  });
+}
