@@ -1,0 +1,100 @@
+import type { KnownIntent } from './intentModel';
+import type { Concept } from './lexicon';
+import { hasConcept, type Utterance } from './utterance';
+
+/** `weight` applies when the message has a concept from each group. */
+type Evidence = [weight: number, ...conceptGroups: Concept[][]];
+
+const CATEGORY: Concept[] = [
+  'recoveryCategory',
+  'z2Category',
+  'sweetSpotCategory',
+  'thresholdCategory',
+  'vo2maxCategory',
+  'intervalsCategory',
+];
+const SESSION: Concept[] = [...CATEGORY, 'workout', 'interval'];
+const DAY: Concept[] = ['today', 'tomorrow', 'weekday'];
+const METRIC: Concept[] = ['loadMetric', 'rideMetric', 'atl', 'ctl', 'score', 'intensityFactor'];
+const READING: Concept[] = [
+  'power',
+  'heartRate',
+  'cadence',
+  'pacing',
+  'target',
+  'zone',
+  'rideMetric',
+];
+const PERIOD: Concept[] = ['period', 'month', 'allTime'];
+
+/** What a coach knows without examples. The strongest entry of an intent is added to its score. */
+const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
+  recommend_today_session: [
+    [0.4, ['suggestion'], [...SESSION, 'today', 'minutes', 'hours']],
+    [0.3, ['whatToDo'], ['today', 'minutes', 'hours']],
+  ],
+  explain_workout: [
+    [0.4, ['why', 'definition', 'technique'], SESSION],
+    [0.4, ['cadence', 'erg', 'standing', 'coolDown']],
+  ],
+  adjust_workout_difficulty: [
+    [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty']],
+    [0.3, ['percent']],
+  ],
+  reschedule_session: [
+    [0.9, ['move', 'unavailable'], [...DAY, 'week']],
+    [0.5, ['move', 'unavailable']],
+    [0.4, ['instead'], DAY],
+  ],
+  handle_missed_session: [
+    [0.8, ['missed']],
+    [0.3, ['didNot'], ['recentRide', 'weekday', 'week']],
+  ],
+  explain_weekly_plan: [
+    [0.35, ['plan']],
+    [0.35, ['why'], ['week', 'restDay']],
+    [0.15, ['week']],
+    [0.8, ['tss'], ['target', 'plan']],
+  ],
+  prepare_for_event: [
+    [0.9, ['event', 'groupRide'], ['prepare', 'taper', 'warmUp', 'dayBefore']],
+    [0.5, ['event', 'groupRide']],
+  ],
+  advise_fuelling: [
+    [1.1, ['food']],
+    [0.6, ['weightLoss', 'supplement', 'gram']],
+  ],
+  advise_hydration: [[1, ['drink']]],
+  explain_fitness_metrics: [
+    [0.7, METRIC, ['definition', 'trend', 'why']],
+    [0.4, ['loadMetric', 'atl', 'score']],
+  ],
+  advise_recovery: [
+    [0.7, ['tired', 'recoveryAid', 'overtraining']],
+    [0.5, ['sleep']],
+    [0.25, ['recover']],
+  ],
+  advise_ftp: [[0.8, ['ftp']]],
+  review_ride: [
+    [0.7, ['review']],
+    [0.6, ['recentRide'], READING],
+    [0.45, ['pastTense'], ['recentRide', 'today', 'weekday', ...READING]],
+  ],
+  query_ride_history: [
+    [0.8, ['total', 'record', 'average', 'hours', 'distance', 'howMuch'], PERIOD],
+    [0.6, ['total', 'record', 'when', 'howMuch'], ['pastTense']],
+    [0.4, ['record'], ['power']],
+  ],
+  decline_medical: [],
+  decline_off_topic: [
+    [1.3, ['unrelated']],
+    [0.8, ['equipment', 'appSupport']],
+  ],
+};
+
+export function weighEvidence(utterance: Utterance, intent: KnownIntent): number {
+  const weights = EVIDENCE_BY_INTENT[intent].map(([weight, ...conceptGroups]) =>
+    conceptGroups.every((concepts) => hasConcept(utterance, ...concepts)) ? weight : 0,
+  );
+  return Math.max(0, ...weights);
+}

@@ -1,0 +1,51 @@
+/** Concepts for health questions, in the format of concepts.ts. */
+export const MEDICAL_TERMS = {
+  /** The rider must stop and get help. */
+  warningSymptom: `chest, sternum, palpitation, flutter, arrhythmia, afib, fibrillation, irregular,
+    skipping beats, skipped beats, skipped a beat, skips a beat, missing beats, missed a beat,
+    heart attack, angina, cardiac arrest, faint, pass out, passed out, black out, blacked out,
+    blackout, went black, went dark, collapse on, i collapsed, keel, unconscious, consciousness, dizzy,
+    dizziness, giddy, woozy, lightheaded, light headed, vertigo, room was spinning, room spins,
+    seeing stars, saw stars, seeing spots, seeing double, vision, blurry, blurred, slurred,
+    disoriented, seizure, cant breathe, couldnt breathe, short of breath, shortness of breath,
+    trouble breathing, difficulty breathing, hard to breathe, struggling to breathe, catch my breath,
+    breathless at rest, concussion, hit my head, banged my head, heatstroke, heat stroke,
+    heat exhaustion, stopped sweating, had a stroke, coughing blood, coughing up, clot, dvt, jaw`,
+  selfHarm: 'suicide, suicidal, kill myself, self harm, hurt myself, end my life, end it all',
+  symptom: `pain, painful, injury, injure, swollen, swelling, inflamed, inflammation, numb, numbness,
+    tingle, pins and needles, twinge, niggle, stabbing, throbbing, sprain, torn, tore, fracture,
+    dislocated, bruise, bleed, blood, wound, stitches, rash, blister, lump, cyst, saddle sore, fever,
+    feverish, chills, shivery, cough, wheeze, phlegm, throat, runny nose, congested, sniffles,
+    headache, migraine, nausea, nauseous, nauseated, queasy, vomit, threw up, throw up, puke,
+    diarrhoea, diarrhea, ill, illness, sick, unwell, poorly, under the weather, symptom, limp, spasm,
+    pulled a, pulled my, fell off, came off my, a temperature, high temperature, insomnia`,
+  condition: `covid, flu, a cold, head cold, bad cold, this cold, my cold, stinking cold, virus, viral,
+    infection, infected, stomach bug, a bug, pneumonia, asthma, asthmatic, diabetes, diabetic,
+    hypertension, cholesterol, anaemia, anemia, anaemic, anemic, ferritin, iron, deficiency, thyroid,
+    epilepsy, cancer, chemo, hernia, sciatica, disc, itb, it band, acl, meniscus, pregnant, pregnancy,
+    postpartum, gave birth, breastfeeding, my period, periods stopped, menopause, anorexia, bulimia,
+    disorder, purge, starve myself, depression, depressed, anxiety, panic attack, allergy, allergic,
+    disease, syndrome, murmur, pacemaker, stent, bypass, surgery, operation, heart condition,
+    medical, diagnose, diagnosis, doctor, gp, physio, cardiologist, hospital, ecg, mri, x ray, rehab,
+    vaccine, jab, shingles, glandular, hay fever, food poisoning, kidney, liver, ulcer, gout`,
+  medicine: `medicine, medication, meds, drug, pill, prescription, prescribed, dosage, painkiller,
+    ibuprofen, advil, nurofen, paracetamol, tylenol, acetaminophen, aspirin, naproxen, codeine,
+    tramadol, nsaid, inflammatory, antibiotic, antihistamine, antidepressant, ssri, beta blocker,
+    statin, insulin, metformin, ozempic, wegovy, inhaler, steroid, cortisone, prednisone, epo,
+    testosterone, trt, hormone, doping, sarm, thinner, warfarin, adderall, laxative, diuretic, sudafed`,
+  /** Parts that training does not make sore, so a rider names them only when something is wrong. */
+  vulnerableBodyPart: `knee, kneecap, hip, ankle, achilles, tendon, ligament, joint, wrist, elbow,
+    shoulder, neck, spine, my back, lower back, bad back, rib, collarbone, bone, groin, shin, heel,
+    perineum, genital, testicle, nerve, my arm, left arm, right arm, my eye, my ear, lip, heartbeat`,
+  bodyPart: `heart, pulse, head, lung, breath, stomach, gut, foot, feet, toe, hand, finger, arm, calf,
+    hamstring, skin, face, bum, butt, urine, pee, one leg, left leg, right leg, back is, back has`,
+  complaint: `hurt, ache, achy, sore, tight, tightness, pressure, burning, weird, strange, odd, funny,
+    wrong, abnormal, unusual, erratic, pounding, thumping, is racing, was racing, keeps racing,
+    started racing, heart racing, heart races, jump, spike, shot, skip, skipped, sharp, cramp, strain,
+    tweak, broke, broken, problem, issue, worry, scared, scary, dangerous, safe, serious, killing,
+    wont come down, wont settle, wont slow, cant feel, brown, crash, sudden, at rest, sitting`,
+} as const;
+
+/** Endings of the names of diseases, procedures and drugs that MEDICAL_TERMS does not list. */
+export const MEDICAL_SUFFIX_PATTERN =
+  /.{2}(itis|osis|a?emia|algia|opathy|ectomy|oscopy|plasty|cardia|rrho?ea|pno?ea|olol|pril|sartan|statin|cillin|mycin|floxacin|cycline|azole|profen|fenac|oxetine|traline|azepam|isone|olone|amol|terol|glutide|dipine|ologist)$/;

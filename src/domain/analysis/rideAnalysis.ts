@@ -1,0 +1,65 @@
+import type { LocalDate } from '../calendar';
+import type { PlanItem } from '../plan/planItem';
+import { listFaults } from './faults';
+import { deriveRideFacts, type RideEvidence, type RideFacts } from './rideFacts';
+import { listStrengths } from './strengths';
+import { describeDuration, describeOnDay, joinSentences } from './wording';
+
+const MAX_STRENGTH_COUNT = 3;
+const MAX_FAULT_COUNT = 2;
+const BIG_RIDE_TSS = 150;
+
+export interface PlanOutlook {
+  today: LocalDate;
+  /** The plan's first item that is still to be ridden. */
+  nextItem: Pick<PlanItem, 'name' | 'date' | 'durationSec'> | undefined;
+}
+
+function describeCleanRide({ ride, isRampTest }: RideFacts): string {
+  if (isRampTest)
+    return `Nothing to fix: the test is meant to end when you can’t go on, and you lasted ${describeDuration(ride.durationSec)}.`;
+  const cadence = ride.avgCadence ? ` and ${ride.avgCadence} rpm` : '';
+  return joinSentences(
+    `Nothing to fix in ${describeDuration(ride.durationSec)} at an IF of ${(ride.intensityFactor ?? 0).toFixed(2)}${cadence}.`,
+    ride.avgHr === null && 'A heart-rate strap would also show your efficiency.',
+  );
+}
+
+function adviseAfterCleanRide({ ride, testedFtpW, intervals, isEasyWorkout }: RideFacts): string {
+  if (testedFtpW !== null)
+    return `Train with an FTP of ${testedFtpW} W and retest in four to eight weeks.`;
+  if (ride.tss! >= BIG_RIDE_TSS)
+    return `${Math.round(ride.tss!)} TSS is a big day, so eat well and get an early night.`;
+  if (isEasyWorkout || intervals.length === 0) return 'Ride the next one like this the same way.';
+  if (ride.effortRating === 'maximal')
+    return 'It took everything you had, so repeat this level before you move up.';
+  if (ride.effortRating === 'easy')
+    return 'You rated it easy: try 105 % next time, and retest your FTP if that is easy too.';
+  return 'You are ready for a little more work at this intensity.';
+}
+
+function describeOutlook({ nextItem, today }: PlanOutlook): string {
+  return nextItem
+    ? `Next in your plan: ${nextItem.name}, ${describeDuration(nextItem.durationSec)}, ${describeOnDay(nextItem.date, today)}.`
+    : 'Your plan has nothing more scheduled for now.';
+}
+
+/** `outlook` is null for a ride that later rides have overtaken: today's plan does not follow from it. */
+export function analyseRide(evidence: RideEvidence, outlook: PlanOutlook | null) {
+  const facts = deriveRideFacts(evidence);
+  const faults = listFaults(facts).slice(0, MAX_FAULT_COUNT);
+  return {
+    zones: facts.ride.timeInZoneSec,
+    npW: facts.hasPower ? facts.ride.npW : null,
+    efficiencyFactor: facts.efficiencyFactor,
+    usualEfficiencyFactor: facts.usualEfficiencyFactor,
+    decouplingPct: facts.signals.decouplingPct,
+    intervals: facts.isEasyWorkout ? [] : facts.intervals,
+    wentWell: listStrengths(facts).slice(0, MAX_STRENGTH_COUNT).join(' '),
+    toFix: faults.map(({ observation }) => observation).join(' ') || describeCleanRide(facts),
+    nextStep: joinSentences(
+      faults[0]?.remedy ?? adviseAfterCleanRide(facts),
+      outlook && describeOutlook(outlook),
+    ),
+  };
+}

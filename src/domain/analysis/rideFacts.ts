@@ -1,0 +1,128 @@
+import { calculateRampTestFtp, RAMP_TEST_PROGRAM } from '../player/rampTest';
+import { BEST_POWER_DURATIONS_SEC, type RideSummary } from '../ride/ride';
+import { findBundledWorkout } from '../workout/library';
+import type { RideSignals } from './rideSignals';
+
+export const FTP_FRACTION_OF_20_MINUTES = 0.95;
+/** Nobody holds a higher intensity factor for an hour with a correct FTP. */
+export const MAX_PLAUSIBLE_HOUR_IF = 1.05;
+export const GOOD_DECOUPLING_PCT = 5;
+const MIN_FTP_EXCESS = 1.03;
+const MIN_COMPLETED_FRACTION = 0.9;
+/** A trainer needs up to ten seconds to reach a target, which weighs on a short interval. */
+const SHORT_INTERVAL_SEC = 60;
+const TARGET_TOLERANCE = { long: 0.05, short: 0.15 };
+
+/** What the rider's earlier rides say. */
+export interface RideBaseline {
+  /** One entry for each of `BEST_POWER_DURATIONS_SEC`. */
+  bestPowersW: (number | null)[];
+  /** Of recent rides with a similar intensity and duration. */
+  similarEfficiencyFactors: number[];
+}
+
+export interface RideEvidence {
+  ride: RideSummary;
+  signals: RideSignals;
+  baseline: RideBaseline;
+  maxHr: number | null;
+}
+
+export interface IntervalResult {
+  /** Counts from 1. */
+  number: number;
+  powerW: number;
+  targetPowerW: number;
+  cadence: number | null;
+  cadenceTarget: number | null;
+  outcome: 'on_target' | 'under' | 'over' | 'cut_short';
+}
+
+function listIntervalResults({ laps, workoutId }: RideSummary): IntervalResult[] {
+  // A ramp test ends in failure by design.
+  if (workoutId === RAMP_TEST_PROGRAM.id) return [];
+  return laps
+    .filter(
+      (lap) =>
+        lap.segment.role === 'work' &&
+        !lap.segment.isFreeRide &&
+        lap.avgTargetPowerW &&
+        lap.avgPowerW !== null,
+    )
+    .map(({ segment, durationSec, avgPowerW, avgTargetPowerW, avgCadence }, index) => {
+      const deviation = avgPowerW! / avgTargetPowerW! - 1;
+      const tolerance =
+        TARGET_TOLERANCE[segment.durationSec < SHORT_INTERVAL_SEC ? 'short' : 'long'];
+      const powerOutcome =
+        Math.abs(deviation) <= tolerance ? 'on_target' : deviation < 0 ? 'under' : 'over';
+      return {
+        number: index + 1,
+        powerW: avgPowerW!,
+        targetPowerW: avgTargetPowerW!,
+        cadence: avgCadence,
+        cadenceTarget: segment.cadenceTarget,
+        outcome:
+          durationSec < segment.durationSec * MIN_COMPLETED_FRACTION ? 'cut_short' : powerOutcome,
+      };
+    });
+}
+
+/** Counts the work segments that the rider never started. Only bundled workouts are known. */
+function countUnriddenIntervals({ workoutId, laps }: RideSummary): number {
+  const segments = findBundledWorkout(workoutId ?? '')?.segments ?? [];
+  const riddenIndexes = new Set(
+    laps.filter(({ segment }) => segment.role === 'work').map(({ segment }) => segment.index),
+  );
+  const workCount = segments.filter(({ role }) => role === 'work').length;
+  return laps.length === 0 ? 0 : Math.max(0, workCount - riddenIndexes.size);
+}
+
+/** Returns the FTP that the ride proves, if that is clearly above the FTP it was ridden with. */
+function inferHigherFtp({ bestPowersW, durationSec, npW, ftpW }: RideSummary): number | null {
+  const estimateW =
+    (bestPowersW[BEST_POWER_DURATIONS_SEC.indexOf(1200)] ?? 0) * FTP_FRACTION_OF_20_MINUTES;
+  if (estimateW > ftpW * MIN_FTP_EXCESS) return Math.round(estimateW);
+  return durationSec >= 3600 && npW !== null && npW > ftpW * MAX_PLAUSIBLE_HOUR_IF
+    ? Math.round(npW / MIN_FTP_EXCESS)
+    : null;
+}
+
+/** Derives the figures that the strengths, faults and next step share. */
+export function deriveRideFacts(evidence: RideEvidence) {
+  const { ride, baseline } = evidence;
+  const hasPower = ride.npW !== null && !ride.isTssEstimated;
+  const efficiencyFactor = hasPower && ride.npW && ride.avgHr ? ride.npW / ride.avgHr : null;
+  const earlierFactors = baseline.similarEfficiencyFactors;
+  const usualEfficiencyFactor =
+    earlierFactors.length >= 2
+      ? earlierFactors.reduce((sum, factor) => sum + factor) / earlierFactors.length
+      : null;
+  const isRampTest = ride.workoutId === RAMP_TEST_PROGRAM.id;
+  return {
+    ...evidence,
+    hasPower,
+    efficiencyFactor,
+    usualEfficiencyFactor,
+    efficiencyChange:
+      efficiencyFactor && usualEfficiencyFactor ? efficiencyFactor / usualEfficiencyFactor - 1 : 0,
+    intervals: hasPower ? listIntervalResults(ride) : [],
+    unriddenIntervalCount: countUnriddenIntervals(ride),
+    isEasyWorkout: ride.workoutCategory === 'recovery' || ride.workoutCategory === 'z2',
+    isRampTest,
+    testedFtpW: calculateRampTestFtp(ride),
+    inferredFtpW: hasPower && !isRampTest ? inferHigherFtp(ride) : null,
+  };
+}
+export type RideFacts = ReturnType<typeof deriveRideFacts>;
+
+/** The highest intensity factor at which an easy workout still serves its purpose. */
+const MAX_EASY_IF = { recovery: 0.6, z2: 0.78 };
+
+export function isEasyWorkoutOverdone({ ride, hasPower }: RideFacts): boolean {
+  const category = ride.workoutCategory;
+  return (
+    hasPower &&
+    (category === 'recovery' || category === 'z2') &&
+    ride.intensityFactor! > MAX_EASY_IF[category]
+  );
+}
