@@ -1,15 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
+import { sortNewestFirst } from '@/domain/ride/rideOrder';
 import type { RideList, RideRepository } from './rideRepository';
 import type { RideEntry } from './rideRows';
 import type { RideTables } from './rideTables';
-
-function sortNewestFirst<T>(items: T[], getStartedAt: (item: T) => string): T[] {
-  return items
-    .map((item) => ({ item, startedAtMs: Date.parse(getStartedAt(item)) }))
-    .sort((a, b) => b.startedAtMs - a.startedAtMs)
-    .map(({ item }) => item);
-}
 
 function buildRideList(entries: RideEntry[]): RideList {
   const listRideIds = (kind: RideEntry['kind']) =>

@@ -6,7 +6,7 @@ import type { PlayerInput } from '@/domain/player/playerReducer';
 import { createPlayerState, type PlayerState } from '@/domain/player/playerState';
 import type { SampleLog } from '@/domain/player/sampleLog';
 import { selectRideHeader } from '@/domain/player/selectors';
-import type { RideSummary, Sample, SyncFields } from '@/domain/ride/ride';
+import type { RideSummary, Sample } from '@/domain/ride/ride';
 import { summarizeRide } from '@/domain/ride/summarizeRide';
 import type { UnfinishedRide } from '@/storage/rides/rideRepository';
 import { createIdleRide, emitRideEvents, selectLiveRide } from './liveRide';
@@ -21,8 +21,8 @@ import { type RideDependencies, type RideSession, startRideSession } from './rid
 interface RideControllerOptions extends RideDependencies {
   createRideId: () => string;
   getMaxHr: () => number | null;
-  /** Returns the owner and sync state for a ride that is being saved. */
-  getSyncFields: () => Partial<SyncFields>;
+  /** Stores a finished ride in `repository`, for the signed-in account if there is one. */
+  storeRide: (summary: RideSummary, samples: readonly Sample[]) => Promise<void>;
 }
 
 export function createRideController(options: RideControllerOptions): RideController {
@@ -116,7 +116,7 @@ export function createRideController(options: RideControllerOptions): RideContro
       if (!savedSession || !summary) return;
       savedSession.setWritingEnabled(false);
       try {
-        await repository.saveRide(summary, samples, options.getSyncFields());
+        await options.storeRide(summary, samples);
       } catch (error) {
         savedSession.setWritingEnabled(session === savedSession);
         throw error;

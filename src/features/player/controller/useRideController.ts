@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { getDeviceManager } from '@/features/devices/useDeviceManager';
+import { getRideSync } from '@/features/sync/useRideSync';
 import { startBackgroundExecution } from '@/services/background/backgroundExecution';
 import { getRideRepository } from '@/services/rideStorage';
 import { defineSingleton, useServices } from '@/services/services';
@@ -15,7 +16,7 @@ export const getRideController = defineSingleton((services) => {
     repository: getRideRepository(services),
     createRideId: randomUUID,
     getMaxHr: () => useProfileStore.getState().maxHr,
-    getSyncFields: () => ({}),
+    storeRide: (summary, samples) => getRideSync(services).saveRide(summary, samples),
   });
 
   let stopBackgroundExecution: (() => void) | null = null;

@@ -1,0 +1,1 @@
+export { RideDetailScreen as default } from '@/features/history/detail/RideDetailScreen';

@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { IconButton } from '@/components/ui/Button';
+import { QueryStatus } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useToday } from '@/services/useToday';
+import { DeleteRideSheet } from '../DeleteRideSheet';
+import type { HistoryRide } from '../list/historyItems';
+import { formatRideStart } from '../rideText';
+import { StorageErrorView } from '../StorageErrorView';
+import { useHistoryRides } from '../useHistoryRides';
+import { RideDetails } from './RideDetails';
+
+export function RideDetailScreen() {
+  const { rideId } = useLocalSearchParams<{ rideId: string }>();
+  const today = useToday();
+  const { rides, deviceQuery, accountQuery } = useHistoryRides();
+  const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
+  const ride = rides.find(({ id }) => id === rideId);
+
+  function renderContent() {
+    if (ride) return <RideDetails key={rideId} listedRide={ride} />;
+    if (deviceQuery.isError)
+      return <StorageErrorView title="Could not load this ride" onRetry={deviceQuery.refetch} />;
+    if (deviceQuery.isPending || accountQuery.isFetching || accountQuery.isError) {
+      return <QueryStatus query={accountQuery} subject="this ride" />;
+    }
+    return (
+      <StatusView
+        icon={SearchX}
+        title="This ride is not here"
+        message="It was deleted on this device, or belongs to an account that is not connected."
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={ride?.workoutName ?? 'Ride'}
+      subtitle={ride && formatRideStart(ride, today)}
+      backHref="/history"
+      maxWidth="wide"
+      actions={
+        ride && (
+          <IconButton label="Delete ride" icon={Trash} onPress={() => setRideToDelete(ride)} />
+        )
+      }
+    >
+      {renderContent()}
+      {rideToDelete && (
+        <DeleteRideSheet
+          ride={rideToDelete}
+          onClose={() => setRideToDelete(null)}
+          onDeleted={() => navigateBack('/history')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
+import { QueryStatus } from '@/components/ui/QueryView';
+import { LoadingView } from '@/components/ui/StatusView';
+import { rideEndpoints } from '@/domain/contract/rides';
+import { convertToSamples } from '@/domain/ride/sampleColumns';
+import { SaveRideFileButton } from '@/features/exports/SaveRideFileButton';
+import { UploadCard } from '@/features/sync/UploadCard';
+import { useRideRepository } from '@/services/rideStorage';
+import { useEndpointQuery } from '@/services/useEndpoint';
+import { useCurrentUserId } from '@/storage/sessionStore';
+import type { HistoryRide } from '../list/historyItems';
+import { RideReport } from '../report/RideReport';
+import { SavedEffortCard } from '../report/SavedEffortCard';
+import { StorageErrorView } from '../StorageErrorView';
+
+// Samples are large, so they are dropped from the cache when the screen closes.
+const UNCACHED_QUERY = { gcTime: 0, structuralSharing: false, meta: { isPersisted: false } };
+
+/** Reads the ride from this device, or from the account if this device lacks a readable copy. */
+export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
+  const repository = useRideRepository();
+  const userId = useCurrentUserId();
+  const { id: rideId, ownerUserId, syncState, tss } = listedRide;
+  const deviceQuery = useQuery({
+    queryKey: ['device', 'ride', rideId],
+    queryFn: () => repository.getRide(rideId),
+    staleTime: 'static',
+    ...UNCACHED_QUERY,
+  });
+  const needsAccount =
+    !deviceQuery.isPending && !deviceQuery.data && ownerUserId === userId && syncState === 'synced';
+  const accountQuery = useEndpointQuery(
+    rideEndpoints.getRide,
+    { params: { rideId } },
+    { enabled: needsAccount, ...UNCACHED_QUERY },
+  );
+
+  const accountData = accountQuery.data;
+  const details =
+    deviceQuery.data ??
+    (accountData && { ride: accountData.ride, samples: convertToSamples(accountData.samples) });
+  if (!details) {
+    if (needsAccount) return <QueryStatus query={accountQuery} subject="this ride" />;
+    if (deviceQuery.isPending) return <LoadingView label="Loading this ride…" />;
+    return <StorageErrorView title="Could not load this ride" onRetry={deviceQuery.refetch} />;
+  }
+
+  // The list is kept current, and a new effort rating can change an estimated TSS.
+  const ride = { ...details.ride, tss };
+  return (
+    <RideReport
+      ride={ride}
+      samples={details.samples}
+      actions={
+        <>
+          <UploadCard ride={listedRide} />
+          <SaveRideFileButton ride={ride} samples={details.samples} />
+        </>
+      }
+    >
+      <SavedEffortCard ride={{ ...ride, ownerUserId }} />
+    </RideReport>
+  );
+}

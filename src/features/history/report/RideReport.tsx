@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { RideChart } from '@/components/charts/RideChart';
+import { Card } from '@/components/ui/Card';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { RAMP_TEST_PROGRAM } from '@/domain/player/rampTest';
+import type { RideSummary, Sample } from '@/domain/ride/ride';
+import { useIsWide } from '@/theme/useIsWide';
+import { BestPowerCard } from './BestPowerCard';
+import { IntervalTableCard } from './IntervalTableCard';
+import { RampTestCard } from './RampTestCard';
+import { RideLoadCard, RideTotalsCard } from './RideFigureCards';
+import { ZoneTimeCard } from './ZoneTimeCard';
+
+interface RideReportProps {
+  ride: RideSummary;
+  samples: readonly Sample[];
+  /** Cards that follow the headline figures. */
+  children: ReactNode;
+  /** Cards and buttons at the end. */
+  actions?: ReactNode;
+}
+
+/** The figures of one ride, as Summary and Ride detail both show them. */
+export function RideReport({ ride, samples, children, actions }: RideReportProps) {
+  const chartHeight = useIsWide() ? 200 : 130;
+  return (
+    <TwoColumns
+      first={
+        <>
+          {ride.workoutId === RAMP_TEST_PROGRAM.id && <RampTestCard ride={ride} />}
+          <RideLoadCard ride={ride} />
+          {samples.length > 0 && (
+            <Card>
+              <RideChart laps={ride.laps} samples={samples} ftpW={ride.ftpW} height={chartHeight} />
+            </Card>
+          )}
+          <RideTotalsCard ride={ride} />
+          {children}
+        </>
+      }
+      second={
+        <>
+          <ZoneTimeCard timeInZoneSec={ride.timeInZoneSec} />
+          <BestPowerCard ride={ride} />
+          <IntervalTableCard laps={ride.laps} />
+          {actions}
+        </>
+      }
+    />
+  );
+}

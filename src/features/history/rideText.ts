@@ -1,0 +1,33 @@
+import dayjs from 'dayjs';
+import { countDaysBetween, getWeekStartDate, type LocalDate, shiftDate } from '@/domain/calendar';
+import type { RideSummary } from '@/domain/ride/ride';
+
+function formatDate(date: LocalDate, today: LocalDate, template: string): string {
+  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? template : `${template} YYYY`);
+}
+
+/** Formats as `Today, 18:05` or `Mon 4 Jan, 18:05`. */
+export function formatRideStart(
+  ride: Pick<RideSummary, 'startedAt' | 'localDate'>,
+  today: LocalDate,
+): string {
+  const { startedAt, localDate } = ride;
+  const dayText =
+    ['Today', 'Yesterday'][countDaysBetween(localDate, today)] ??
+    formatDate(localDate, today, 'ddd D MMM');
+  return `${dayText}, ${dayjs(startedAt).format('HH:mm')}`;
+}
+
+/** Formats as `This week` or `21 Dec – 27 Dec`. */
+export function formatWeekTitle(weekStartDate: LocalDate, today: LocalDate): string {
+  const ageInWeeks = countDaysBetween(weekStartDate, getWeekStartDate(today)) / 7;
+  return (
+    ['This week', 'Last week'][ageInWeeks] ??
+    `${dayjs(weekStartDate).format('D MMM')} – ${formatDate(shiftDate(weekStartDate, 6), today, 'D MMM')}`
+  );
+}
+
+/** Formats as `74`, or `≈74` for an estimate. */
+export function formatTss({ tss, isTssEstimated }: Pick<RideSummary, 'tss' | 'isTssEstimated'>) {
+  return tss === null ? null : `${isTssEstimated ? '≈' : ''}${Math.round(tss)}`;
+}
