@@ -1,3 +1,26 @@
+CREATE TABLE "analyses" (
+	"ride_id" uuid PRIMARY KEY NOT NULL,
+	"signals" json NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_exchanges" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chat_exchanges_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"question" text NOT NULL,
+	"reply" text NOT NULL,
+	"is_urgent" boolean DEFAULT false NOT NULL,
+	"links" json DEFAULT '[]'::json NOT NULL,
+	"suggestions" json DEFAULT '[]'::json NOT NULL,
+	"proposal" json,
+	"is_applied" boolean DEFAULT false NOT NULL,
+	"topic" json NOT NULL,
+	CONSTRAINT "chat_exchanges_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"provider" text NOT NULL,
@@ -32,6 +55,17 @@ CREATE TABLE "entitlements" (
 	"source" text,
 	"occurred_at" timestamp with time zone,
 	CONSTRAINT "entitlements_customer_reference_unique" UNIQUE("customer_reference")
+);
+--> statement-breakpoint
+CREATE TABLE "exported_entries" (
+	"user_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"athlete_id" text NOT NULL,
+	"entry_key" text NOT NULL,
+	"is_planned" boolean NOT NULL,
+	"date" date NOT NULL,
+	"remote_id" text,
+	CONSTRAINT "exported_entries_user_id_provider_athlete_id_entry_key_pk" PRIMARY KEY("user_id","provider","athlete_id","entry_key")
 );
 --> statement-breakpoint
 CREATE TABLE "ride_samples" (
@@ -99,11 +133,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_external_athlete_id_unique" UNIQUE("external_athlete_id")
 );
 --> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_ride_id_rides_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."rides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exported_entries" ADD CONSTRAINT "exported_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_samples" ADD CONSTRAINT "ride_samples_ride_id_rides_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."rides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_ride_id_rides_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."rides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "chat_exchanges_user_id_sequence_index" ON "chat_exchanges" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "connections_provider_athlete_id_index" ON "connections" USING btree ("provider","athlete_id");--> statement-breakpoint
 CREATE INDEX "rides_user_id_local_date_index" ON "rides" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "rides_user_id_started_at_id_index" ON "rides" USING btree ("user_id","started_at","id");--> statement-breakpoint
