@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router/react-navigation';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useBottomClearance } from '@/components/navigation/useBottomClearance';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Flex';
+import { Screen } from '@/components/ui/Screen';
+import { StatusView } from '@/components/ui/StatusView';
+import type { Workout } from '@/domain/workout/workout';
+import { useOwnWorkouts } from '@/features/imports/ownWorkouts';
+import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
+import { GUTTER } from '@/theme/tokens';
+import { useIsWide } from '@/theme/useIsWide';
+import { LibraryControls } from './list/LibraryControls';
+import { INITIAL_FILTER, selectWorkouts } from './list/libraryFilter';
+import { ROW_MARGIN, WorkoutRow } from './list/WorkoutRow';
+
+export function LibraryScreen() {
+  const columnCount = useIsWide() ? 3 : 1;
+  const bottomClearance = useBottomClearance();
+  const ownWorkouts = useOwnWorkouts((state) => state.workouts);
+  const [filter, setFilter] = useState(INITIAL_FILTER);
+  // As a key, this clears the text that the search field holds.
+  const [resetCount, setResetCount] = useState(0);
+  const listRef = useRef<FlashListRef<Workout>>(null);
+  useScrollToTop(listRef);
+  const workouts = selectWorkouts(ownWorkouts, filter);
+
+  function resetFilter() {
+    setFilter(INITIAL_FILTER);
+    setResetCount(resetCount + 1);
+  }
+
+  return (
+    <Screen title="Library" maxWidth="wide" isScrollable={false}>
+      <Column fill style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={workouts}
+          numColumns={columnCount}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <WorkoutRow workout={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: GUTTER - ROW_MARGIN,
+            paddingBottom: bottomClearance,
+          }}
+          ListHeaderComponent={
+            <Column gap="md" style={styles.header}>
+              <InterruptedRideBanner />
+              <LibraryControls
+                key={resetCount}
+                filter={filter}
+                matchCount={workouts.length}
+                hasOwnWorkouts={ownWorkouts.length > 0}
+                onChange={(changes) => setFilter((current) => ({ ...current, ...changes }))}
+              />
+            </Column>
+          }
+          ListEmptyComponent={
+            <StatusView
+              icon={SearchX}
+              title="No workouts match"
+              message="Try another name, category or duration."
+            >
+              <Button label="Reset filters" onPress={resetFilter} />
+            </StatusView>
+          }
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -GUTTER },
+  header: { paddingHorizontal: ROW_MARGIN },
+});
