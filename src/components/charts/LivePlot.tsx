@@ -3,31 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import type { Sample } from '@/domain/ride/ride';
 import { AXIS_HEIGHT, AxisLabels } from './AxisLabels';
 import { ChartCursor } from './ChartCursor';
-import { findCeilingPct, type ChartProfile } from './geometry/chartProfile';
+import type { ChartProfile } from './geometry/chartProfile';
 import {
   buildDetailedShapes,
   buildSegmentShapes,
   buildTraceShapes,
   findReference,
 } from './geometry/profileShapes';
-import { clampToRange, type Range } from './geometry/scale';
+import { clampToRange } from './geometry/scale';
 import type { Size } from './geometry/shapes';
 import { buildTimeLabels } from './geometry/timeAxis';
-import { createViewport, type Viewport } from './geometry/viewport';
-import { calculateWindowStart } from './geometry/zoomWindow';
+import type { Viewport } from './geometry/viewport';
+import {
+  calculateWindowStart,
+  createCanvasViewport,
+  type LiveProgress,
+} from './geometry/zoomWindow';
 import { ReferenceLabel } from './ReferenceLabel';
 import { ChartSurface } from './surface/ChartSurface';
 import { SvgSurface } from './surface/SvgSurface';
 import { useChartColors } from './useChartColors';
-
-/** The owner of a live plot builds a new profile before `recentSamples` exceeds this length. */
-export const MAX_RECENT_SAMPLE_COUNT = 60;
-
-export interface LiveProgress {
-  profile: ChartProfile;
-  /** The samples since `profile` was built. The cursor is at their end. */
-  recentSamples: readonly Sample[];
-}
 
 interface LayerProps {
   profile: ChartProfile;
@@ -62,16 +57,6 @@ function RecentTraceLayer({ profile, viewport, recentSamples }: LayerProps & Liv
       <SvgSurface shapes={shapes} width={viewport.width} height={viewport.height} />
     </View>
   );
-}
-
-/** Returns a viewport that covers every position of the window until the next profile. */
-function createCanvasViewport(profile: ChartProfile, windowSec: number, { width, height }: Size) {
-  const { timeline, durationSec } = profile;
-  const canvasSec = windowSec < durationSec ? windowSec + MAX_RECENT_SAMPLE_COUNT : windowSec;
-  const startSec = calculateWindowStart(timeline.length, windowSec, durationSec);
-  const timeRange: Range = [startSec, startSec + canvasSec];
-  const canvasSize = { width: Math.round((width * canvasSec) / windowSec), height };
-  return createViewport(timeRange, findCeilingPct(profile, timeRange), canvasSize);
 }
 
 interface LivePlotProps extends LiveProgress, Size {

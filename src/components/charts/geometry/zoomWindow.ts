@@ -1,5 +1,18 @@
+import type { Sample } from '@/domain/ride/ride';
 import type { Segment } from '@/domain/workout/workout';
+import { findCeilingPct, type ChartProfile } from './chartProfile';
 import { clampToRange, type Range } from './scale';
+import type { Size } from './shapes';
+import { createViewport } from './viewport';
+
+/** The owner of a live plot builds a new profile before `recentSamples` exceeds this length. */
+export const MAX_RECENT_SAMPLE_COUNT = 60;
+
+export interface LiveProgress {
+  profile: ChartProfile;
+  /** The samples since `profile` was built. The cursor is at their end. */
+  recentSamples: readonly Sample[];
+}
 
 const ZOOM_DURATION_RANGE_SEC: Range = [180, 720];
 const SHORTEST_SEGMENT_WIDTH = 18;
@@ -17,4 +30,18 @@ export function calculateZoomDuration(segments: readonly Segment[], width: numbe
 export function calculateWindowStart(cursorSec: number, windowSec: number, totalSec: number) {
   const startSec = Math.round(cursorSec - windowSec * CURSOR_FRACTION);
   return clampToRange(startSec, [0, totalSec - windowSec]);
+}
+
+/** Returns a viewport that covers every position of the window until the next profile. */
+export function createCanvasViewport(
+  profile: ChartProfile,
+  windowSec: number,
+  { width, height }: Size,
+) {
+  const { timeline, durationSec } = profile;
+  const canvasSec = windowSec < durationSec ? windowSec + MAX_RECENT_SAMPLE_COUNT : windowSec;
+  const startSec = calculateWindowStart(timeline.length, windowSec, durationSec);
+  const timeRange: Range = [startSec, startSec + canvasSec];
+  const canvasSize = { width: Math.round((width * canvasSec) / windowSec), height };
+  return createViewport(timeRange, findCeilingPct(profile, timeRange), canvasSize);
 }

@@ -1,0 +1,1 @@
+export { PreRideCheckScreen as default } from '@/features/player/PreRideCheckScreen';

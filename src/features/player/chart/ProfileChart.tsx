@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChartFrame } from '@/components/charts/ChartFrame';
+import type { Size } from '@/components/charts/geometry/shapes';
+import { calculateZoomDuration } from '@/components/charts/geometry/zoomWindow';
+import { LivePlot } from '@/components/charts/LivePlot';
+import { Column } from '@/components/ui/Flex';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRideState } from '../controller/useRideController';
+import { usePlayerLayout } from '../layout/playerLayout';
+import { createLiveProgressSelector } from './liveProgress';
+
+function LivePlots({ isZoomed, width, height }: Size & { isZoomed: boolean }) {
+  const { gap, stripHeight } = usePlayerLayout();
+  const [selectProgress] = useState(createLiveProgressSelector);
+  const progress = useRideState(selectProgress);
+  const segments = useRideState((state) => state.segments);
+  const totalSec = progress.profile.durationSec;
+  const zoomSec = Math.min(calculateZoomDuration(segments, width), totalSec);
+  return (
+    <Column style={{ gap }}>
+      <LivePlot
+        {...progress}
+        isDetailed
+        windowSec={isZoomed ? zoomSec : totalSec}
+        width={width}
+        height={height - gap - stripHeight}
+      />
+      <LivePlot
+        {...progress}
+        isDetailed={false}
+        windowSec={isZoomed ? totalSec : zoomSec}
+        width={width}
+        height={stripHeight}
+      />
+    </Column>
+  );
+}
+
+interface ProfileChartProps {
+  /** Whether the large plot is the zoomed one and the strip shows the whole workout. */
+  isZoomed: boolean;
+  onSwap: () => void;
+}
+
+export function ProfileChart({ isZoomed, onSwap }: ProfileChartProps) {
+  const segment = useRideState((state) => state.segment);
+  const segmentCount = useRideState((state) => state.segments.length);
+  const summary = `Workout profile, segment ${segment.index + 1} of ${segmentCount}: ${segment.label}`;
+  return (
+    <Touchable
+      testID="profile-chart"
+      aria-label={`${summary}. ${isZoomed ? 'Show the whole workout' : 'Zoom in'}`}
+      onPress={onSwap}
+      style={styles.chart}
+    >
+      <ChartFrame>{(size) => <LivePlots isZoomed={isZoomed} {...size} />}</ChartFrame>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { flex: 1 } });

@@ -1,0 +1,103 @@
+import { layOutSegments } from '@/components/charts/geometry/blocks';
+import { buildLiveProfile, type ChartProfile } from '@/components/charts/geometry/chartProfile';
+import type { Timeline } from '@/components/charts/geometry/trace';
+import {
+  MAX_RECENT_SAMPLE_COUNT,
+  type LiveProgress,
+} from '@/components/charts/geometry/zoomWindow';
+import type { Sample } from '@/domain/ride/ride';
+import type { Segment } from '@/domain/workout/workout';
+import type { LiveRide } from '../controller/rideController';
+
+/** The axis of a free ride grows in steps of this length, and stays at least half a step ahead. */
+const FREE_RIDE_AXIS_STEP_SEC = 1200;
+
+/** Arranges the samples by workout second. Where a second was ridden twice, the later visit counts. */
+function buildWorkoutTimeline({
+  segments,
+  segment,
+  laps,
+  lapStartT,
+  elapsedSec,
+  samples,
+}: LiveRide): Timeline {
+  const blocks = layOutSegments(segments);
+  const currentLap = { segment, startT: lapStartT, durationSec: elapsedSec - lapStartT };
+  // A lap plays a whole segment or its rest, so positions are measured from the segment's end.
+  let limitSec = blocks[segment.index]!.endSec - segment.durationSec + currentLap.durationSec;
+  const timeline = new Array<Sample | undefined>(limitSec).fill(undefined);
+  for (const lap of [...laps, currentLap].reverse()) {
+    const block = blocks[lap.segment.index]!;
+    if (block.startSec >= limitSec) continue;
+    limitSec = Math.min(block.endSec - lap.segment.durationSec, limitSec - lap.durationSec);
+    for (let offsetSec = 0; offsetSec < lap.durationSec; offsetSec++) {
+      timeline[limitSec + offsetSec] = samples[lap.startT + offsetSec];
+    }
+  }
+  return timeline;
+}
+
+/** The segment of a free ride lasts 24 hours; the chart shows its start, at the manual target. */
+function createFreeRideSegment({ segment, elapsedSec, manualTargetW, ftpW }: LiveRide): Segment {
+  const stepCount = Math.ceil(elapsedSec / FREE_RIDE_AXIS_STEP_SEC + 0.5);
+  const ftpPct = ((manualTargetW ?? 0) * 100) / ftpW;
+  return {
+    ...segment,
+    durationSec: stepCount * FREE_RIDE_AXIS_STEP_SEC,
+    startPct: ftpPct,
+    endPct: ftpPct,
+    isFreeRide: false,
+  };
+}
+
+function buildProfile(ride: LiveRide): ChartProfile {
+  const progress = {
+    ...ride,
+    segmentIndex: ride.segment.index,
+    timeline: buildWorkoutTimeline(ride),
+  };
+  if (ride.mode !== 'free_ride') return buildLiveProfile(progress);
+  return {
+    ...buildLiveProfile({ ...progress, segments: [createFreeRideSegment(ride)] }),
+    highlightRange: null,
+  };
+}
+
+const PROFILE_INPUTS = [
+  'samples',
+  'segments',
+  'segment',
+  'lapStartT',
+  'difficultyPct',
+  'manualTargetW',
+] as const;
+
+/**
+ * Returns a memoizing selector. It builds a new profile only when the targets or the segment
+ * change, or after `MAX_RECENT_SAMPLE_COUNT` seconds; in between, only `recentSamples` grows.
+ */
+export function createLiveProgressSelector() {
+  let cache: { profileRide: LiveRide; elapsedSec: number; progress: LiveProgress } | undefined;
+
+  return (ride: LiveRide): LiveProgress => {
+    const { elapsedSec, samples } = ride;
+    if (!cache || isProfileStale(cache.profileRide, ride)) {
+      cache = {
+        profileRide: ride,
+        elapsedSec,
+        progress: { profile: buildProfile(ride), recentSamples: [] },
+      };
+    } else if (cache.elapsedSec !== elapsedSec) {
+      const recentSamples = samples.slice(cache.profileRide.elapsedSec, elapsedSec);
+      cache = { ...cache, elapsedSec, progress: { ...cache.progress, recentSamples } };
+    }
+    return cache.progress;
+  };
+}
+
+function isProfileStale(profileRide: LiveRide, ride: LiveRide): boolean {
+  return (
+    ride.elapsedSec - profileRide.elapsedSec > MAX_RECENT_SAMPLE_COUNT ||
+    PROFILE_INPUTS.some((fieldName) => ride[fieldName] !== profileRide[fieldName])
+  );
+}

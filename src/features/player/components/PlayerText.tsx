@@ -1,0 +1,45 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { MISSING_VALUE } from '@/components/ui/Figure';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/theme/palettes';
+import type { RideState } from '../controller/rideController';
+import { useRideState } from '../controller/useRideController';
+import { fitFontSize } from '../layout/playerLayout';
+
+/** The player cannot scroll, so its text is one line and follows the system size only this far. */
+const MAX_FONT_SCALE = 1.15;
+
+export function PlayerText(props: ComponentProps<typeof Text>) {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
+export type ValueSelector = (state: RideState) => string | number | null;
+
+interface LiveDigitsProps {
+  selectValue: ValueSelector;
+  maxFontSize: number;
+  maxWidth: number;
+  tone?: Tone;
+  testID: string;
+}
+
+/** One large number. It is the only component that renders when that number changes. */
+export function LiveDigits({ selectValue, maxFontSize, maxWidth, tone, testID }: LiveDigitsProps) {
+  const value = useRideState(selectValue);
+  const text = String(value ?? MISSING_VALUE);
+  const fontSize = fitFontSize(text, maxFontSize, maxWidth);
+  return (
+    <Text
+      testID={testID}
+      variant="metric"
+      tone={value === null ? 'secondary' : tone}
+      allowFontScaling={false}
+      style={[styles.digits, { fontSize, lineHeight: Math.round(maxFontSize * 1.08) }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { includeFontPadding: false } });

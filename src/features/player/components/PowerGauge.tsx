@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { useRideState } from '../controller/useRideController';
+import { usePlayerLayout } from '../layout/playerLayout';
+import { BAND_WIDTH_PCT, calculateNeedlePct, classifyNeedle } from '../powerGauge';
+
+const NEEDLE_WIDTH = 6;
+
+function Needle({ color }: { color: string }) {
+  const needlePct = useRideState(calculateNeedlePct);
+  return <View style={[styles.needle, { backgroundColor: color, left: `${needlePct ?? 0}%` }]} />;
+}
+
+export function PowerGauge() {
+  const { colors } = useTheme();
+  const { isSpacious } = usePlayerLayout();
+  const position = useRideState((state) => {
+    const needlePct = calculateNeedlePct(state);
+    return needlePct === null ? null : classifyNeedle(needlePct);
+  });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={position ? `Power is ${position} target` : 'No power to compare with a target'}
+      style={[
+        styles.track,
+        { height: isSpacious ? SPACE.lg : SPACE.sm, backgroundColor: colors.track },
+      ]}
+    >
+      <View
+        style={[styles.band, { backgroundColor: position === 'on' ? colors.accent : colors.track }]}
+      />
+      {position && <Needle color={position === 'on' ? colors.text : colors.warning} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { alignItems: 'center', marginVertical: SPACE.xs, borderRadius: RADIUS.pill },
+  band: { flex: 1, width: `${BAND_WIDTH_PCT}%`, borderRadius: RADIUS.pill },
+  needle: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    bottom: -SPACE.xs,
+    width: NEEDLE_WIDTH,
+    marginLeft: -NEEDLE_WIDTH / 2,
+    borderRadius: RADIUS.pill,
+  },
+});
