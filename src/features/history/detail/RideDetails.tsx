@@ -3,6 +3,7 @@ import { QueryStatus } from '@/components/ui/QueryView';
 import { LoadingView } from '@/components/ui/StatusView';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { convertToSamples } from '@/domain/ride/sampleColumns';
+import { AnalysisCard } from '@/features/analysis/AnalysisCard';
 import { SaveRideFileButton } from '@/features/exports/SaveRideFileButton';
 import { UploadCard } from '@/features/sync/UploadCard';
 import { useRideRepository } from '@/services/rideStorage';
@@ -27,8 +28,8 @@ export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
     staleTime: 'static',
     ...UNCACHED_QUERY,
   });
-  const needsAccount =
-    !deviceQuery.isPending && !deviceQuery.data && ownerUserId === userId && syncState === 'synced';
+  const isInAccount = ownerUserId === userId && syncState === 'synced';
+  const needsAccount = isInAccount && !deviceQuery.isPending && !deviceQuery.data;
   const accountQuery = useEndpointQuery(
     rideEndpoints.getRide,
     { params: { rideId } },
@@ -57,8 +58,8 @@ export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
           <SaveRideFileButton ride={ride} samples={details.samples} />
         </>
       }
-    >
-      <SavedEffortCard ride={{ ...ride, ownerUserId }} />
-    </RideReport>
+      effortCard={<SavedEffortCard ride={{ ...ride, ownerUserId }} />}
+      analysisCard={<AnalysisCard rideId={rideId} isSynced={isInAccount} />}
+    />
   );
 }

@@ -14,14 +14,14 @@ import { ZoneTimeCard } from './ZoneTimeCard';
 interface RideReportProps {
   ride: RideSummary;
   samples: readonly Sample[];
-  /** Cards that follow the headline figures. */
-  children: ReactNode;
+  effortCard: ReactNode;
+  analysisCard?: ReactNode;
   /** Cards and buttons at the end. */
   actions?: ReactNode;
 }
 
 /** The figures of one ride, as Summary and Ride detail both show them. */
-export function RideReport({ ride, samples, children, actions }: RideReportProps) {
+export function RideReport({ ride, samples, effortCard, analysisCard, actions }: RideReportProps) {
   const chartHeight = useIsWide() ? 200 : 130;
   return (
     <TwoColumns
@@ -35,11 +35,12 @@ export function RideReport({ ride, samples, children, actions }: RideReportProps
             </Card>
           )}
           <RideTotalsCard ride={ride} />
-          {children}
+          {effortCard}
         </>
       }
       second={
         <>
+          {analysisCard}
           <ZoneTimeCard timeInZoneSec={ride.timeInZoneSec} />
           <BestPowerCard ride={ride} />
           <IntervalTableCard laps={ride.laps} />

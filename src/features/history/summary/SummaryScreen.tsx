@@ -64,13 +64,14 @@ function FinishedRideScreen({ summary, samples }: FinishedRide) {
         ride={summary}
         samples={samples}
         actions={<SaveRideFileButton ride={summary} samples={samples} />}
-      >
-        {uploadedRide ? (
-          <SavedEffortCard ride={uploadedRide} />
-        ) : (
-          <EffortCard effortRating={summary.effortRating} onRate={controller.setEffortRating} />
-        )}
-      </RideReport>
+        effortCard={
+          uploadedRide ? (
+            <SavedEffortCard ride={uploadedRide} />
+          ) : (
+            <EffortCard effortRating={summary.effortRating} onRate={controller.setEffortRating} />
+          )
+        }
+      />
     </Screen>
   );
 }

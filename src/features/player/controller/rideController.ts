@@ -90,7 +90,7 @@ export interface RideOptions {
 /** A command that does not apply to the current state does nothing. */
 export interface RideController {
   store: StoreApi<RideState>;
-  events: Pick<Emitter<RideEvents>, 'on'>;
+  events: Emitter<RideEvents>;
   /** A current ride is not lost: it becomes an interrupted ride. */
   startRide: (options: RideOptions) => void;
   pauseRide: () => void;
