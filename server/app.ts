@@ -9,6 +9,7 @@ import { createApiRouter } from './http/apiRouter';
 import { createErrorHandler } from './http/errorHandler';
 import { createSecurityHeaders } from './http/securityHeaders';
 import { createWebAppRouter } from './http/webApp';
+import { adaptClient } from './jobs/jobQueue';
 import { createQueues, startWorkers } from './jobs/workers';
 import { createStravaClient } from './providers/strava/stravaClient';
 
@@ -40,16 +41,16 @@ function createRequestListener(context: ServerContext): Express {
 /** Migrates the database and starts the job workers. The caller binds `requestListener` to a port. */
 export async function createApp(dependencies: ServerDependencies) {
   const { settings, logger } = dependencies;
-  const db = openDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
+  const database = openDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
   const jobQueue = new PgBoss({
-    db: { executeSql: (text, values) => db.$client.query(text, values) },
+    db: adaptClient(database.pgClient),
     maintenanceIntervalSeconds: JOB_MAINTENANCE_INTERVAL_SEC,
   }).on('error', (error) => logger.warn({ err: error }, 'Job queue maintenance failed'));
 
   const rideService = createStravaClient(dependencies);
   const context: ServerContext = {
     ...dependencies,
-    db,
+    ...database,
     jobQueue,
     rideService,
     oauthProviders: [
@@ -63,12 +64,12 @@ export async function createApp(dependencies: ServerDependencies) {
 
   async function closeConnections() {
     await jobQueue.stop({ graceful: false });
-    await db.$client.end();
+    await database.pgClient.end();
   }
 
   const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
   try {
-    await migrateDatabase(db, settings.migrationsDirectory, async () => {
+    await migrateDatabase(database, settings.migrationsDirectory, async () => {
       await createQueues(await jobQueue.start(), jobs);
     });
   } catch (error) {

@@ -1,6 +1,6 @@
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Database } from './db/database';
+import type { DatabaseAccess } from './db/database';
 import type { OAuthProvider } from './providers/oauthProvider';
 import type { RideServiceClient } from './providers/rideServiceClient';
 import type { ServerSettings } from './settings';
@@ -19,8 +19,7 @@ export interface RidesChange {
 }
 
 /** The first parameter of every function that reads or writes server state. */
-export interface ServerContext extends ServerDependencies {
-  db: Database;
+export interface ServerContext extends ServerDependencies, DatabaseAccess {
   jobQueue: PgBoss;
   rideService: RideServiceClient;
   /** `rideService` and the providers of all features. */

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import cookieParser from 'cookie-parser';
-import express, { Router, type Request } from 'express';
+import express, { Router, type Request, type RequestHandler } from 'express';
 import { HttpError } from '@server/http/httpError';
 import { validateInput } from '@server/http/validation';
 import { faultsSchema, type Faults } from './devApi';
@@ -16,7 +16,20 @@ function readFaults(request: Request): Faults {
   return faultsSchema.safeParse(request.cookies[COOKIE_NAME]).data ?? faultsSchema.parse({});
 }
 
-/** Delays, drops or refuses API calls. The switches are a cookie, so each browser has its own. */
+/** Delays, drops or refuses requests. */
+export function createFaultInjector(getFaults: (request: Request) => Faults): RequestHandler {
+  return async (request, _response, next) => {
+    const { delayMs, isOffline, refusalStatus } = getFaults(request);
+    if (delayMs > 0) await sleep(delayMs, null, { ref: false });
+    if (isOffline) return void request.socket.destroy();
+    if (refusalStatus) {
+      throw new HttpError(CODE_BY_STATUS[refusalStatus], 'The simulator refused this request.');
+    }
+    next();
+  };
+}
+
+/** Keeps the switches in a cookie, so that each browser has its own. */
 export function createFaultsRouter(): Router {
   const router = Router().use(['/dev/faults', '/api'], cookieParser());
 
@@ -26,13 +39,5 @@ export function createFaultsRouter(): Router {
     response.cookie(COOKIE_NAME, faults, { sameSite: 'strict' }).json(faults);
   });
 
-  return router.use('/api', async (request, _response, next) => {
-    const { delayMs, isOffline, refusalStatus } = readFaults(request);
-    if (delayMs > 0) await sleep(delayMs, null, { ref: false });
-    if (isOffline) return void request.socket.destroy();
-    if (refusalStatus) {
-      throw new HttpError(CODE_BY_STATUS[refusalStatus], 'The simulator refused this request.');
-    }
-    next();
-  });
+  return router.use('/api', createFaultInjector(readFaults));
 }

@@ -17,7 +17,12 @@ export function matchConnection(userId: string, providerId: ProviderId) {
 }
 
 function decryptTokens({ settings }: ServerContext, connection: Connection): ProviderTokens {
-  return decryptJson(settings.tokenEncryptionKey, connection.encryptedTokens);
+  try {
+    return decryptJson(settings.tokenEncryptionKey, connection.encryptedTokens);
+  } catch {
+    // The row stays, so that restoring the key restores the connection.
+    throw new ProviderError('disconnected', 'TOKEN_ENCRYPTION_KEY does not decrypt stored tokens');
+  }
 }
 
 export async function findConnection(

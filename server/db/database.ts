@@ -1,12 +1,18 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { PoolConnectError } from './connectionError';
 
 /** The pool, or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export interface DatabaseAccess {
+  db: Database;
+  /** What `db` runs on, for libraries that write their own SQL. */
+  pgClient: Pool | PoolClient;
+}
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIGRATION_LOCK_ID = 0x6372616e6b;
@@ -18,6 +24,7 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // A lost connection emits `error` on its client, and on the pool too if the client was idle.
   // Without a listener, either event terminates the process.
@@ -25,22 +32,20 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost')),
   );
   pool.on('error', () => {});
-  return drizzle(pool, DRIZZLE_CONFIG);
+  return { db: drizzle(pool, DRIZZLE_CONFIG), pgClient: pool };
 }
 
 /** Runs `operation` on one connection. An open transaction already is one. */
 export async function runOnConnection<T>(
-  db: Database,
-  operation: (connection: Database) => Promise<T>,
+  { db, pgClient }: DatabaseAccess,
+  operation: (connection: DatabaseAccess) => Promise<T>,
 ): Promise<T> {
-  if (!('$client' in db && db.$client instanceof Pool)) return operation(db);
-  const client = await db.$client.connect().catch((error: Error) => {
-    throw new PoolConnectError(`Could not connect to the database: ${error.message}`, {
-      cause: error,
-    });
+  if (!(pgClient instanceof Pool)) return operation({ db, pgClient });
+  const client = await pgClient.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new PoolConnectError(`Could not connect to PostgreSQL: ${cause.message || cause.code}`);
   });
   try {
-    return await operation(drizzle(client, DRIZZLE_CONFIG));
+    return await operation({ db: drizzle(client, DRIZZLE_CONFIG), pgClient: client });
   } finally {
     client.release();
   }
@@ -48,17 +53,17 @@ export async function runOnConnection<T>(
 
 /** An advisory lock serializes processes that start together. */
 export function migrateDatabase(
-  db: Database,
+  database: DatabaseAccess,
   migrationsDirectory: string,
   migrateJobQueue: () => Promise<void>,
 ): Promise<void> {
-  return runOnConnection(db, async (connection) => {
-    await connection.execute(`select pg_advisory_lock(${MIGRATION_LOCK_ID})`);
+  return runOnConnection(database, async ({ db }) => {
+    await db.execute(`select pg_advisory_lock(${MIGRATION_LOCK_ID})`);
     try {
-      await migrate(connection, { migrationsFolder: migrationsDirectory });
+      await migrate(db, { migrationsFolder: migrationsDirectory });
       await migrateJobQueue();
     } finally {
-      await connection.execute(`select pg_advisory_unlock(${MIGRATION_LOCK_ID})`);
+      await db.execute(`select pg_advisory_unlock(${MIGRATION_LOCK_ID})`);
     }
   });
 }

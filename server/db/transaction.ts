@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { HttpError } from '../http/httpError';
-import { runOnConnection, type Database } from './database';
+import { runOnConnection, type DatabaseAccess } from './database';
 import { users } from './schema/users';
 
 /**
@@ -8,17 +8,17 @@ import { users } from './schema/users';
  * savepoint. Use it instead of `db.transaction`, which never returns its connection to the pool if
  * BEGIN fails.
  */
-export function runInTransaction<Context extends { db: Database }, T>(
+export function runInTransaction<Context extends DatabaseAccess, T>(
   context: Context,
   operation: (context: Context) => Promise<T>,
 ): Promise<T> {
-  return runOnConnection(context.db, (connection) =>
-    connection.transaction((db) => operation({ ...context, db })),
+  return runOnConnection(context, (connection) =>
+    connection.db.transaction((db) => operation({ ...context, ...connection, db })),
   );
 }
 
 /** A transaction that excludes every other one for `userId`, in all processes. It is re-entrant. */
-export function runWithRiderLock<Context extends { db: Database }, T>(
+export function runWithRiderLock<Context extends DatabaseAccess, T>(
   context: Context,
   userId: string,
   operation: (context: Context) => Promise<T>,

@@ -8,12 +8,14 @@ import type { ServerFeature } from '../feature';
 import { HttpError } from './httpError';
 import { getRouterMethod, type EndpointImplementation } from './implementEndpoint';
 import { createJsonBodyParser } from './jsonBody';
-import { createRateLimit } from './rateLimit';
+import { createBodyBudget, createRateLimit } from './rateLimit';
 import { validateRequest } from './validation';
 
 function getSession(response: Response): RiderSession | undefined {
   return response.locals.session as RiderSession | undefined;
 }
+
+const getUserId = (response: Response) => getSession(response)!.rider.id;
 
 function createAccessCheck(context: ServerContext, { access }: Endpoint): RequestHandler {
   return async (request, response, next) => {
@@ -36,9 +38,12 @@ function createEndpointHandler(
 export function createApiRouter(context: ServerContext, features: ServerFeature[]): Router {
   const { requestsPerMinute } = context.settings;
   const anonymousRateLimit = createRateLimit(requestsPerMinute.anonymous);
-  const riderRateLimit = createRateLimit(requestsPerMinute.rider, {
-    keyGenerator: (_request, response) => getSession(response)!.rider.id,
-  });
+  const riderLimits = [
+    createRateLimit(requestsPerMinute.rider, {
+      keyGenerator: (_request, response) => getUserId(response),
+    }),
+    createBodyBudget(getUserId),
+  ];
 
   const router = Router();
   router.use(compression(), (_request, response, next) => {
@@ -56,7 +61,7 @@ export function createApiRouter(context: ServerContext, features: ServerFeature[
     router[getRouterMethod(endpoint)](endpoint.path, [
       ...(endpoint.access === 'public'
         ? [anonymousRateLimit]
-        : [createAccessCheck(context, endpoint), riderRateLimit]),
+        : [createAccessCheck(context, endpoint), ...riderLimits]),
       ...(endpoint.body ? [createJsonBodyParser(endpoint)] : []),
       createEndpointHandler(context, implementation),
     ]);

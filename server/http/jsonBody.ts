@@ -25,6 +25,7 @@ function checkStructureSize(body: Buffer): void {
 export function createJsonBodyParser({ maxBodyBytes }: Endpoint): RequestHandler {
   return express.json({
     limit: maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+    inflate: false,
     verify: (_request, _response, body) => checkStructureSize(body),
   });
 }

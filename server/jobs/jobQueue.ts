@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
-import { sql } from 'drizzle-orm';
-import type { QueryResult } from 'pg';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import type PgBoss from 'pg-boss';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
 
 export interface JobDefinition<Data extends object = object> {
   name: string;
@@ -18,15 +16,13 @@ export interface JobDefinition<Data extends object = object> {
   timeoutSec?: number;
 }
 
-/** Lets pg-boss run its `$n`-parameterized statements in a Drizzle transaction. */
-function adaptDatabase(db: Database): PgBoss.Db {
+/** Lets pg-boss use the app's connections, and fail as any other query does. */
+export function adaptClient(pgClient: ServerContext['pgClient']): PgBoss.Db {
   return {
-    executeSql: async (text, values: unknown[]): Promise<QueryResult> => {
-      const chunks = text
-        .split(/\$(\d+)/)
-        .map((part, index) => (index % 2 ? sql.param(values[Number(part) - 1]) : sql.raw(part)));
-      return db.execute(sql.join(chunks));
-    },
+    executeSql: (text, values) =>
+      pgClient.query(text, values).catch((cause: Error) => {
+        throw new DrizzleQueryError(text, [], cause);
+      }),
   };
 }
 
@@ -35,13 +31,13 @@ function adaptDatabase(db: Database): PgBoss.Db {
  * only if the transaction commits.
  */
 export async function enqueueJob<Data extends object>(
-  { db, jobQueue }: ServerContext,
+  { pgClient, jobQueue }: ServerContext,
   job: JobDefinition<Data>,
   data: Data,
   delaySec = 0,
 ): Promise<void> {
   await jobQueue.send(job.name, data, {
-    db: adaptDatabase(db),
+    db: adaptClient(pgClient),
     startAfter: delaySec,
     singletonKey: hash('sha256', JSON.stringify(data)),
   });

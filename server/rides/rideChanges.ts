@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { countDaysBetween, MS_PER_DAY } from '@/domain/calendar';
 import type { EndpointResponse } from '@/domain/contract/endpoint';
 import type { AccountRideListItem, rideEndpoints } from '@/domain/contract/rides';
@@ -15,12 +15,11 @@ import { rides, rideSamples } from '../db/schema/rides';
 import type { Rider } from '../db/schema/users';
 import { runWithRiderLock } from '../db/transaction';
 import { HttpError } from '../http/httpError';
+import { calculateEndedAt, findDuplicates } from './duplicates';
 import { getRideWithSamples, matchRide, selectListItems } from './rideQueries';
 
 /** A head unit that has lost its clock dates rides from the FIT epoch, 1989-12-31. */
 const MIN_RIDE_DATE = '2000-01-01';
-/** Two recordings are of the same ride if they share more than this fraction of the longer one. */
-const MIN_DUPLICATE_OVERLAP = 0.5;
 
 function checkRideDate(context: ServerContext, { startedAt, localDate }: RideHeader): void {
   if (startedAt < MIN_RIDE_DATE || startedAt > getTimestamp(context, MS_PER_DAY)) {
@@ -35,29 +34,6 @@ function checkRideDate(context: ServerContext, { startedAt, localDate }: RideHea
       `body.header.localDate: ${localDate} is more than a day from startedAt ${startedAt}`,
     );
   }
-}
-
-/** Counts at most a day of pauses: the schema allows totals beyond the range of a date. */
-function calculateEndedAt({ startedAt, durationSec, pauses }: RideHeader): string {
-  const pausedMs = pauses.reduce((totalMs, pause) => totalMs + pause.durationSec * 1000, 0);
-  const elapsedMs = durationSec * 1000 + Math.min(pausedMs, MS_PER_DAY);
-  return new Date(Date.parse(startedAt) + elapsedMs).toISOString();
-}
-
-/** Manual entries have no `endedAt`, so they never match. */
-function findOverlappingRides(context: ServerContext, userId: string, header: RideHeader) {
-  const startedAt = sql`${header.startedAt}::timestamptz`;
-  const endedAt = sql`${calculateEndedAt(header)}::timestamptz`;
-  const overlap = sql`least(${rides.endedAt}, ${endedAt}) - greatest(${rides.startedAt}, ${startedAt})`;
-  const longerDuration = sql`greatest(${rides.endedAt} - ${rides.startedAt}, ${endedAt} - ${startedAt})`;
-  return selectListItems(context).where(
-    and(
-      eq(rides.userId, userId),
-      lt(rides.startedAt, endedAt),
-      gt(rides.startedAt, sql`${startedAt} - interval '2 days'`),
-      sql`${rides.endedAt} > ${startedAt} and ${overlap} > ${longerDuration} * ${MIN_DUPLICATE_OVERLAP}`,
-    ),
-  );
 }
 
 /** Stores rides whose figures the caller has calculated. A manual entry has no `samples`. */
@@ -81,10 +57,6 @@ export function insertRides(
   });
 }
 
-/**
- * An imported file is not stored if the account has another recording of the same ride. A ride
- * recorded in the app replaces an imported one, since only it has the workout's targets.
- */
 export function saveRide(
   context: ServerContext,
   rider: Rider,
@@ -98,14 +70,10 @@ export function saveRide(
     const [savedRide] = await selectListItems(transaction).where(matchRide(rider.id, header.id));
     if (savedRide) return { outcome: 'already_saved', ride: savedRide };
 
-    const duplicates =
-      samples.powerW.length > 0 ? await findOverlappingRides(transaction, rider.id, header) : [];
-    if (duplicates[0]) {
-      if (header.source === 'imported') return { outcome: 'duplicate', ride: duplicates[0] };
-      const importedIds = duplicates
-        .filter(({ source }) => source === 'imported')
-        .map(({ id }) => id);
-      await transaction.db.delete(rides).where(inArray(rides.id, importedIds));
+    if (samples.powerW.length > 0) {
+      const { original, supersededIds } = await findDuplicates(transaction, rider.id, header);
+      if (original) return { outcome: 'duplicate', ride: original };
+      for (const id of supersededIds) await transaction.db.delete(rides).where(eq(rides.id, id));
     }
     await insertRides(transaction, rider.id, [{ summary, samples }]);
     return {

@@ -36,12 +36,14 @@ export function selectListItems({ db }: ServerContext) {
       workoutName: rides.workoutName,
       workoutCategory: rides.workoutCategory,
       startedAt: rides.startedAt,
+      endedAt: rides.endedAt,
       localDate: rides.localDate,
       durationSec: rides.durationSec,
       distanceM: rides.distanceM,
       tss: rides.tss,
       isTssEstimated: rides.isTssEstimated,
       timeInZoneSec: rides.timeInZoneSec,
+      bestPowersW: rides.bestPowersW,
       ...uploadColumns,
     })
     .from(rides)

@@ -1,6 +1,7 @@
 import type { UploadFailure } from '@/domain/contract/upload';
 import { callProvider, findConnection } from '../connections/connections';
 import type { ServerContext } from '../context';
+import { isDatabaseUnavailable } from '../db/connectionError';
 import type { uploads } from '../db/schema/uploads';
 import { ProviderError } from '../providers/providerRequest';
 import type { UploadProgress } from '../providers/rideServiceClient';
@@ -82,8 +83,10 @@ export async function attemptUpload(
       ),
     );
   } catch (error) {
-    if (!(error instanceof ProviderError)) throw error;
+    if (isDatabaseUnavailable(error)) throw error;
     logger.warn({ err: error, rideId }, 'Upload attempt failed');
-    return interpretError(context, error);
+    return error instanceof ProviderError
+      ? interpretError(context, error)
+      : createFailure('rejected', 'This ride could not be converted to a file for Strava.');
   }
 }

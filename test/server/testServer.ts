@@ -11,7 +11,7 @@ const DEFAULT_TIME = '2027-01-06T12:00:00Z';
 const ERROR_LOG_PREFIX = '{"level":50';
 
 export function waitUntilPassing<T>(assertion: () => T | Promise<T>): Promise<T> {
-  return vi.waitFor(assertion, { timeout: 45_000, interval: 15 });
+  return vi.waitFor(assertion, { timeout: 20_000, interval: 15 });
 }
 
 /**
@@ -56,7 +56,16 @@ export function useTestServer({
   });
 
   async function queryRows(text: string, values: unknown[] = []) {
-    return (await server.getContext().jobQueue.getDb().executeSql(text, values)).rows;
+    return (await server.getContext().pgClient.query(text, values)).rows;
+  }
+
+  /** Returns every row of the app's tables and of the job queue, as `table: JSON`. */
+  async function dumpRows(): Promise<string[]> {
+    const tables = await queryRows(`select tablename from pg_tables where schemaname = 'public'`);
+    const selects = [...tables.map(({ tablename }) => tablename), 'pgboss.job'].map(
+      (name) => `select '${name}: ' || row_to_json(row) as line from ${name} row`,
+    );
+    return (await queryRows(selects.join(' union all '))).map(({ line }) => line);
   }
 
   /** Runs the jobs that exist now, without their delays, and returns how many there were. */
@@ -90,7 +99,10 @@ export function useTestServer({
     logLines,
     /** `METHOD /path` of each request to the API or to a fake. */
     requestLines,
+    countRequests: (requestLine: string) =>
+      requestLines.filter((line) => line === requestLine).length,
     queryRows,
+    dumpRows,
     /** Calls an endpoint without a session. */
     get call() {
       return createCaller(server.url);
@@ -106,6 +118,14 @@ export function useTestServer({
       interceptors.set(requestLine, interceptor);
       return () => void interceptors.delete(requestLine);
     },
+    /** Waits until `queryCount` queries in this database are waiting for a lock. */
+    waitForBlockedQueries: (queryCount: number) =>
+      waitUntilPassing(async () => {
+        const blockedQueries = await queryRows(
+          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        );
+        expect(blockedQueries.length).toBeGreaterThanOrEqual(queryCount);
+      }),
     runQueuedJobs,
     /** Runs the queued jobs and all their successors. */
     async runJobs() {

@@ -4,7 +4,7 @@ import { rideRecordingSchema, sampleColumnsSchema } from '../ride/sampleColumns'
 import type { Endpoint } from './endpoint';
 import { rideParamsSchema, uploadStatusSchema } from './upload';
 
-const MAX_RIDE_BODY_BYTES = 16 * 1024 * 1024;
+export const MAX_RIDE_BODY_BYTES = 16 * 1024 * 1024;
 const MAX_PAGE_SIZE = 500;
 
 const accountRideSchema = rideSummarySchema.extend(
@@ -25,6 +25,7 @@ const accountRideListItemSchema = accountRideSchema.pick({
   tss: true,
   isTssEstimated: true,
   timeInZoneSec: true,
+  bestPowersW: true,
   uploadState: true,
   externalActivityId: true,
 });
