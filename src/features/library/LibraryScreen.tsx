@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
 import { StatusView } from '@/components/ui/StatusView';
 import type { Workout } from '@/domain/workout/workout';
+import { ImportWorkoutsButton } from '@/features/imports/ImportWorkoutsButton';
 import { useOwnWorkouts } from '@/features/imports/ownWorkouts';
 import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
 import { GUTTER } from '@/theme/tokens';
@@ -34,7 +35,7 @@ export function LibraryScreen() {
   }
 
   return (
-    <Screen title="Library" maxWidth="wide" isScrollable={false}>
+    <Screen title="Library" maxWidth="wide" isScrollable={false} actions={<ImportWorkoutsButton />}>
       <Column fill style={styles.list}>
         <FlashList
           ref={listRef}

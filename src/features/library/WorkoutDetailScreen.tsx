@@ -9,6 +9,7 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { formatMinutes } from '@/domain/units';
 import { extendWithEndurance } from '@/domain/workout/extendWorkout';
 import { CATEGORY_LABELS } from '@/domain/workout/workout';
+import { ExportWorkoutButton } from '@/features/exports/ExportWorkoutButton';
 import { DeleteWorkoutButton } from '@/features/imports/DeleteWorkoutButton';
 import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
 import { useProfileStore } from '@/storage/profileStore';
@@ -54,6 +55,7 @@ export function WorkoutDetailScreen() {
       actions={!workout.bundled && <DeleteWorkoutButton workout={workout} />}
       footer={
         <Row gap="sm">
+          <ExportWorkoutButton workout={workout} plannedDate={params.plannedDate} />
           <Column fill>
             <Button
               label="Ride"

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
+import { localDateSchema, type LocalDate } from '@/domain/calendar';
 import { MAX_DAY_MINUTES } from '@/domain/plan/availability';
 
 interface WorkoutParams {
@@ -15,10 +16,11 @@ const workoutParamsSchema = z.object({
     .min(0)
     .max(MAX_DAY_MINUTES * 60)
     .catch(0),
+  plannedDate: localDateSchema.optional().catch(undefined),
 });
 
 /** Reads the route parameters of Workout detail and of the Pre-ride check. */
-export function useWorkoutParams(): Required<WorkoutParams> {
+export function useWorkoutParams() {
   return workoutParamsSchema.parse(useLocalSearchParams());
 }
 
@@ -26,8 +28,12 @@ function toRouteParams({ workoutId, extraEnduranceSec }: WorkoutParams) {
   return extraEnduranceSec ? { workoutId, extraEnduranceSec } : { workoutId };
 }
 
-export function openWorkoutDetail(params: WorkoutParams) {
-  router.navigate({ pathname: '/workout/[workoutId]', params: toRouteParams(params) });
+/** `plannedDate` is the default date of an export to a training calendar. */
+export function openWorkoutDetail(params: WorkoutParams, plannedDate?: LocalDate) {
+  router.navigate({
+    pathname: '/workout/[workoutId]',
+    params: { ...toRouteParams(params), ...(plannedDate && { plannedDate }) },
+  });
 }
 
 export function openPreRideCheck(params: WorkoutParams) {

@@ -1,0 +1,1 @@
+export { AddRideScreen as default } from '@/features/coach/AddRideScreen';

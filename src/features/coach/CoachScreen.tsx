@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { LoadingView } from '@/components/ui/StatusView';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { planEndpoints } from '@/domain/contract/plan';
+import { LatestAnalysisCard } from '@/features/analysis/LatestAnalysisCard';
+import { useCurrentWeek } from '@/features/plan/useCurrentWeek';
+import { ReducedWeekNotice } from '@/features/plan/week/PlanNotices';
+import { SubscriberGate } from '@/features/subscription/SubscriberGate';
+import { useEndpointQuery } from '@/services/useEndpoint';
+import { CoachLinks } from './overview/CoachLinks';
+import { ScoreCard } from './overview/ScoreCard';
+import { TodayCard } from './overview/TodayCard';
+import { WeekCard } from './overview/WeekCard';
+import { WeeklyHoursCard } from './overview/WeeklyHoursCard';
+
+function CoachOverview() {
+  const { query: weekQuery, today } = useCurrentWeek();
+  const load = useEndpointQuery(planEndpoints.getLoad, { query: { range: '6w' } });
+  const trainNow = useEndpointQuery(planEndpoints.getTrainNow, {});
+  const failedQueries = [load, trainNow].filter(({ isError }) => isError);
+
+  // The cards appear together, so that none moves under the rider's finger.
+  if (load.isPending || trainNow.isPending) return <LoadingView label="Loading your plan…" />;
+  return (
+    <QueryView query={weekQuery} subject="your plan">
+      {(week) => (
+        <TwoColumns
+          first={
+            <>
+              {failedQueries.length > 0 && !weekQuery.isError && (
+                <Notice
+                  severity="warning"
+                  message="Your score or today’s workout may be out of date."
+                >
+                  <Button
+                    label="Refresh"
+                    isCompact
+                    onPress={() => failedQueries.forEach((query) => void query.refetch())}
+                  />
+                </Notice>
+              )}
+              {week.needsWeeklyHours && <WeeklyHoursCard />}
+              {load.data && <ScoreCard load={load.data} />}
+              <TodayCard
+                day={week.days.find(({ date }) => date === today)}
+                trainNow={trainNow.data?.date === today ? trainNow.data : undefined}
+              />
+              {week.reducedWeek?.state === 'offered' && (
+                <ReducedWeekNotice reducedWeek={week.reducedWeek} />
+              )}
+            </>
+          }
+          second={
+            <>
+              <WeekCard week={week} today={today} />
+              <CoachLinks />
+              <LatestAnalysisCard />
+            </>
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function CoachScreen() {
+  return (
+    <SubscriberGate title="Coach">
+      <Screen
+        title="Coach"
+        maxWidth="wide"
+        actions={
+          <IconButton
+            label="Coach chat"
+            icon={MessageCircle}
+            onPress={() => router.navigate('/coach/chat')}
+          />
+        }
+      >
+        <CoachOverview />
+      </Screen>
+    </SubscriberGate>
+  );
+}

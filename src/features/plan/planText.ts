@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import {
+  countDaysBetween,
+  getWeekdayName,
+  getWeekStartDate,
+  shiftDate,
+  type LocalDate,
+} from '@/domain/calendar';
+import type { CountedRide } from '@/domain/contract/plan';
+import type { PlanItem } from '@/domain/plan/planItem';
+import { formatMinutes } from '@/domain/units';
+
+/** Formats as `Thu 7 Jan`, with the year if it is not that of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY');
+}
+
+export function formatRelativeWeek(weekStartDate: LocalDate, today: LocalDate): string {
+  const ageInWeeks = countDaysBetween(weekStartDate, getWeekStartDate(today)) / 7;
+  return ['Next week', 'This week', 'Last week'][ageInWeeks + 1] ?? `${ageInWeeks} weeks ago`;
+}
+
+export function formatWeekDates(weekStartDate: LocalDate): string {
+  return [weekStartDate, shiftDate(weekStartDate, 6)]
+    .map((date) => dayjs(date).format('D MMM'))
+    .join(' – ');
+}
+
+export function formatRideLoad({
+  durationSec,
+  tss,
+  isTssEstimated,
+}: Omit<CountedRide, 'id' | 'name'>): string {
+  return `${formatMinutes(durationSec)} · ${Math.round(tss)} TSS${isTssEstimated ? ' (estimated)' : ''}`;
+}
+
+export function formatItemLoad({
+  durationSec,
+  targetTss,
+}: Pick<PlanItem, 'durationSec' | 'targetTss'>): string {
+  return `${formatMinutes(durationSec)} · ${Math.round(targetTss)} TSS`;
+}
+
+export function formatItemStatus(
+  item: Pick<PlanItem, 'status' | 'date' | 'isOptional' | 'movedFromDate'>,
+  today: LocalDate,
+): string {
+  if (item.status === 'done') return 'Done';
+  if (item.status === 'missed') return 'Missed';
+  if (item.isOptional) return 'Optional';
+  if (item.movedFromDate) return `Moved from ${getWeekdayName(item.movedFromDate)}`;
+  return item.date === today ? 'Today' : 'Planned';
+}

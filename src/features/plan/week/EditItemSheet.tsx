@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { MiniProfile } from '@/components/charts/MiniProfile';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Column } from '@/components/ui/Flex';
+import { QueryStatus, RequestErrorNotice } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { getWeekdayName } from '@/domain/calendar';
+import {
+  planEndpoints,
+  type MoveOption,
+  type PlanWeekItem,
+  type SwapOption,
+} from '@/domain/contract/plan';
+import { useEndpointQuery } from '@/services/useEndpoint';
+import { formatItemLoad } from '../planText';
+import { findPrescribedWorkout } from '../prescribedWorkout';
+import { OptionRow } from './OptionRow';
+import { useItemEditor, type ItemEditor } from './useItemEditor';
+
+const MODES = [
+  { value: 'move', label: 'Move' },
+  { value: 'swap', label: 'Swap' },
+] as const;
+const SWAP_LABELS = { shorter: 'Shorter', easier: 'Easier', harder: 'Harder' };
+
+function MoveOptions({ moves, editor }: { moves: MoveOption[]; editor: ItemEditor }) {
+  if (moves.length === 0) return <Text tone="secondary">No other day is left in this week.</Text>;
+  return moves.map(({ date, isAllowed, reason }) => (
+    <OptionRow
+      key={date}
+      testID="move-option"
+      title={getWeekdayName(date)}
+      reason={reason}
+      isAllowed={isAllowed}
+      {...editor.getOptionProps({ kind: 'move', value: date })}
+    />
+  ));
+}
+
+function SwapOptions({ swaps, editor }: { swaps: SwapOption[]; editor: ItemEditor }) {
+  return swaps.map(({ direction, workout, reason }) => {
+    const segments = workout && findPrescribedWorkout(workout)?.segments;
+    return (
+      <OptionRow
+        key={direction}
+        testID="swap-option"
+        title={SWAP_LABELS[direction]}
+        reason={workout ? `${workout.name}\n${formatItemLoad(workout)}` : reason}
+        isAllowed={workout !== null}
+        trailing={segments && <MiniProfile segments={segments} width={72} height={32} />}
+        {...editor.getOptionProps({ kind: 'swap', value: direction })}
+      />
+    );
+  });
+}
+
+export function EditItemSheet({ item, onClose }: { item: PlanWeekItem; onClose: () => void }) {
+  const [mode, setMode] = useState<'move' | 'swap'>('move');
+  const editor = useItemEditor(item, onClose);
+  const options = useEndpointQuery(
+    planEndpoints.getPlanItemOptions,
+    { params: { itemId: item.id } },
+    { enabled: !editor.isPending, gcTime: 0, meta: { isPersisted: false } },
+  );
+  const weekdayName = getWeekdayName(item.date);
+  return (
+    <Sheet
+      title={`${weekdayName}: ${item.name}`}
+      onClose={onClose}
+      footer={
+        editor.error && (
+          <RequestErrorNotice error={editor.error} title="Your plan was not changed" />
+        )
+      }
+    >
+      <ChoiceGroup label="Change" options={MODES} value={mode} onChange={setMode} />
+      {options.data ? (
+        <Column gap="sm">
+          {mode === 'move' ? (
+            <MoveOptions moves={options.data.moves} editor={editor} />
+          ) : (
+            <SwapOptions swaps={options.data.swaps} editor={editor} />
+          )}
+          {mode === 'swap' && (
+            <OptionRow
+              title="Rest instead"
+              reason={`Takes ${weekdayName} off; the other days adapt.`}
+              isAllowed
+              {...editor.getOptionProps({ kind: 'rest', value: item.date })}
+            />
+          )}
+        </Column>
+      ) : (
+        <QueryStatus query={options} subject="your options" />
+      )}
+    </Sheet>
+  );
+}
