@@ -68,6 +68,21 @@ CREATE TABLE "exported_entries" (
 	CONSTRAINT "exported_entries_user_id_provider_athlete_id_entry_key_pk" PRIMARY KEY("user_id","provider","athlete_id","entry_key")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"availability" json,
+	"overrides" json DEFAULT '[]'::json NOT NULL,
+	"fitness_estimate" json
+);
+--> statement-breakpoint
+CREATE TABLE "plan_weeks" (
+	"user_id" uuid NOT NULL,
+	"week_start_date" date NOT NULL,
+	"refreshed_date" date NOT NULL,
+	"plan" json NOT NULL,
+	CONSTRAINT "plan_weeks_user_id_week_start_date_pk" PRIMARY KEY("user_id","week_start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "ride_samples" (
 	"ride_id" uuid PRIMARY KEY NOT NULL,
 	"samples" json NOT NULL
@@ -137,6 +152,8 @@ ALTER TABLE "analyses" ADD CONSTRAINT "analyses_ride_id_rides_id_fk" FOREIGN KEY
 ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exported_entries" ADD CONSTRAINT "exported_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_settings" ADD CONSTRAINT "plan_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_samples" ADD CONSTRAINT "ride_samples_ride_id_rides_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."rides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
