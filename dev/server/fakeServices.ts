@@ -1,6 +1,8 @@
 import type { ServerSettings } from '@server/settings';
 import type { FakeEnvironment } from '../providers/fakeOAuth';
+import { createFakeIntervalsIcu } from '../providers/fakeIntervalsIcu';
 import { createFakeStore } from '../providers/fakeStore';
+import { createFakeTrainingPeaks } from '../providers/fakeTrainingPeaks';
 import { createFakeStrava } from '../providers/strava/fakeStrava';
 
 /** Each fake has a `router`, with paths under `/dev`, and the `settings` that point to it. */
@@ -8,6 +10,8 @@ export function createFakeServices(environment: FakeEnvironment) {
   return {
     strava: createFakeStrava(environment),
     store: createFakeStore(environment),
+    intervalsIcu: createFakeIntervalsIcu(environment),
+    trainingPeaks: createFakeTrainingPeaks(environment),
   };
 }
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -29,7 +33,10 @@ export function createDevSettings(
     requestsPerMinute: { anonymous: 1_000_000, rider: 1_000_000 },
     jobPollIntervalMs: 500,
     strava: fakes.strava.settings,
-    exportProviders: {},
+    exportProviders: {
+      intervals_icu: fakes.intervalsIcu.settings,
+      training_peaks: fakes.trainingPeaks.settings,
+    },
     billing: fakes.store.settings,
   };
 }

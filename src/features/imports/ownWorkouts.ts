@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { FileError } from '@/domain/formats/fileError';
 import type { Workout } from '@/domain/workout/workout';
-import { useStorageStatus } from '@/storage/persistedStore';
+import { reportStorageFault } from '@/storage/persistedStore';
 import {
   readStoredWorkouts,
   removeStoredWorkout,
@@ -27,10 +27,7 @@ function addToState(newWorkouts: Workout[]) {
 async function loadOwnWorkouts(): Promise<void> {
   const result = await readStoredWorkouts().catch(() => null);
   addToState(result?.workouts ?? []);
-  if (result?.isComplete) return;
-  useStorageStatus.setState(({ faults }) => ({
-    faults: [...faults, { operation: 'read', label: 'imported workouts' }],
-  }));
+  if (!result?.isComplete) reportStorageFault({ operation: 'read', label: 'imported workouts' });
 }
 
 const hydration = loadOwnWorkouts();

@@ -8,17 +8,23 @@ import {
 } from './workoutSource';
 import { convertZwoElement } from './zwoSteps';
 
+/** The parser's time per tag grows with the number of open tags. */
+const MAX_TAG_DEPTH = 200;
+
 /** Uses a tolerant parser: Zwift accepts a bare `&`, mismatched tags and any letter case. */
 export function parseZwo(text: string): WorkoutSource {
   const steps: SourceStep[] = [];
   const textsByTag = new Map<string, string>();
   let textTag: string | null = null;
+  let tagDepth = 0;
   let isInWorkout = false;
   let openStep: SourceStep | undefined;
 
   const parser = new Parser(
     {
       onopentag(tag, attributes) {
+        if (++tagDepth > MAX_TAG_DEPTH)
+          throw new FileError('This file has too many unclosed tags.');
         textTag = textsByTag.has(tag) ? null : tag;
         if (tag === 'workout') {
           isInWorkout = true;
@@ -37,6 +43,7 @@ export function parseZwo(text: string): WorkoutSource {
         if (textTag) textsByTag.set(textTag, (textsByTag.get(textTag) ?? '') + content);
       },
       onclosetag(tag) {
+        tagDepth--;
         textTag = null;
         if (tag === 'workout') isInWorkout = false;
       },
