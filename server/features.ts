@@ -2,6 +2,7 @@ import { accountFeature } from './account/accountFeature';
 import { authFeature } from './auth/authFeature';
 import { entitlementFeature } from './entitlement/entitlementFeature';
 import type { ServerFeature } from './feature';
+import { planFeature } from './plan/planFeature';
 import { profileFeature } from './profile/profileFeature';
 import { ridesFeature } from './rides/ridesFeature';
 import { uploadFeature } from './upload/uploadFeature';
@@ -14,4 +15,5 @@ export const FEATURES: ServerFeature[] = [
   entitlementFeature,
   ridesFeature,
   uploadFeature,
+  planFeature,
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDaysBetween, localDateSchema } from '../calendar';
+import { countDaysBetween, localDateSchema, type LocalDate } from '../calendar';
 import { createRangeSchema } from '../profile';
 import { createTextSchema } from '../text';
 
@@ -101,8 +101,8 @@ const dateDurationSchema = z.object({
 });
 
 /**
- * Replaces the usual week on its dates. A date has at most one event or duration, and time off
- * takes precedence over both.
+ * Replaces the usual week on its dates. A date has at most one event or duration, which takes
+ * precedence over time off for any cause but illness.
  */
 export const availabilityOverrideSchema = z.discriminatedUnion('kind', [
   datedEventSchema,
@@ -110,3 +110,7 @@ export const availabilityOverrideSchema = z.discriminatedUnion('kind', [
   dateDurationSchema,
 ]);
 export type AvailabilityOverride = z.infer<typeof availabilityOverrideSchema>;
+
+export function getOverrideEndDate(override: AvailabilityOverride): LocalDate {
+  return override.kind === 'time_off' ? override.endDate : override.date;
+}

@@ -1,0 +1,112 @@
+import { PHASE_CLAUSES } from '../explain/weekNotices';
+import { calculateBudget } from '../week/budget';
+import {
+  findAdjacentHardIndex,
+  findViolation,
+  getDayName,
+  MAX_HARD_DAY_COUNT,
+} from '../week/dayRules';
+import { countHardDays, getItemDay, isPendingWorkout, type Week } from '../week/week';
+import { createSnapshots, type DaySnapshot, type StoredWeek } from './storedWeek';
+
+/** Beyond either limit the previous workouts no longer suit the week. */
+const MAX_MINOR_TARGET_CHANGE = 0.1;
+const MAX_MINOR_CHANGED_DAY_COUNT = 2;
+
+export interface RebuildCause {
+  /** Completes "Friday is now zone 2: …". */
+  clause: string;
+  keepsWorkouts: boolean;
+}
+
+interface DayComparison {
+  index: number;
+  before: DaySnapshot;
+  after: DaySnapshot;
+}
+
+function findTargetCause(stored: StoredWeek, week: Week): RebuildCause | null {
+  if (Math.floor(stored.targetTss) === Math.floor(week.targetTss)) return null;
+  if (stored.ctl === week.ctl) {
+    return { clause: PHASE_CLAUSES[week.isReduced ? 'reduced' : 'build'], keepsWorkouts: false };
+  }
+  return {
+    clause: `your weekly target is now ${Math.round(week.targetTss)} TSS`,
+    keepsWorkouts: Math.abs(week.targetTss / stored.targetTss - 1) <= MAX_MINOR_TARGET_CHANGE,
+  };
+}
+
+function findScheduleCause(days: readonly DayComparison[]): RebuildCause | null {
+  const changedDays = days.filter(({ before, after }) =>
+    (
+      ['minutes', 'eventTss', 'isEventHard', 'timeOffCause', 'phase', 'isRaceAdjacent'] as const
+    ).some((field) => before[field] !== after[field]),
+  );
+  if (changedDays.length === 0) return null;
+  const newPhase = changedDays.find(({ before, after }) => before.phase !== after.phase)?.after
+    .phase;
+  const keepsWorkouts = !newPhase && changedDays.length <= MAX_MINOR_CHANGED_DAY_COUNT;
+  if (changedDays.some(({ before, after }) => after.timeOffCause && !before.timeOffCause)) {
+    return { clause: 'you are taking time off', keepsWorkouts: !newPhase };
+  }
+  if (newPhase) return { clause: PHASE_CLAUSES[newPhase], keepsWorkouts };
+  const [eventDay, secondEventDay] = changedDays.filter(
+    ({ before, after }) => after.eventName && !before.eventName,
+  );
+  const clause =
+    eventDay && !secondEventDay
+      ? `you added ${eventDay.after.eventName} on ${getDayName(eventDay.index)}`
+      : 'your availability changed';
+  return { clause, keepsWorkouts };
+}
+
+/** The workouts that a removed ride had cut down are not worth keeping. */
+function findRemovedRideCause(days: readonly DayComparison[]): RebuildCause | null {
+  const day = days.find(({ before, after }) => after.surplusTss < before.surplusTss);
+  if (!day) return null;
+  const removedTss = day.before.surplusTss - day.after.surplusTss;
+  return {
+    clause: `${getDayName(day.index)}’s extra riding is down by ${removedTss} TSS`,
+    keepsWorkouts: false,
+  };
+}
+
+/** Returns what has made the remaining workouts break a rule, or null if they break none. */
+function findViolationClause(week: Week, days: readonly DayComparison[]): string | null {
+  const workouts = week.items.filter(isPendingWorkout);
+  const invalidItem = workouts.find((item) => findViolation(week, getItemDay(week, item), item));
+  const hasExtraHardDay =
+    countHardDays(week) > MAX_HARD_DAY_COUNT &&
+    workouts.some((item) => item.isHard && !item.isPinned);
+  const isOverBudget = workouts.length > 0 && calculateBudget(week).freeTss < 0;
+  if (!invalidItem && !hasExtraHardDay && !isOverBudget) return null;
+
+  const heavierDay = days.find(({ before, after }) => after.surplusTss > before.surplusTss);
+  if (heavierDay) {
+    return `${getDayName(heavierDay.index)}’s ride was ${heavierDay.after.surplusTss} TSS above plan`;
+  }
+  if (!invalidItem) {
+    return hasExtraHardDay
+      ? 'the week already has two hard days'
+      : 'the week has to stay within its target';
+  }
+  const hardIndex = findAdjacentHardIndex(week, getItemDay(week, invalidItem));
+  return hardIndex === undefined
+    ? 'your availability changed'
+    : `${getDayName(hardIndex)} turned into a hard day`;
+}
+
+/** Returns why the remaining days must be planned again, or null if the stored plan still holds. */
+export function findRebuildCause(stored: StoredWeek, week: Week): RebuildCause | null {
+  const days = createSnapshots(week).map((after, index) => ({
+    index,
+    before: stored.snapshots[index]!,
+    after,
+  }));
+  const remainingDays = days.filter(({ index }) => week.days[index]!.date >= week.today);
+  const cause =
+    findTargetCause(stored, week) ?? findScheduleCause(remainingDays) ?? findRemovedRideCause(days);
+  if (cause) return cause;
+  const clause = findViolationClause(week, days);
+  return clause ? { clause, keepsWorkouts: true } : null;
+}

@@ -1,0 +1,48 @@
+import { getWeekdayName } from '../../calendar';
+import { explainChange, explainOptionalRideChange } from '../explain/changeExplanation';
+import { updateOptionalRides } from '../search/optionalRides';
+import { rebuildWeek } from '../search/rebuildWeek';
+import { createWeek, type Week } from '../week/week';
+import type { WeekInput } from '../week/weekInput';
+import { planNewWeek } from '../weeklyPlan';
+import { revertMakeUps, scheduleMakeUp } from './makeUp';
+import { findRebuildCause } from './rebuildCause';
+import { createStoredWeek, type StoredWeek } from './storedWeek';
+
+const MAX_CHANGE_COUNT = 10;
+
+function listNewlyMissedHardWorkouts(stored: StoredWeek, { items }: Week) {
+  return items.filter(
+    ({ id, status, isHard, locked }) =>
+      status === 'missed' &&
+      isHard &&
+      !locked &&
+      stored.items.some((item) => item.id === id && item.status !== 'missed'),
+  );
+}
+
+/**
+ * Brings `stored` up to date with `input`, or plans the week if there is none. It changes only what
+ * has to change and explains it. With an unchanged input it returns an equal week.
+ */
+export function refreshWeek(input: WeekInput, stored: StoredWeek | undefined): StoredWeek {
+  if (!stored) return createStoredWeek(planNewWeek(input));
+
+  let week = revertMakeUps(createWeek(input, stored));
+  const cause = findRebuildCause(stored, week);
+  if (cause) week = rebuildWeek(week, cause);
+  let clause = cause?.clause;
+  for (const missedItem of listNewlyMissedHardWorkouts(stored, week)) {
+    const changedWeek = scheduleMakeUp(week, missedItem);
+    if (changedWeek !== week)
+      clause ??= `you missed ${getWeekdayName(missedItem.date)}’s hard workout`;
+    week = changedWeek;
+  }
+  week = updateOptionalRides(week);
+
+  const text =
+    explainChange(stored, week, clause ?? 'the hard workout was not missed after all') ??
+    explainOptionalRideChange(stored, week);
+  const changes = text ? [{ date: input.today, text }, ...stored.changes] : stored.changes;
+  return createStoredWeek(week, { ...stored, changes: changes.slice(0, MAX_CHANGE_COUNT) });
+}

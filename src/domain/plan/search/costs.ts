@@ -1,0 +1,68 @@
+import { calculateToleranceTss } from '../week/weekInput';
+import type { SearchSpace } from './searchSpace';
+
+/** How much a coach would object to each flaw. The week with the lowest sum is chosen. */
+export const COSTS = {
+  // The week's intensity
+  noHardDay: 120,
+  missingHardDay: 70,
+  missingSweetSpot: 10,
+  intensityWhileFatigued: 75,
+  sweetSpotBesideHardDay: 14,
+  hardDayAfterLongRide: 8,
+  hardDayTwoDaysFromRace: 6,
+  hardDaysTwoDaysApart: 2,
+  intensityAfterRidingDay: 1.5,
+  intensityPerMinuteUnderAnHour: 0.25,
+  intensityPerOversizeTss: 0.6,
+
+  // The long ride
+  noLongRide: 65,
+  intensityInLongRide: 60,
+  rideLongerThanLongRide: 30,
+  longRideAfterHardDay: 3,
+
+  // Rhythm
+  noRestOrRecoveryDay: 35,
+  noRestDay: 20,
+  rideCountDeviation: 8,
+  recoveryRide: 3,
+  dayBeyondThreeRidingDays: 3,
+  dayBeyondTwoRestDays: 3,
+  consecutiveRidingDays: 0.5,
+
+  // The target
+  targetNotMet: 45,
+  wholeTargetMissing: 200,
+
+  // The workouts
+  repeatedWorkout: 30,
+  sameWorkoutInWeek: 60,
+  sameFamilyInWeek: 3,
+  levelBelowProgression: 5,
+  levelAboveProgression: 12,
+  noStepUp: 20,
+  extension: 1,
+  extensionPerMinute: 0.04,
+  easyRideIntensityFactor: 20,
+
+  // A rebuild
+  changedRole: 6,
+  changedWorkout: 5,
+};
+
+/** Grows with the square of the distance from the ride's share of the week. */
+export function scoreDeviation(tss: number, idealTss: number): number {
+  return (tss - idealTss) ** 2 / idealTss;
+}
+
+/** `tss` is the total of the open days. */
+export function scoreTotalTss({ week, budgetTss }: SearchSpace, tss: number): number {
+  const missingTss = budgetTss - tss;
+  if (missingTss < 0) return Infinity;
+  // `budgetTss` is rounded down, which uses up to 1 TSS of the tolerance.
+  const isMet = missingTss + 1 <= calculateToleranceTss(week.targetTss);
+  return (
+    (isMet ? 0 : COSTS.targetNotMet) + (COSTS.wholeTargetMissing * missingTss) / week.targetTss
+  );
+}

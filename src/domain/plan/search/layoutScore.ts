@@ -1,0 +1,129 @@
+import { sumBy } from '../aggregation';
+import { isFatiguedDay } from '../week/fatigue';
+import { allocateTss, findLongRideIndex, listRideSlots } from './allocation';
+import { COSTS, scoreDeviation, scoreTotalTss } from './costs';
+import {
+  getItemRole,
+  isIntenseRole,
+  type Layout,
+  type SearchSpace,
+  type Slot,
+} from './searchSpace';
+
+/** Uneven rides matter less here than when workouts are chosen, because time limits cause them. */
+const ALLOCATION_DEVIATION_WEIGHT = 0.05;
+/** About two hours; further time belongs on easy days. */
+const MAX_INTENSE_RIDE_TSS = 140;
+
+function isHardIndex({ week }: SearchSpace, layout: Layout, index: number): boolean {
+  if (index === -1) return week.isPreviousSundayHard;
+  return index === 7 ? week.isNextMondayHard : layout[index] === 'hard';
+}
+
+function scoreIntenseDay(space: SearchSpace, layout: Layout, { day }: Slot): number {
+  const { days } = space.week;
+  const { index } = day;
+  const countHardDaysAt = (distance: number) =>
+    Number(isHardIndex(space, layout, index - distance)) +
+    Number(isHardIndex(space, layout, index + distance));
+  const isHard = layout[index] === 'hard';
+  if (isHard && countHardDaysAt(1) > 0) return Infinity;
+
+  const isBesideIntensity =
+    countHardDaysAt(1) > 0 ||
+    layout[index - 1] === 'sweet_spot' ||
+    layout[index + 1] === 'sweet_spot';
+  const isNearRace =
+    days[index - 1]?.isAfterRace === true || days[index + 1]?.isBeforeRace === true;
+  return (
+    Number(isFatiguedDay(space.week, day)) * COSTS.intensityWhileFatigued +
+    Number(isBesideIntensity) * COSTS.sweetSpotBesideHardDay +
+    Number(isNearRace) * COSTS.hardDayTwoDaysFromRace +
+    countHardDaysAt(2) * COSTS.hardDaysTwoDaysApart +
+    Math.max(0, 60 - day.minutes) * COSTS.intensityPerMinuteUnderAnHour
+  );
+}
+
+/** Scores the number and placement of hard and sweet spot days; the other roles do not affect it. */
+export function scoreIntensity(space: SearchSpace, layout: Layout): number {
+  const hardCount = layout.filter((role) => role === 'hard').length;
+  const intenseCount = layout.filter(isIntenseRole).length;
+  const intenseSlots = space.slots.filter(
+    ({ day, isOpen }) => isOpen && isIntenseRole(layout[day.index]),
+  );
+  return (
+    Number(hardCount === 0) * (COSTS.noHardDay - COSTS.missingHardDay) +
+    Math.max(0, space.maxHardCount - hardCount) * COSTS.missingHardDay +
+    Math.max(0, space.maxIntenseCount - intenseCount) * COSTS.missingSweetSpot +
+    sumBy(intenseSlots, (slot) => scoreIntenseDay(space, layout, slot))
+  );
+}
+
+function scoreLongRide(space: SearchSpace, layout: Layout): number {
+  if (space.longRideIndexes.length === 0) return 0;
+  const index = findLongRideIndex(space, layout);
+  if (index === undefined) return COSTS.noLongRide;
+  return (
+    Number(layout[index] !== 'endurance') * COSTS.intensityInLongRide +
+    Number(isIntenseRole(layout[index + 1])) * COSTS.hardDayAfterLongRide +
+    Number(layout[index - 1] === 'hard') * COSTS.longRideAfterHardDay +
+    space.longRideIndexes.indexOf(index)
+  );
+}
+
+/** Scores how rides and rest alternate, and how much a rebuild changes. */
+export function scoreRhythm(space: SearchSpace, layout: Layout): number {
+  let cost = scoreLongRide(space, layout);
+  let rideCount = 0;
+  let ridingRunLength = 0;
+  let restRunLength = 0;
+  for (const { day, isOpen, preferredItem } of space.slots) {
+    const role = layout[day.index]!;
+    if (isOpen && isIntenseRole(role) && (ridingRunLength > 0 || day.index === 0)) {
+      cost += COSTS.intensityAfterRidingDay;
+    }
+    ridingRunLength = role === 'rest' || role === 'recovery' ? 0 : ridingRunLength + 1;
+    restRunLength = role === 'rest' ? restRunLength + 1 : 0;
+    if (ridingRunLength > 1) cost += COSTS.consecutiveRidingDays;
+    if (ridingRunLength > 3) cost += COSTS.dayBeyondThreeRidingDays;
+    if (restRunLength > 2) cost += COSTS.dayBeyondTwoRestDays;
+    if (!isOpen) continue;
+    if (preferredItem !== undefined && getItemRole(preferredItem) !== role)
+      cost += COSTS.changedRole;
+    // A short spin next to a race is routine, so it is neither a flaw nor one of the week's rides.
+    if (day.isAfterRace || day.isBeforeRace) continue;
+    if (role === 'recovery') cost += COSTS.recoveryRide;
+    if (role !== 'rest') rideCount += role === 'recovery' ? 0.5 : 1;
+  }
+  // The weeks repeat, so Monday follows Sunday's ride.
+  if (ridingRunLength > 0 && layout[0] !== 'rest' && layout[0] !== 'recovery') {
+    cost += COSTS.dayBeyondThreeRidingDays;
+  }
+  if (!layout.includes('rest')) {
+    cost += layout.includes('recovery') ? COSTS.noRestDay : COSTS.noRestOrRecoveryDay;
+  }
+  return cost + Math.abs(rideCount - space.idealRideCount) * COSTS.rideCountDeviation;
+}
+
+/** Estimates how well the layout's rides can hold the budget, before any workout is chosen. */
+export function scoreAllocation(space: SearchSpace, layout: Layout) {
+  const rideSlots = listRideSlots(space, layout);
+  if (sumBy(rideSlots, ({ minTss }) => minTss) > space.budgetTss) {
+    return { balanceCost: 0, targetCost: Infinity };
+  }
+  const totalTss = Math.min(
+    space.budgetTss,
+    sumBy(rideSlots, ({ maxTss }) => maxTss),
+  );
+  const tssPerWeight = totalTss / sumBy(rideSlots, ({ weight }) => weight);
+  const balanceCost = allocateTss(rideSlots, totalTss).reduce((cost, tss, index) => {
+    const { role, weight, isLong } = rideSlots[index]!;
+    const oversizeTss = isIntenseRole(role) && !isLong ? tss - MAX_INTENSE_RIDE_TSS : 0;
+    return (
+      cost +
+      scoreDeviation(tss, weight * tssPerWeight) * ALLOCATION_DEVIATION_WEIGHT +
+      Math.max(0, oversizeTss) * COSTS.intensityPerOversizeTss
+    );
+  }, 0);
+  return { balanceCost, targetCost: scoreTotalTss(space, totalTss) };
+}

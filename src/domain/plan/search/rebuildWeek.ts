@@ -1,0 +1,64 @@
+import type { PlanItem } from '../planItem';
+import { calculateScheduledTss } from '../week/budget';
+import { findViolation } from '../week/dayRules';
+import {
+  findMainItem,
+  findVacatingItem,
+  getItemDay,
+  isPendingWorkout,
+  removeItems,
+  upsertItem,
+  type Week,
+} from '../week/week';
+import { appendItem, createWorkoutDraft, createWorkoutFields } from '../week/weekItems';
+import { createSearchSpace } from './searchSpace';
+import { searchWorkouts } from './workoutSelection';
+
+/**
+ * Removes the workouts that the search may replace. A workout that the rider pinned, or whose day
+ * already has a ride, stays unless it breaks a rule or takes the week over its target.
+ */
+function removeReplaceableWorkouts(week: Week): Week {
+  const pendingWorkouts = week.items.filter(isPendingWorkout);
+  let fixedWeek = removeItems(week, pendingWorkouts);
+  for (const item of pendingWorkouts) {
+    const day = getItemDay(week, item);
+    const isFixed =
+      (item.isPinned || day.rides.length > 0) &&
+      findViolation(fixedWeek, day, item) === null &&
+      calculateScheduledTss([...fixedWeek.items, item]) <= week.targetTss;
+    if (isFixed) fixedWeek = upsertItem(fixedWeek, item);
+  }
+  return fixedWeek;
+}
+
+/** Plans the days from `week.today`. A day keeps its item's id, whatever workout it gets. */
+export function rebuildWeek(week: Week, { keepsWorkouts }: { keepsWorkouts: boolean }): Week {
+  const fixedWeek = removeReplaceableWorkouts(week);
+  const replaceableItems = week.items.filter((item) => !fixedWeek.items.includes(item));
+  const openDays = week.days.filter(
+    ({ date, minutes, rides }) =>
+      date >= week.today &&
+      minutes > 0 &&
+      rides.length === 0 &&
+      !findMainItem(fixedWeek, date) &&
+      !findVacatingItem(week, date),
+  );
+  const workouts = searchWorkouts(
+    createSearchSpace(fixedWeek, openDays, keepsWorkouts ? replaceableItems : null),
+  );
+
+  let items = fixedWeek.items.concat(
+    replaceableItems.flatMap((item): PlanItem[] => {
+      const workout = workouts.find(({ day }) => day.date === item.date);
+      return workout
+        ? [{ ...item, ...createWorkoutFields(workout.candidate), isPinned: false }]
+        : [];
+    }),
+  );
+  for (const { day, candidate } of workouts) {
+    if (findMainItem({ items }, day.date)) continue;
+    items = appendItem(week, items, createWorkoutDraft(day.date, candidate));
+  }
+  return { ...week, items };
+}

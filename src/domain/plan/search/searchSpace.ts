@@ -1,0 +1,142 @@
+import type { WorkoutCategory } from '../../workout/workout';
+import { findMinBy } from '../aggregation';
+import { isHardCategory } from '../catalog';
+import type { PlanItem } from '../planItem';
+import { calculateBudget } from '../week/budget';
+import {
+  findAdjacentHardIndex,
+  findViolation,
+  getMaxMinutes,
+  MAX_HARD_DAY_COUNT,
+} from '../week/dayRules';
+import { findMainItem, isHardDay, type Week, type WeekDay } from '../week/week';
+import { calculateTargetTss } from '../week/weekInput';
+
+export type Role = 'rest' | 'recovery' | 'endurance' | 'sweet_spot' | 'hard';
+
+/** One role for each day, Monday first. */
+export type Layout = readonly Role[];
+
+export interface Slot {
+  day: WeekDay;
+  /** The search chooses this day's workout. A closed day has exactly one role. */
+  isOpen: boolean;
+  /** On an open day the first is zone 2, or recovery where zone 2 is not allowed. */
+  roles: Role[];
+  /** The workout, or null for the rest day, that a rebuild should keep if it can. */
+  preferredItem: PlanItem | null | undefined;
+}
+
+export interface SearchSpace {
+  /** Holds only the items that stay. */
+  week: Week;
+  slots: Slot[];
+  budgetTss: number;
+  /** These two limits include the closed days. */
+  maxHardCount: number;
+  maxIntenseCount: number;
+  /** How many of the open days should have a ride; not an integer. */
+  idealRideCount: number;
+  /** The open days that can hold the long ride, best first. */
+  longRideIndexes: number[];
+}
+
+export const MIN_LONG_DAY_MINUTES = 75;
+/** Below this CTL the second hard day is sweet spot instead. */
+const MIN_TWO_HARD_DAYS_CTL = 18;
+/** Saturday, Sunday, then the latest weekday. */
+const LONG_RIDE_DAY_ORDER = [5, 6, 4, 3, 2, 1, 0];
+
+const ROLE_CATEGORIES: [Role, WorkoutCategory][] = [
+  ['endurance', 'z2'],
+  ['recovery', 'recovery'],
+  ['sweet_spot', 'sweet_spot'],
+  ['hard', 'threshold'],
+];
+
+export function isIntenseRole(role: Role | undefined): boolean {
+  return role === 'hard' || role === 'sweet_spot';
+}
+
+export function getItemRole(item: PlanItem | null): Role {
+  if (!item) return 'rest';
+  if (isHardCategory(item.category)) return 'hard';
+  return item.category === 'recovery' || item.category === 'sweet_spot'
+    ? item.category
+    : 'endurance';
+}
+
+function getClosedRole(week: Week, day: WeekDay): Role {
+  if (isHardDay(week, day.index)) return 'hard';
+  const item = findMainItem(week, day.date);
+  if (item && item.status !== 'missed') return getItemRole(item);
+  return day.rides.length > 0 ? 'endurance' : 'rest';
+}
+
+function listOpenRoles(week: Week, day: WeekDay): Role[] {
+  const ridingRoles = ROLE_CATEGORIES.filter(
+    ([, category]) => findViolation(week, day, { category, durationSec: 0 }) === null,
+  ).map(([role]) => role);
+  return [...ridingRoles, 'rest'];
+}
+
+function listLongRideIndexes(week: Week, slots: readonly Slot[]): number[] {
+  const plannedDays = week.days.filter(({ date }) => date >= week.firstPlannedDate);
+  const maxMinutes = Math.max(MIN_LONG_DAY_MINUTES, ...plannedDays.map(getMaxMinutes));
+  const longestSlots = LONG_RIDE_DAY_ORDER.map((index) => slots[index]!).filter(
+    ({ day }) => getMaxMinutes(day) === maxMinutes,
+  );
+  const longestWorkout = findMinBy(
+    [...week.items, ...slots.flatMap(({ preferredItem }) => preferredItem ?? [])],
+    ({ category, durationSec }) => (category === 'z2' ? -durationSec : Infinity),
+  );
+  const isTaken = longestSlots.some(
+    ({ day, isOpen }) => !isOpen && day.date === longestWorkout?.date,
+  );
+  if (isTaken) return [];
+  const isBesideHardDay = ({ day }: Slot) => Number(findAdjacentHardIndex(week, day) !== undefined);
+  return longestSlots
+    .filter(({ isOpen }) => isOpen)
+    .sort((a, b) => isBesideHardDay(a) - isBesideHardDay(b))
+    .map(({ day }) => day.index);
+}
+
+/** `preferredItems` is null when the search should ignore the previous plan. */
+export function createSearchSpace(
+  week: Week,
+  openDays: readonly WeekDay[],
+  preferredItems: readonly PlanItem[] | null,
+): SearchSpace {
+  const slots = week.days.map((day): Slot => {
+    const isOpen = openDays.includes(day);
+    return {
+      day,
+      isOpen,
+      roles: isOpen ? listOpenRoles(week, day) : [getClosedRole(week, day)],
+      preferredItem:
+        isOpen && preferredItems
+          ? (preferredItems.find(({ date }) => date === day.date) ?? null)
+          : undefined,
+    };
+  });
+
+  const { freeTss, loadFactor } = calculateBudget(week);
+  const budgetTss = Math.max(0, freeTss);
+  // Three rides a week at the lowest target, rising to six from a CTL of about 65. An easy phase
+  // keeps that frequency and shortens the rides.
+  const fullTargetTss = calculateTargetTss(week.ctl);
+  const weeklyRideCount = Math.min(6, 2.1 + fullTargetTss / 125);
+  // A rider with two days or more always has one that is not intense.
+  const ridingDayCount = slots.filter(({ roles }) => roles[0] !== 'rest').length;
+  const maxIntenseCount = Math.min(MAX_HARD_DAY_COUNT, Math.max(1, ridingDayCount - 1));
+
+  return {
+    week,
+    slots,
+    budgetTss,
+    maxHardCount: week.ctl < MIN_TWO_HARD_DAYS_CTL ? 1 : maxIntenseCount,
+    maxIntenseCount,
+    idealRideCount: (budgetTss / (fullTargetTss * loadFactor)) * weeklyRideCount,
+    longRideIndexes: listLongRideIndexes(week, slots),
+  };
+}

@@ -1,0 +1,127 @@
+import { findMinBy, sumBy } from '../aggregation';
+import type { Candidate } from '../catalog';
+import type { WeekDay } from '../week/week';
+import { allocateTss, listRideSlots, type RideSlot } from './allocation';
+import { COSTS, scoreDeviation, scoreTotalTss } from './costs';
+import { findBestLayouts } from './layoutSearch';
+import { isIntenseRole, type Layout, type SearchSpace } from './searchSpace';
+import {
+  assignCategories,
+  createOptionLister,
+  type OptionLister,
+  type WorkoutOption,
+} from './workoutOptions';
+
+const MAX_IMPROVEMENT_PASS_COUNT = 3;
+
+interface Selection {
+  rideSlot: RideSlot;
+  options: WorkoutOption[];
+  idealTss: number;
+  option: WorkoutOption;
+}
+
+function sumSelectedTss(selections: readonly Selection[]): number {
+  return sumBy(selections, ({ option }) => option.candidate.targetTss);
+}
+
+/** Scores `candidate` against the week's other workouts. */
+function scoreConflicts(candidate: Candidate, isLong: boolean, others: readonly Selection[]) {
+  let cost = 0;
+  for (const { rideSlot, option } of others) {
+    const other = option.candidate;
+    if (other.familyId === candidate.familyId) {
+      cost +=
+        other.workoutId === candidate.workoutId ? COSTS.sameWorkoutInWeek : COSTS.sameFamilyInWeek;
+    }
+    const excessSec = candidate.durationSec - other.durationSec;
+    if ((rideSlot.isLong && excessSec > 0) || (isLong && excessSec < 0)) {
+      cost += COSTS.rideLongerThanLongRide;
+    }
+  }
+  return cost;
+}
+
+function findBestOption(
+  { rideSlot, options, idealTss }: Omit<Selection, 'option'>,
+  others: readonly Selection[],
+  scoreTss: (tss: number) => number,
+): WorkoutOption | undefined {
+  let bestOption: WorkoutOption | undefined;
+  let minCost = Infinity;
+  for (const option of options) {
+    const { candidate } = option;
+    let cost = option.cost + scoreDeviation(candidate.targetTss, idealTss);
+    if (cost >= minCost) continue;
+    cost += scoreTss(candidate.targetTss) + scoreConflicts(candidate, rideSlot.isLong, others);
+    if (cost < minCost) [bestOption, minCost] = [option, cost];
+  }
+  return bestOption;
+}
+
+/** Chooses the intense workouts first and the long ride last, which absorbs the rounding. */
+function selectInitialWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionLister) {
+  const rideSlots = listRideSlots(space, layout);
+  const categories = assignCategories(space, rideSlots);
+  const getRank = ({ role, isLong }: RideSlot) => (isLong ? 2 : isIntenseRole(role) ? 0 : 1);
+  const orderedSlots = [...rideSlots].sort(
+    (a, b) => getRank(a) - getRank(b) || a.maxTss - b.maxTss,
+  );
+
+  const selections: Selection[] = [];
+  for (const [index, rideSlot] of orderedSlots.entries()) {
+    const remainingTss = space.budgetTss - sumSelectedTss(selections);
+    const maxTss = remainingTss - sumBy(orderedSlots.slice(index + 1), ({ minTss }) => minTss);
+    const choice = {
+      rideSlot,
+      options: listOptions(rideSlot, categories[rideSlots.indexOf(rideSlot)]!),
+      idealTss: allocateTss(orderedSlots.slice(index), remainingTss)[0]!,
+    };
+    const option = findBestOption(choice, selections, (tss) => (tss > maxTss ? Infinity : 0));
+    if (!option) return null;
+    selections.push({ ...choice, option });
+  }
+  return selections;
+}
+
+/** Replaces one workout at a time, in place, while that lowers the cost of the whole week. */
+function improveSelections(space: SearchSpace, selections: Selection[]): void {
+  for (let passIndex = 0; passIndex < MAX_IMPROVEMENT_PASS_COUNT; passIndex++) {
+    let isImproved = false;
+    for (const selection of selections) {
+      const others = selections.filter((other) => other !== selection);
+      const otherTss = sumSelectedTss(others);
+      const option = findBestOption(selection, others, (tss) =>
+        scoreTotalTss(space, otherTss + tss),
+      )!;
+      isImproved ||= option !== selection.option;
+      selection.option = option;
+    }
+    if (!isImproved) return;
+  }
+}
+
+function scoreSelections(space: SearchSpace, selections: readonly Selection[]): number {
+  return selections.reduce(
+    (cost, { rideSlot, idealTss, option }, index) =>
+      cost +
+      option.cost +
+      scoreDeviation(option.candidate.targetTss, idealTss) +
+      scoreConflicts(option.candidate, rideSlot.isLong, selections.slice(0, index)),
+    scoreTotalTss(space, sumSelectedTss(selections)),
+  );
+}
+
+/** Fills each of the best layouts with workouts and returns those of the best complete week. */
+export function searchWorkouts(space: SearchSpace): { day: WeekDay; candidate: Candidate }[] {
+  const listOptions = createOptionLister(space);
+  const filledWeeks = findBestLayouts(space).flatMap(({ layout, cost }) => {
+    const selections = selectInitialWorkouts(space, layout, listOptions);
+    if (!selections) return [];
+    improveSelections(space, selections);
+    return { selections, cost: cost + scoreSelections(space, selections) };
+  });
+  return (findMinBy(filledWeeks, ({ cost }) => cost)?.selections ?? []).map(
+    ({ rideSlot, option }) => ({ day: rideSlot.slot.day, candidate: option.candidate }),
+  );
+}
