@@ -10,7 +10,7 @@ const STEP_SEC = 60;
 const STEP_PCT = 6;
 const INITIAL_STEP_COUNT = 20;
 const MIN_UPCOMING_STEP_COUNT = 2;
-const FTP_FRACTION_OF_BEST_MINUTE = 0.75;
+export const FTP_FRACTION_OF_BEST_MINUTE = 0.75;
 
 /** The test ends after this many consecutive seconds below the target. */
 export const MAX_SHORTFALL_SEC = 10;

@@ -1,0 +1,123 @@
+import { createSamples, createSegment, createSummary } from '../ride/rideData';
+import { expectAccessiblePage } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import {
+  advanceSimulation,
+  endRide,
+  openPreRideCheck,
+  pressStart,
+  startSimulatedRide,
+} from './support/ride';
+import { configureSimulator, getTrainerMode, pairSimulatedDevices } from './support/simulator';
+import { storeRides } from './support/storedRides';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+function createRide(workoutName, startedAt, powerW) {
+  const samples = createSamples([600, { powerW, targetPowerW: 200 }]);
+  const laps = [{ segment: createSegment(), startT: 0, durationSec: 600 }];
+  return { summary: createSummary(samples, { workoutName, startedAt, laps }), samples };
+}
+
+async function swipeLeft(page, row) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 140, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('an hour at FTP ends on a Summary of TSS 100, and Save keeps it in History', async ({
+  page,
+}) => {
+  await openPreRideCheck(page, { workoutId: 'steady-base-60', ftpW: 250 });
+  await configureSimulator(page, { powerScriptW: [250] });
+  await pairSimulatedDevices(page, 'trainer');
+  await pressStart(page);
+  await advanceSimulation(page, 3602);
+
+  await expect(page.getByTestId('summary-tss')).toHaveText('100');
+  await expect(page.getByTestId('summary-np')).toHaveText('250');
+  await expect(page.getByTestId('summary-if')).toHaveText('1.00');
+  await expect(page.getByTestId('summary-duration')).toHaveText('1:00:00');
+  expect(await getTrainerMode(page)).toEqual({ kind: 'released' });
+  await page.getByRole('radio', { name: 'Hard' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('week-totals')).toHaveText('1 ride · 1:00:00 · 100 TSS');
+  await page.reload();
+  await page.getByTestId('ride-row').click();
+  await expect(page.getByTestId('summary-np')).toHaveText('250');
+  await expect(page.getByRole('radio', { name: 'Hard' })).toBeChecked();
+});
+
+test('a ride that was ended early can be ridden on, and Discard asks first', async ({ page }) => {
+  await startSimulatedRide(page, { deviceTypes: [] });
+  await endRide(page);
+  await getButton(page, 'Ride on').click();
+  await page.getByTestId('resume-button').click();
+  await endRide(page);
+
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Keep ride').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Discard ride').click();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByText('No rides yet')).toBeVisible();
+});
+
+test('a ramp test ends in a stall and changes the FTP only on confirmation', async ({ page }) => {
+  await startSimulatedRide(page, { workoutId: 'ramp-test' });
+  await configureSimulator(page, { powerScriptW: [360] });
+  await page.getByTestId('skip-button').click();
+  await advanceSimulation(page, 70);
+  await configureSimulator(page, { cadence: 0 });
+  await advanceSimulation(page, 10);
+
+  await expect(page.getByTestId('tested-ftp')).toHaveText('270');
+  await expect(page.getByText('Your FTP stays at 250 W')).toBeVisible();
+  await getButton(page, 'Set my FTP to 270 W').click();
+  await getButton(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('textbox', { name: /FTP/ })).toHaveValue('270');
+});
+
+test('History reports a corrupt ride, shows the others and deletes after a question', async ({
+  page,
+}) => {
+  const rides = [
+    createRide('Record ride', '2025-03-12T12:00:00Z', 220),
+    createRide('Weaker ride', '2025-03-11T12:00:00Z', 150),
+    createRide('First ride', '2025-03-04T12:00:00Z', 200),
+    createRide('Corrupt ride', '2025-03-03T12:00:00Z', 200),
+  ];
+  await storeRides(
+    page,
+    rides,
+    `update rides set overview_json = '{' where id = '${rides[3].summary.id}'`,
+  );
+  await page.goto('/history');
+  const rows = page.getByTestId('ride-row').filter({ visible: true });
+  await expect(rows).toHaveText([/Record ride/, /Weaker ride/, /First ride/]);
+  await expect(page.getByText('1 ride could not be read')).toBeVisible();
+  await expectAccessiblePage(page);
+
+  await swipeLeft(page, rows.nth(1));
+  await getButton(page, 'Cancel').click();
+  await expect(page).toHaveURL('/history');
+  await swipeLeft(page, rows.nth(1));
+  await getButton(page, 'Delete').click();
+  await expect(rows).toHaveCount(2);
+
+  await rows.filter({ hasText: 'Record ride' }).click();
+  await expect(page.getByTestId('best-power').first()).toContainText('220WRecord');
+  await expect(page.getByRole('cell')).toHaveText(['200 W', '220 W+10 %']);
+  await page.getByTestId('ride-chart').getByRole('slider').hover();
+  await expect(page.getByTestId('chart-readout')).toContainText('220 W');
+  await expectAccessiblePage(page);
+  await getButton(page, 'Delete ride').click();
+  await getButton(page, 'Delete').click();
+  await expect(rows).toHaveText([/First ride/]);
+  await page.reload();
+  await expect(rows).toHaveText([/First ride/]);
+});

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+import type { RideSummary, Sample } from '@/domain/ride/ride';
+import { openRideTables } from '@/storage/rides/rideTables';
+import { connectToDatabase, createMemoryDatabase } from '../../ride/sqliteConnection';
+
+/** Runs in the page. expo-sqlite keeps each file in OPFS behind a header that starts with its path. */
+async function replaceDatabaseFile(base64: string) {
+  const HEADER_BYTE_COUNT = 4096;
+  const directory = await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle('expo-sqlite');
+  for await (const fileName of directory.keys()) {
+    const handle = await directory.getFileHandle(fileName);
+    const header = await (await handle.getFile()).slice(0, HEADER_BYTE_COUNT).arrayBuffer();
+    if (!new TextDecoder().decode(header).includes('crankwise.db\0')) continue;
+    const stream = await handle.createWritable();
+    await stream.write(
+      new Blob([header, Uint8Array.from(atob(base64), (text) => text.charCodeAt(0))]),
+    );
+    await stream.close();
+  }
+}
+
+/** Replaces the browser's rides. `sql` then runs on the database, for example to corrupt a row. */
+export async function storeRides(
+  page: Page,
+  rides: { summary: RideSummary; samples: Sample[] }[],
+  sql = '',
+) {
+  const database = await createMemoryDatabase();
+  const tables = await openRideTables(connectToDatabase(database));
+  for (const { summary, samples } of rides) await tables.writeRide(summary, samples);
+  database.exec(sql);
+  const base64 = Buffer.from(database.export()).toString('base64');
+
+  await page.goto('/history');
+  await page.getByText('No rides yet').waitFor();
+  // This document has the app's origin but does not open the database.
+  await page.goto('/favicon.ico');
+  await expect(() => page.evaluate(replaceDatabaseFile, base64)).toPass({ timeout: 30_000 });
+}
