@@ -1,15 +1,15 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { startAppServer } from './appServer';
+import { startIsolatedServer } from '@test/server/isolatedServer';
 import { getBuildDirectory } from './buildDirectory';
 
 export { expect };
 
-/** Serves the project's web build once per worker, and fails a test on an uncaught page error. */
+/** Starts a real server and database per worker, and fails a test on an uncaught page error. */
 export const test = baseTest.extend({
   entry: ['dev', { scope: 'worker', option: true }],
   appServer: [
     async ({ entry }, provide) => {
-      const appServer = await startAppServer(getBuildDirectory(entry));
+      const appServer = await startIsolatedServer({ web: getBuildDirectory(entry) });
       await provide(appServer);
       await appServer.stop();
     },
