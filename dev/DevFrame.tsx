@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ServerControls } from './simulator/ServerControls';
 import type { Simulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/SimulatorPanel';
 
@@ -8,7 +9,9 @@ export function DevFrame({ simulator, children }: PropsWithChildren<{ simulator:
   return (
     <SafeAreaProvider>
       {children}
-      <SimulatorPanel simulator={simulator}></SimulatorPanel>
+      <SimulatorPanel simulator={simulator}>
+        <ServerControls />
+      </SimulatorPanel>
     </SafeAreaProvider>
   );
 }

@@ -1,10 +1,6 @@
 import { create } from 'zustand';
 import type { CallEndpoint } from '@/api/httpClient';
-import {
-  entitlementEndpoints,
-  type Offer,
-  type SubscriptionPlan,
-} from '@/domain/contract/entitlement';
+import { entitlementEndpoints, type Offer } from '@/domain/contract/entitlement';
 import type { Billing } from '@/services/billing';
 import { callDevRoute } from './devServerClient';
 

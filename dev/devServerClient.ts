@@ -1,17 +1,13 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+/** `npm run dev` sets the variable; an exported web build is served by the dev server itself. */
+export const DEV_API_URL = process.env.EXPO_PUBLIC_API_URL ?? '/api';
 
-/** A phone loads its bundle from the dev server, which therefore is at `hostUri`. */
-export const DEV_SERVER_URL =
-  Platform.OS === 'web' ? '' : `http://${Constants.expoConfig?.hostUri}`;
-
-/** Calls a route under `/dev`. */
+/** Calls a route under `/dev`, the sibling of `/api`. */
 export async function callDevRoute(
   method: string,
   path: string,
   body?: unknown,
 ): Promise<Response> {
-  const response = await fetch(`${DEV_SERVER_URL}/dev${path}`, {
+  const response = await fetch(DEV_API_URL.replace(/api$/, `dev${path}`), {
     method,
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),

@@ -3,10 +3,10 @@ import { createApi } from '@/api/api';
 import { registerApp } from '@/services/registerApp';
 import { createFakeBilling } from './billing.fake';
 import { DevFrame } from './DevFrame';
-import { DEV_SERVER_URL } from './devServerClient';
+import { DEV_API_URL } from './devServerClient';
 import { createSimulator } from './simulator/simulator';
 
-const api = createApi(`${DEV_SERVER_URL}/api`);
+const api = createApi(DEV_API_URL);
 const simulator = createSimulator();
 
 registerApp(
