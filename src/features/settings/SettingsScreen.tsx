@@ -3,6 +3,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { AccountCard } from '@/features/account/AccountCard';
+import { ExportConnectionsCard } from '@/features/exports/ExportConnectionsCard';
 import { DisplayCard } from './DisplayCard';
 import { RiderCard } from './RiderCard';
 
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         second={
           <>
             <AccountCard />
+            <ExportConnectionsCard />
           </>
         }
       />

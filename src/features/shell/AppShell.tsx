@@ -7,6 +7,7 @@ import { useServices } from '@/services/services';
 import { useStorageStatus } from '@/storage/persistedStore';
 import { useTheme } from '@/theme/useTheme';
 import { startBackgroundWork } from './backgroundWork';
+import { SingleTabGate } from './SingleTabGate';
 import { useStorageFaultDialog } from './useStorageFaultDialog';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,7 +21,13 @@ function useHasHydrated(): boolean {
 }
 
 export function AppShell() {
-  return useHasHydrated() && <RootStack />;
+  return (
+    useHasHydrated() && (
+      <SingleTabGate>
+        <RootStack />
+      </SingleTabGate>
+    )
+  );
 }
 
 function RootStack() {
