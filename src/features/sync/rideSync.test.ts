@@ -1,0 +1,144 @@
+import { createFakeClock } from '@test/fakeClock';
+import { connectToDatabase, createMemoryDatabase } from '@test/ride/sqliteConnection';
+import { createRideRecording } from '@test/server/rideRecording';
+import { useTestServer, waitUntilPassing } from '@test/server/testServer';
+import { beforeEach, expect, it } from 'vitest';
+import { createApi } from '@/api/api';
+import { accountEndpoints } from '@/domain/contract/account';
+import { rideEndpoints } from '@/domain/contract/rides';
+import { convertToSamples } from '@/domain/ride/sampleColumns';
+import { summarizeRide } from '@/domain/ride/summarizeRide';
+import { createRideRepository } from '@/storage/rides/createRideRepository';
+import { openRideTables } from '@/storage/rides/rideTables';
+import { useSessionStore } from '@/storage/sessionStore';
+import { createRideSync } from './rideSync';
+import { useTaskStore } from './taskStore';
+
+const server = useTestServer();
+let repository, clock, rideSync, rider;
+
+/** Replaces the queue and its timers, as a restart of the app does. */
+function launchRideSync() {
+  clock = createFakeClock();
+  rideSync = createRideSync(createApi(`${server.url}/api`), repository, clock);
+}
+
+function setSession({ sessionToken, userId }) {
+  useSessionStore.setState({ session: { token: sessionToken, userId, athleteName: '' } });
+}
+
+async function saveRide() {
+  const { header, samples: columns } = createRideRecording({ durationSec: 400 });
+  const samples = convertToSamples(columns);
+  await rideSync.saveRide(summarizeRide(header, samples, { maxHr: null }), samples);
+  return (await repository.getRide(header.id)).ride;
+}
+
+/** Lets retries run until `assertion` passes. */
+function retryUntil(assertion) {
+  return waitUntilPassing(async () => {
+    await clock.advance(120_000);
+    await assertion();
+  });
+}
+
+const waitForRide = ({ id }, expectedFields) =>
+  retryUntil(async () => expect((await repository.getRide(id)).ride).toMatchObject(expectedFields));
+const waitForEmptyQueue = () => retryUntil(() => expect(useTaskStore.getState().tasks).toEqual([]));
+const waitForRequest = (requestLine) =>
+  waitUntilPassing(() => expect(server.requestLines).toContain(requestLine));
+const listAccountRides = async ({ call }) =>
+  (await call(rideEndpoints.listRides, { query: {} })).rides;
+const dropConnection = (request) => request.socket.destroy();
+
+beforeEach(async () => {
+  const database = await createMemoryDatabase();
+  repository = createRideRepository(() => openRideTables(connectToDatabase(database)));
+  rider = await server.signInRider();
+  setSession(rider);
+  useTaskStore.setState({ tasks: [] });
+  launchRideSync();
+});
+
+it('keeps an upload pending while offline and completes it after a restart', async () => {
+  const restoreNetwork = server.interceptRequests('POST /api/rides', dropConnection);
+  const ride = await saveRide();
+  await rideSync.requestUpload(ride);
+  await waitForRequest('POST /api/rides');
+  await waitForRide(ride, { syncState: 'pending', uploadState: 'pending' });
+
+  restoreNetwork();
+  launchRideSync();
+  rideSync.requestSync();
+  await waitForRide(ride, { syncState: 'synced', uploadState: 'uploading' });
+  await server.runQueuedJobs();
+  server.advanceTime(60_000);
+  await server.runJobs();
+
+  await waitForRide(ride, {
+    uploadState: 'uploaded',
+    externalActivityId: expect.stringMatching(/^\d+$/),
+  });
+  await waitForEmptyQueue();
+});
+
+it('marks an upload as failed on a 500 and sends it on retry', async () => {
+  const restoreServer = server.interceptRequests('POST /api/rides', (_request, response) =>
+    response.status(500).json({ error: { code: 'internal', message: '' } }),
+  );
+  const ride = await saveRide();
+  await waitForRide(ride, { syncState: 'failed' });
+  await rideSync.requestUpload(ride);
+  await waitForRide(ride, { syncState: 'failed', uploadState: 'failed' });
+
+  restoreServer();
+  await rideSync.requestUpload(ride);
+  await waitForRide(ride, { syncState: 'synced', uploadState: 'uploading' });
+});
+
+it('never sends a ride under another account', async () => {
+  const restoreNetwork = server.interceptRequests('POST /api/rides', dropConnection);
+  const firstRide = await saveRide();
+  await waitForRequest('POST /api/rides');
+
+  const otherRider = await server.signInRider();
+  setSession(otherRider);
+  restoreNetwork();
+  await rideSync.addRidesToAccount([firstRide.id]);
+  await expect(rideSync.requestUpload(firstRide)).rejects.toThrow('does not belong');
+  const secondRide = await saveRide();
+  await waitForRide(secondRide, { syncState: 'synced' });
+  expect(await listAccountRides(otherRider)).toMatchObject([{ id: secondRide.id }]);
+
+  setSession(rider);
+  rideSync.requestSync();
+  await waitForRide(firstRide, { syncState: 'synced', ownerUserId: rider.userId });
+});
+
+it('sends a rating and a removal, and sends a removed ride again to upload it', async () => {
+  const ride = await saveRide();
+  rideSync.sendEffortRating(ride, 'hard');
+  await waitForEmptyQueue();
+  const stored = await rider.call(rideEndpoints.getRide, { params: { rideId: ride.id } });
+  expect(stored.ride.effortRating).toBe('hard');
+
+  rideSync.removeFromAccount(ride);
+  await waitForEmptyQueue();
+  expect(await listAccountRides(rider)).toEqual([]);
+
+  await rideSync.requestUpload(ride);
+  await waitForRide(ride, { uploadState: 'uploading' });
+  expect(await listAccountRides(rider)).toMatchObject([{ id: ride.id }]);
+});
+
+it('lets a later account take released rides', async () => {
+  const ride = await saveRide();
+  await waitForRide(ride, { syncState: 'synced' });
+  await rider.call(accountEndpoints.deleteAccountData);
+  await rideSync.releaseRides(rider.userId);
+
+  const laterRider = await server.signInRider();
+  setSession(laterRider);
+  await rideSync.addRidesToAccount([ride.id]);
+  await waitForRide(ride, { syncState: 'synced', ownerUserId: laterRider.userId });
+});

@@ -1,0 +1,1 @@
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
