@@ -1,18 +1,12 @@
 import { Card } from '@/components/ui/Card';
 import { GLOSSARY } from '@/components/ui/glossary';
 import { NumberField, useNumberInput } from '@/components/ui/NumberField';
-import {
-  createRangeSchema,
-  ftpSchema,
-  maxHrSchema,
-  weightSchema,
-  type Profile,
-} from '@/domain/profile';
-import { POUNDS_PER_KILOGRAM } from '@/domain/units';
+import { ftpSchema, maxHrSchema } from '@/domain/profile';
 import { editProfile, useProfileStore } from '@/storage/profileStore';
+import { useWeightInput } from './useWeightInput';
 
 export function RiderCard() {
-  const { ftpW, maxHr, weightKg, units } = useProfileStore();
+  const { ftpW, maxHr, units } = useProfileStore();
   const ftpInput = useNumberInput(ftpSchema, ftpW);
   const maxHrInput = useNumberInput(maxHrSchema.nullable(), maxHr);
   return (
@@ -32,22 +26,13 @@ export function RiderCard() {
         input={maxHrInput}
         onCommit={(value) => editProfile({ maxHr: value })}
       />
-      <WeightField key={units} weightKg={weightKg} units={units} />
+      <WeightField key={units} />
     </Card>
   );
 }
 
-function WeightField({ weightKg, units }: Pick<Profile, 'weightKg' | 'units'>) {
-  const [unit, unitsPerKg] = units === 'metric' ? ['kg', 1] : ['lb', POUNDS_PER_KILOGRAM];
-  const schema = createRangeSchema(
-    Math.ceil(weightSchema.minValue! * unitsPerKg),
-    Math.floor(weightSchema.maxValue! * unitsPerKg),
-    unit,
-  );
-  const input = useNumberInput(
-    schema.nullable(),
-    weightKg && Number((weightKg * unitsPerKg).toFixed(1)),
-  );
+function WeightField() {
+  const { input, unit, typedWeightKg } = useWeightInput();
   return (
     <NumberField
       label="Weight"
@@ -55,7 +40,7 @@ function WeightField({ weightKg, units }: Pick<Profile, 'weightKg' | 'units'>) {
       placeholder="Optional"
       hint="Used for fuelling advice."
       input={input}
-      onCommit={(value) => editProfile({ weightKg: value && value / unitsPerKg })}
+      onCommit={() => editProfile({ weightKg: typedWeightKg })}
     />
   );
 }

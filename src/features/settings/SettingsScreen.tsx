@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { AccountCard } from '@/features/account/AccountCard';
 import { ExportConnectionsCard } from '@/features/exports/ExportConnectionsCard';
+import { CountdownCard } from '@/features/player/countdown/CountdownSettings';
 import { DisplayCard } from './DisplayCard';
 import { RiderCard } from './RiderCard';
 
@@ -14,13 +15,14 @@ export function SettingsScreen() {
         first={
           <>
             <RiderCard />
-            <DisplayCard />
+            <AccountCard />
           </>
         }
         second={
           <>
-            <AccountCard />
             <ExportConnectionsCard />
+            <DisplayCard />
+            <CountdownCard />
           </>
         }
       />
