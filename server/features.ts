@@ -1,6 +1,9 @@
 import { accountFeature } from './account/accountFeature';
+import { analysisFeature } from './analysis/analysisFeature';
 import { authFeature } from './auth/authFeature';
+import { chatFeature } from './chat/chatFeature';
 import { entitlementFeature } from './entitlement/entitlementFeature';
+import { exportsFeature } from './exports/exportsFeature';
 import type { ServerFeature } from './feature';
 import { planFeature } from './plan/planFeature';
 import { profileFeature } from './profile/profileFeature';
@@ -16,4 +19,7 @@ export const FEATURES: ServerFeature[] = [
   ridesFeature,
   uploadFeature,
   planFeature,
+  analysisFeature,
+  chatFeature,
+  exportsFeature,
 ];

@@ -1,0 +1,128 @@
+import { stringify } from 'lossless-json';
+import { z } from 'zod';
+import type { ProviderSettings } from '../settings';
+import { remoteIdSchema, type CalendarProvider } from './calendarProvider';
+import type { ProviderTokens } from './oauthProvider';
+import { ProviderError, requestProvider } from './providerRequest';
+import { buildPlannedWorkout } from './trainingPeaksWorkout';
+
+const SCOPES = ['workouts:plan', 'athlete:profile'];
+const REQUIRED_HEADERS = { 'User-Agent': 'Crankwise/1.0' };
+
+const tokenResponseSchema = z.object({
+  access_token: z.string(),
+  refresh_token: z.string(),
+  expires_in: z.number(),
+});
+const resourceSchema = z.object({ Id: remoteIdSchema });
+
+function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return error instanceof ProviderError && statuses.includes(error.response?.status ?? 0);
+}
+
+function buildRequest(accessToken: string, method: string, body?: object): RequestInit {
+  const headers = {
+    ...REQUIRED_HEADERS,
+    Authorization: `Bearer ${accessToken}`,
+    'Content-Type': 'application/json',
+  };
+  return { method, headers, body: stringify(body) };
+}
+
+export function createTrainingPeaksClient(
+  { clientId, clientSecret, oauthUrl, apiUrl }: ProviderSettings,
+  getEpochMs: () => number,
+): CalendarProvider {
+  async function requestTokens(grant: Record<string, string>): Promise<ProviderTokens> {
+    const body = new URLSearchParams({
+      client_id: clientId,
+      client_secret: clientSecret,
+      ...grant,
+    });
+    const response = await requestProvider(
+      `${oauthUrl}/oauth/token`,
+      { method: 'POST', headers: REQUIRED_HEADERS, body },
+      tokenResponseSchema,
+    );
+    return {
+      accessToken: response.access_token,
+      refreshToken: response.refresh_token,
+      expiresAtMs: getEpochMs() + response.expires_in * 1000,
+    };
+  }
+
+  async function refreshTokens(refreshToken: string): Promise<ProviderTokens> {
+    try {
+      return await requestTokens({ grant_type: 'refresh_token', refresh_token: refreshToken });
+    } catch (error) {
+      if (!hasStatus(error, 400)) throw error;
+      throw new ProviderError('disconnected', 'TrainingPeaks refused the refresh token');
+    }
+  }
+
+  return {
+    id: 'training_peaks',
+
+    buildAuthorizationUrl({ state, redirectUri }) {
+      const query = new URLSearchParams({
+        response_type: 'code',
+        client_id: clientId,
+        redirect_uri: redirectUri,
+        scope: SCOPES.join(' '),
+        state,
+      });
+      return `${oauthUrl}/OAuth/Authorize?${query.toString()}`;
+    },
+
+    async exchangeCode({ code, redirectUri }) {
+      const tokens = await requestTokens({
+        grant_type: 'authorization_code',
+        code,
+        redirect_uri: redirectUri,
+      });
+      const request = buildRequest(tokens.accessToken, 'GET');
+      const athlete = await requestProvider(
+        `${apiUrl}/v1/athlete/profile`,
+        request,
+        resourceSchema,
+      );
+      return { athleteId: athlete.Id, athleteName: '', scopes: SCOPES, tokens };
+    },
+
+    refreshTokens,
+
+    async revokeTokens(tokens) {
+      // Deauthorization needs a valid access token, and the stored one lasts only minutes.
+      const { accessToken } = tokens.refreshToken
+        ? await refreshTokens(tokens.refreshToken)
+        : tokens;
+      const request = buildRequest(accessToken, 'POST');
+      await requestProvider(`${oauthUrl}/oauth/deauthorize`, request, z.unknown());
+    },
+
+    async saveEntry({ accessToken, athleteId }, entry, remoteId) {
+      const url = `${apiUrl}/v2/workouts/plan`;
+      const workout = buildPlannedWorkout(athleteId, entry);
+      if (remoteId !== null) {
+        try {
+          const request = buildRequest(accessToken, 'PUT', { ...workout, Id: BigInt(remoteId) });
+          await requestProvider(`${url}/${remoteId}`, request, z.unknown());
+          return remoteId;
+        } catch (error) {
+          if (!hasStatus(error, 404)) throw error;
+        }
+      }
+      const request = buildRequest(accessToken, 'POST', workout);
+      return (await requestProvider(url, request, resourceSchema)).Id;
+    },
+
+    async deleteEntry({ accessToken }, remoteId) {
+      try {
+        const request = buildRequest(accessToken, 'DELETE');
+        await requestProvider(`${apiUrl}/v2/workouts/id/${remoteId}`, request, z.unknown());
+      } catch (error) {
+        if (!hasStatus(error, 404)) throw error;
+      }
+    },
+  };
+}

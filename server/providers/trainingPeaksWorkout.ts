@@ -1,0 +1,50 @@
+import { buildStepBlocks, type StepBlock } from '@/domain/formats/workout/stepBlocks';
+import type { CalendarEntry } from './calendarProvider';
+
+const CADENCE_MARGIN = 5;
+const INTENSITY_CLASSES_BY_ROLE = {
+  warm_up: 'WarmUp',
+  work: 'Active',
+  endurance: 'Active',
+  recovery: 'Rest',
+  cool_down: 'CoolDown',
+};
+
+/** Returns the body of a request to `/v2/workouts/plan`. */
+export function buildPlannedWorkout(athleteId: string, { date, workout }: CalendarEntry) {
+  const blocks = buildStepBlocks(workout.segments, { maxRampStepCount: 5, canNestRepeats: false });
+  return {
+    AthleteId: athleteId,
+    WorkoutDay: date,
+    WorkoutType: 'bike',
+    Title: workout.name,
+    Description: workout.description,
+    TotalTimePlanned: workout.durationSec / 3600,
+    Structure: JSON.stringify(blocks.map(convertBlock)),
+  };
+}
+
+function convertBlock(block: StepBlock): object {
+  if ('blocks' in block) {
+    return {
+      Type: 'Repetition',
+      Length: { Unit: 'Repetition', Value: block.repeatCount },
+      Steps: block.blocks.map(convertBlock),
+    };
+  }
+  const { label, role, durationSec, startPct, endPct, cadenceTarget } = block;
+  return {
+    Type: 'Step',
+    Name: label,
+    IntensityClass: INTENSITY_CLASSES_BY_ROLE[role],
+    Length: { Unit: 'Second', Value: durationSec },
+    IntensityTarget: { Unit: 'PercentOfFtp', Value: Math.round((startPct + endPct) / 2) },
+    ...(cadenceTarget !== null && {
+      CadenceTarget: {
+        Unit: 'rpm',
+        MinValue: cadenceTarget - CADENCE_MARGIN,
+        MaxValue: cadenceTarget + CADENCE_MARGIN,
+      },
+    }),
+  };
+}
