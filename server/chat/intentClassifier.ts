@@ -7,10 +7,22 @@ import { hasConcept, parseUtterance, type Utterance } from './language/utterance
 export type Intent = KnownIntent | 'unknown';
 
 const MIN_SCORE = 0.22;
+/** From this score a question is declined as medical, even if another intent scores higher. */
+const MIN_MEDICAL_SCORE = 0.36;
 const MAX_FRAGMENT_WORD_COUNT = 4;
 const FOLLOW_UP_OPENING =
   /^(and|but|so|or|ok|okay|then|also|even|actually|(what|how) (about|if))\b/;
-const REFERRING_WORDS = new Set(['it', 'that', 'those', 'them', 'they', 'instead', 'then', 'one']);
+const REFERRING_WORDS = new Set([
+  'it',
+  'that',
+  'those',
+  'them',
+  'they',
+  'instead',
+  'then',
+  'one',
+  'though',
+]);
 
 /** These rules overrule the model: a missed health question costs more than a declined harmless one. */
 function isMedicalQuestion(utterance: Utterance): boolean {
@@ -42,7 +54,7 @@ export function isFollowUp({ words }: Utterance): boolean {
 function calculateContextBonus(utterance: Utterance): number {
   if (hasConcept(utterance, 'greeting', 'thanks', 'identity')) return 0;
   const hasSubject = [...utterance.concepts].some(isSubjectConcept);
-  if (isFollowUp(utterance)) return hasSubject ? 0.5 : 1.3;
+  if (isFollowUp(utterance)) return hasSubject ? 0.6 : 1.3;
   return hasSubject ? 0.1 : 0.3;
 }
 
@@ -52,14 +64,17 @@ export function rankIntents(
   previousIntent?: Intent,
 ): { intent: Intent; nearestIntents: KnownIntent[] } {
   const bonus = previousIntent === 'decline_off_topic' ? 0 : calculateContextBonus(utterance);
-  const ranking = scoreIntents(utterance)
+  const scores = scoreIntents(utterance);
+  const ranking = scores
     .map(({ intent, score }) => ({
       intent,
       score: score + weighEvidence(utterance, intent) + (intent === previousIntent ? bonus : 0),
     }))
     .sort((a, b) => b.score - a.score);
   const nearestIntents = ranking.map(({ intent }) => intent);
-  if (isMedicalQuestion(utterance)) return { intent: 'decline_medical', nearestIntents };
+  const medicalScore = scores.find(({ intent }) => intent === 'decline_medical')!.score;
+  if (medicalScore >= MIN_MEDICAL_SCORE || isMedicalQuestion(utterance))
+    return { intent: 'decline_medical', nearestIntents };
   const best = ranking[0]!;
   const isConfident = utterance.words.length > 0 && best.score >= MIN_SCORE;
   return { intent: isConfident ? best.intent : 'unknown', nearestIntents };

@@ -36,6 +36,8 @@ export interface Topic {
   category?: WorkoutCategory;
   durationSec?: number;
   period?: DateRange;
+  /** The load of a ride that the rider has mentioned. */
+  reportedTss?: number;
 }
 
 export interface Reply {

@@ -32,6 +32,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   recommend_today_session: [
     [0.4, ['suggestion'], [...SESSION, 'today', 'minutes', 'hours']],
     [0.3, ['whatToDo'], ['today', 'minutes', 'hours']],
+    [0.5, ['choice'], CATEGORY, ['today']],
+    [0.7, ['secondRide']],
   ],
   explain_workout: [
     [0.4, ['why', 'definition', 'technique'], SESSION],
@@ -39,15 +41,18 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   adjust_workout_difficulty: [
     [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty']],
+    [0.5, ['midRide', 'progression'], SESSION],
     [0.3, ['percent']],
   ],
   reschedule_session: [
     [0.9, ['move', 'unavailable'], [...DAY, 'week']],
     [0.5, ['move', 'unavailable']],
-    [0.4, ['instead'], DAY],
+    [0.4, ['instead', 'permanent', 'backToBack', 'travel'], DAY],
   ],
   handle_missed_session: [
     [0.8, ['missed']],
+    [0.4, ['credit'], ['workout']],
+    [0.4, ['comeback'], ['week', 'month']],
     [0.3, ['didNot'], ['recentRide', 'weekday', 'week']],
   ],
   explain_weekly_plan: [
@@ -58,7 +63,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   prepare_for_event: [
     [0.9, ['event', 'groupRide'], ['prepare', 'taper', 'warmUp', 'dayBefore']],
-    [0.5, ['event', 'groupRide']],
+    [0.7, ['groupRide'], ['hardDay', 'credit']],
+    [0.5, ['event', 'groupRide', 'fitnessLoss']],
   ],
   advise_fuelling: [
     [1.1, ['food']],
@@ -67,6 +73,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   advise_hydration: [[1, ['drink']]],
   explain_fitness_metrics: [
     [0.7, METRIC, ['definition', 'trend', 'why']],
+    [1.1, ['score'], ['definition', 'trend', 'why', 'didNot']],
     [0.4, ['loadMetric', 'atl', 'score']],
   ],
   advise_recovery: [
@@ -74,10 +81,14 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.5, ['sleep']],
     [0.25, ['recover']],
   ],
-  advise_ftp: [[0.8, ['ftp']]],
+  advise_ftp: [
+    [0.8, ['ftp']],
+    [1.2, ['aboveThreshold']],
+  ],
   review_ride: [
     [0.7, ['review']],
     [0.6, ['recentRide'], READING],
+    [0.5, ['why'], ['heartRate', 'rideMetric'], ['today', 'weekday']],
     [0.45, ['pastTense'], ['recentRide', 'today', 'weekday', ...READING]],
   ],
   query_ride_history: [

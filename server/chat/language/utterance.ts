@@ -2,6 +2,13 @@ import { findConcepts, type Concept } from './lexicon';
 import { correctSpelling } from './spelling';
 import { splitWords } from './words';
 
+/** Concepts that are written as notation and not as words: "3x12", "40/20s", "IF 0.85". */
+const NOTATIONS: [Concept, RegExp][] = [
+  ['interval', /\b\d ?[x×] ?\d|\b[1-4][05]\/[1-4][05]s?\b/i],
+  ['intensityFactor', /\b[Ii][Ff] (of |was |is )?[01]?\.\d|[a-z] IF\b/],
+  ['aboveThreshold', /\b(if|intensity factor) (of |was |is )?1\.\d/i],
+];
+
 /** A rider's message after shorthand expansion and spelling correction. */
 export interface Utterance {
   words: string[];
@@ -9,9 +16,13 @@ export interface Utterance {
 }
 
 export function parseUtterance(text: string): Utterance {
-  // Without its apostrophe, "I'll" would be the symptom "ill".
-  const words = splitWords(text.replace(/\bi['’]ll\b/gi, 'i will')).map(correctSpelling);
-  return { words, concepts: findConcepts(words) };
+  // "I'll ride" is often typed like the symptom "ill".
+  const words = splitWords(
+    text.replace(/\bi['’]ll\b|\bill(?= (be|do|have|need|ride|miss|go|get|try)\b)/gi, 'i will'),
+  ).map(correctSpelling);
+  const concepts = findConcepts(words);
+  for (const [concept, pattern] of NOTATIONS) if (pattern.test(text)) concepts.add(concept);
+  return { words, concepts };
 }
 
 export function hasConcept(

@@ -44,7 +44,7 @@ function describeOutlook({ nextItem, today }: PlanOutlook): string {
     : 'Your plan has nothing more scheduled for now.';
 }
 
-/** `outlook` is null for a ride that later rides have overtaken: today's plan does not follow from it. */
+/** `outlook` is null for an old ride, from which today's plan does not follow. */
 export function analyseRide(evidence: RideEvidence, outlook: PlanOutlook | null) {
   const facts = deriveRideFacts(evidence);
   const faults = listFaults(facts).slice(0, MAX_FAULT_COUNT);
@@ -52,9 +52,7 @@ export function analyseRide(evidence: RideEvidence, outlook: PlanOutlook | null)
     zones: facts.ride.timeInZoneSec,
     npW: facts.hasPower ? facts.ride.npW : null,
     efficiencyFactor: facts.efficiencyFactor,
-    usualEfficiencyFactor: facts.usualEfficiencyFactor,
     decouplingPct: facts.signals.decouplingPct,
-    intervals: facts.isEasyWorkout ? [] : facts.intervals,
     wentWell: listStrengths(facts).slice(0, MAX_STRENGTH_COUNT).join(' '),
     toFix: faults.map(({ observation }) => observation).join(' ') || describeCleanRide(facts),
     nextStep: joinSentences(

@@ -12,17 +12,7 @@ const rideAnalysisSchema = z.object({
   npW: z.number().nullable(),
   /** Null without power or heart rate. */
   efficiencyFactor: z.number().nullable(),
-  /** The mean of similar earlier rides. */
-  usualEfficiencyFactor: z.number().nullable(),
   decouplingPct: z.number().nullable(),
-  intervals: z.array(
-    z.object({
-      number: z.int(),
-      powerW: z.number(),
-      targetPowerW: z.number(),
-      outcome: z.enum(['on_target', 'under', 'over', 'cut_short']),
-    }),
-  ),
   wentWell: z.string(),
   toFix: z.string(),
   nextStep: z.string(),

@@ -25,7 +25,7 @@ export function LatestAnalysisCard() {
         </>
       ) : (
         <Text variant="detail">
-          Save a ride or import one in History, and your coach’s analysis appears here.
+          Save a workout or add an outdoor ride, and your coach’s analysis appears here.
         </Text>
       )}
     </Card>

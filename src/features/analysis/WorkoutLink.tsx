@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { Dot } from '@/components/ui/Dot';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Prescription } from '@/domain/plan/planItem';
 import { formatMinutes } from '@/domain/units';
 import { CATEGORY_LABELS } from '@/domain/workout/workout';
+import { openWorkoutDetail } from '@/features/library/workoutRoutes';
 import { CATEGORY_COLORS } from '@/theme/palettes';
 import { MIN_HEIGHT, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -16,14 +16,12 @@ import { useTheme } from '@/theme/useTheme';
 /** A workout that the coach names; it opens the workout's detail. */
 export function WorkoutLink({ workout }: { workout: Prescription }) {
   const { colors } = useTheme();
-  const { workoutId, extraEnduranceSec, category } = workout;
+  const { category } = workout;
   return (
     <Touchable
       role="link"
       style={[styles.link, { backgroundColor: colors.control }]}
-      onPress={() =>
-        router.push({ pathname: '/workout/[workoutId]', params: { workoutId, extraEnduranceSec } })
-      }
+      onPress={() => openWorkoutDetail(workout)}
     >
       <Column fill>
         <Text variant="strong">{workout.name}</Text>

@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { countDaysBetween, shiftDate } from '@/domain/calendar';
+import { advanceLoadDay } from '@/domain/load/trainingLoad';
+import { availabilityOverrideSchema, DEFAULT_EVENT_MINUTES } from '@/domain/plan/availability';
+import { formatSignedInteger } from '@/domain/units';
+import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
+import { getAvailability } from '../../plan/planQueries';
+import { findPlanDay } from '../data/planLookup';
+import { EVENT_NOTES, EVENT_TRAINING_NOTES } from '../knowledge/events';
+import { listNotes } from '../knowledge/notes';
+import { findDates } from '../language/dates';
+import { findDurationSec } from '../language/quantities';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { routeByAspect, type PlanTurn } from '../turn';
+import { describeForm, describePowerRange, linkScreen } from './phrases';
+
+const TAPER_DAYS = 14;
+const LONG_EVENT_MINUTES = 300;
+
+export async function explainGroupRide(turn: PlanTurn): Promise<Reply> {
+  const item =
+    listWeekItems(turn.week).find(({ kind }) => kind === 'group_ride') ??
+    (await findNextItem(turn, ({ kind }) => kind === 'group_ride'));
+  const ride = turn.week.days.flatMap(({ rides }) => rides).find(({ id }) => id === item?.rideId);
+  return {
+    text: joinSentences(
+      !hasConcept(turn, 'credit', 'plan', 'why') && EVENT_NOTES.groupRide,
+      'A group ride counts as one of your two hard days unless you mark it as easy, so no hard workout goes next to it.',
+      item
+        ? `${item.name} ${describeOnDay(item.date, turn.today)} is set as ${item.isHard ? 'hard' : 'easy'}, with ${ride ? `${Math.round(ride.tss)} TSS recorded` : `an estimated ${Math.round(item.targetTss)} TSS`}.`
+        : 'Your plan has none yet; add it to your availability.',
+    ),
+    links: linkScreen('availability'),
+  };
+}
+
+function explainTaperEffect({ load: { current } }: PlanTurn): Reply {
+  const tapered = Array.from({ length: 7 }, () => current.ctl / 2).reduce(advanceLoadDay, current);
+  const describeChange = (field: 'ctl' | 'atl') =>
+    `${Math.round(current[field])} to ${Math.round(tapered[field])}`;
+  return {
+    text: `${EVENT_NOTES.taperFitness} A week at half your usual load would take your fitness from ${describeChange('ctl')}, fatigue from ${describeChange('atl')}, and form from ${formatSignedInteger(current.tsb)} to ${formatSignedInteger(tapered.tsb)}.`,
+  };
+}
+
+async function adviseRaceForm(turn: PlanTurn): Promise<Reply> {
+  const race = await findNextItem(turn, ({ kind }) => kind === 'race');
+  const eve = race && turn.load.projection.find(({ date }) => date === shiftDate(race.date, -1));
+  return {
+    text: joinSentences(
+      EVENT_NOTES.raceForm,
+      describeForm(turn),
+      eve &&
+        `Ride the plan and you start ${race.name} ${describeOnDay(race.date, turn.today)} at about ${formatSignedInteger(eve.tsb)}.`,
+    ),
+    links: linkScreen('fitness'),
+  };
+}
+
+function advisePacing(turn: PlanTurn): Reply {
+  const describeRange = (...ftpPcts: number[]) => describePowerRange(turn.rider.ftpW, ftpPcts);
+  if (hasConcept(turn, 'shortRace'))
+    return {
+      text: `Expect a hard start, then save every effort you can for the moves that matter. ${EVENT_NOTES.groupRide}`,
+    };
+  return {
+    text: hasConcept(turn, 'timeTrial')
+      ? `For about an hour, hold ${describeRange(95, 100)}; for 20–30 minutes, ${describeRange(100, 105)}. Ride the first five minutes at the bottom of the range, however good you feel.`
+      : `On a long day, ride the flat at ${describeRange(65, 75)} and long climbs at ${describeRange(78, 88)}. The first hour should feel too easy, and eat from the start.`,
+  };
+}
+
+/** Adds to `advice` where the named event stands in the plan, or offers to put it there. */
+async function relateToPlan(turn: PlanTurn, advice: string): Promise<Reply> {
+  const { today } = turn;
+  const date = findDates(turn.text, today, 'future').sort().at(-1);
+  // "In three weeks" and "in June" are too vague to put an event on.
+  if (
+    !date ||
+    date < today ||
+    !(
+      hasConcept(turn, 'weekday', 'today', 'tomorrow') || /\d+(st|nd|rd|th)|\d days/.test(turn.text)
+    )
+  ) {
+    return {
+      text: `${advice} Add the date in your availability as a priority race, and the plan tapers for it.`,
+      links: linkScreen('availability'),
+    };
+  }
+  const day = describeOnDay(date, today);
+  const { overrides } = await getAvailability(turn.context, turn.rider);
+  const isKnown =
+    overrides.some((other) => other.kind === 'event' && other.date === date) ||
+    (await findPlanDay(turn, date))?.items[0]?.kind === 'race';
+  if (isKnown)
+    return {
+      text: `${advice} Your plan is already built around the race ${day}.`,
+      links: linkScreen('plan'),
+      topic: { date },
+    };
+
+  const durationSec =
+    findDurationSec(turn.text) ??
+    60 * (hasConcept(turn, 'longEvent') ? LONG_EVENT_MINUTES : DEFAULT_EVENT_MINUTES);
+  const isPriority = countDaysBetween(today, date) >= TAPER_DAYS;
+  const { data: override } = availabilityOverrideSchema.safeParse({
+    kind: 'event',
+    id: randomUUID(),
+    date,
+    eventKind: 'race',
+    minutes: Math.round(durationSec / 60),
+    isPriority,
+  });
+  if (!override) return { text: advice, links: linkScreen('availability') };
+  return {
+    text: `${advice} Your plan has no race ${day}; I can add one of ${describeDuration(durationSec)} and ${isPriority ? 'taper for it' : 'ease the days around it'}.`,
+    proposal: { label: `Add a race ${day}`, change: { kind: 'override', override } },
+  };
+}
+
+function isAboutDayBefore(turn: PlanTurn): boolean {
+  const [first, second] = findDates(turn.text, turn.today, 'future').sort();
+  return (
+    hasConcept(turn, 'dayBefore') ||
+    (first !== undefined && (second ?? first) === shiftDate(second ? first : turn.today, 1))
+  );
+}
+
+export const prepareForEvent = routeByAspect<PlanTurn>(
+  [
+    [['warmUp'], () => ({ text: EVENT_NOTES.warmUp })],
+    [['groupRide'], explainGroupRide],
+    [['fitnessLoss'], explainTaperEffect],
+    [['tsb'], adviseRaceForm],
+    [['pacing', 'power', 'feel'], advisePacing],
+    [isAboutDayBefore, (turn) => relateToPlan(turn, EVENT_NOTES.dayBefore)],
+    [['taper'], (turn) => relateToPlan(turn, EVENT_NOTES.taper)],
+  ],
+  (turn) =>
+    relateToPlan(
+      turn,
+      joinSentences(listNotes(EVENT_TRAINING_NOTES, turn)[0], EVENT_NOTES.general),
+    ),
+);

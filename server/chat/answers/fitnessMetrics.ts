@@ -1,0 +1,122 @@
+import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { countDaysBetween, shiftDate } from '@/domain/calendar';
+import { calculateFitnessScore } from '@/domain/load/fitnessScore';
+import { formatSignedInteger } from '@/domain/units';
+import { getLoad } from '../../plan/planQueries';
+import { averageEfficiencyFactor } from '../data/rideHistory';
+import { METRIC_NOTES, SCORE_AND_FTP_NOTE, SCORE_NOTE } from '../knowledge/metrics';
+import { listNotes } from '../knowledge/notes';
+import { findPeriods, getRollingRange } from '../language/periods';
+import { findDayCount } from '../language/quantities';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { routeByAspect, type PlanTurn } from '../turn';
+import { describeForm, linkScreen } from './phrases';
+
+const EFFICIENCY_WINDOW_DAYS = 28;
+
+function describeScore({ load }: PlanTurn): string {
+  return `Your ${load.isEstimated ? 'estimated ' : ''}score is ${load.score} out of 100, in the “${load.band.label}” band (${load.band.minScore}–${load.band.maxScore}).`;
+}
+
+function describeLoad({ load: { current } }: PlanTurn): string {
+  return `Right now your fitness is ${Math.round(current.ctl)}, fatigue ${Math.round(current.atl)} and form ${formatSignedInteger(current.tsb)}.`;
+}
+
+async function describeEfficiencyTrend(turn: PlanTurn): Promise<string | null> {
+  const averageUntil = (endDate: string) =>
+    averageEfficiencyFactor(turn, {
+      category: 'z2',
+      period: getRollingRange(endDate, EFFICIENCY_WINDOW_DAYS, 'day'),
+    });
+  const recent = await averageUntil(turn.today);
+  const earlier = await averageUntil(shiftDate(turn.today, -EFFICIENCY_WINDOW_DAYS));
+  return recent && earlier
+    ? `On zone 2 rides your efficiency factor averaged ${recent.toFixed(2)} in the last four weeks, against ${earlier.toFixed(2)} in the four before.`
+    : null;
+}
+
+async function explainTrend(turn: PlanTurn): Promise<Reply> {
+  const { context, rider, today, load, text } = turn;
+  const [period] = findPeriods(text, today);
+  const dayCount =
+    findDayCount(text) ??
+    (period && period.startDate < today
+      ? countDaysBetween(period.startDate, today)
+      : EFFICIENCY_WINDOW_DAYS);
+  const { days } = dayCount < load.days.length ? load : await getLoad(context, rider, '1y');
+  const earlier = days.at(-1 - dayCount) ?? days[0]!;
+  const [ctl, earlierCtl] = [Math.round(load.current.ctl), Math.round(earlier.ctl)];
+  const direction =
+    Math.abs(ctl - earlierCtl) <= 1 ? 'holding steady' : ctl > earlierCtl ? 'rising' : 'falling';
+  return {
+    text: joinSentences(
+      `Your fitness is ${direction}: ${ctl} now, against ${earlierCtl} ${describeOnDay(earlier.date, today)}.`,
+      hasConcept(turn, 'why', 'score')
+        ? `It rises on days with more than ${ctl} TSS and dips on all others, and your score of ${load.score} follows it, so judge both over weeks.`
+        : await describeEfficiencyTrend(turn),
+    ),
+    links: linkScreen('fitness'),
+  };
+}
+
+function explainScore(turn: PlanTurn): Reply {
+  const earlierScore = calculateFitnessScore(turn.load.days[0]!.ctl);
+  const trend =
+    earlierScore === turn.load.score
+      ? 'the same as six weeks ago'
+      : `${earlierScore < turn.load.score ? 'up' : 'down'} from ${earlierScore} six weeks ago`;
+  if (turn.previous.intent === 'explain_fitness_metrics' && !hasConcept(turn, 'score')) {
+    return {
+      text: `${turn.load.score} is the training load of the “${turn.load.band.label}” band. It says how much you train, not how well you race, so your own trend matters most: it is ${trend}.`,
+    };
+  }
+  return {
+    text: `${describeScore(turn)} That is ${trend}. ${SCORE_NOTE}`,
+    links: linkScreen('fitness'),
+  };
+}
+
+function adviseGrowth(turn: PlanTurn): Reply {
+  const holdingTss = Math.round(turn.load.current.ctl * 7);
+  return {
+    text: `${describeScore(turn)} About ${holdingTss} TSS a week holds it, and each further 100 TSS a week is worth 14 points of fitness, or 10 of score, within three months. Build gradually: your plan adds 5 %, and its optional zone 2 rides add more.`,
+    links: linkScreen('fitness'),
+  };
+}
+
+function defineMetrics(turn: PlanTurn): Reply {
+  const isAboutLoad = hasConcept(turn, 'ctl', 'atl', 'tsb');
+  const isAboutFormAlone = hasConcept(turn, 'tsb') && !hasConcept(turn, 'ctl', 'atl');
+  return {
+    text: joinSentences(
+      ...listNotes(METRIC_NOTES, turn).slice(0, 3),
+      isAboutFormAlone
+        ? `Down to −25 is normal in training; below that, recover. ${describeForm(turn)}`
+        : isAboutLoad && describeLoad(turn),
+    ),
+    links: isAboutLoad ? linkScreen('fitness') : [],
+    topic: { concepts: [...turn.concepts] },
+  };
+}
+
+function explainScoreAndFtp(turn: PlanTurn): Reply {
+  return { text: `${SCORE_AND_FTP_NOTE} ${describeScore(turn)}` };
+}
+
+export const explainFitnessMetrics = routeByAspect<PlanTurn>(
+  [
+    [['ftp'], explainScoreAndFtp],
+    [['rideMetric', 'intensityFactor', 'atl', 'tsb'], defineMetrics],
+    [['improve'], adviseGrowth],
+    [['trend', 'fitnessLoss'], explainTrend],
+    [['score'], explainScore],
+    [['chart'], (turn) => defineMetrics({ ...turn, concepts: new Set(['ctl', 'atl', 'tsb']) })],
+    [['ctl', 'tss'], defineMetrics],
+    [
+      ({ previous }) => previous.concepts?.includes('tsb') ?? false,
+      (turn) => ({ text: describeForm(turn) }),
+    ],
+  ],
+  explainScore,
+);

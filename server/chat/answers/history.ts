@@ -1,0 +1,95 @@
+import type { Concept } from '../language/lexicon';
+import { findPeriods } from '../language/periods';
+import { findDurationSec, findQuantity } from '../language/quantities';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { findCategories, routeByAspect, type Turn } from '../turn';
+import {
+  reportBestPower,
+  reportBiggestPeriod,
+  reportRideDate,
+  reportRideRecord,
+} from './historyRecords';
+import { reportStreak, reportTotals, reportWeeklyAverage, type HistoryTurn } from './historyTotals';
+
+const RIDE_MEASURES: Concept[] = ['tss', 'np', 'heartRate', 'distance', 'longRide', 'hardest'];
+const MEASURES: Concept[] = [...RIDE_MEASURES, 'hours', 'work', 'cadence', 'total'];
+
+/** Matches the "week" of "biggest week" but not of "longest ride last week". */
+function findRankedUnit({ text }: Turn) {
+  return /(?<!\b(?:this|last|past|\d+|a) )\b(week|month)\b/.exec(text)?.[1] as
+    'week' | 'month' | undefined;
+}
+
+const reportRecord = routeByAspect<HistoryTurn>(
+  [
+    [
+      (turn) => findRankedUnit(turn) !== undefined,
+      (turn) => reportBiggestPeriod(turn, findRankedUnit(turn)!),
+    ],
+    [(turn) => hasConcept(turn, 'power') && !hasConcept(turn, 'np'), reportBestPower],
+    [[...RIDE_MEASURES, 'workout'], reportRideRecord],
+  ],
+  reportBestPower,
+);
+
+const reportHistory = routeByAspect<HistoryTurn>(
+  [
+    [['streak'], reportStreak],
+    [['record', 'farthest'], reportRecord],
+    [['when', 'lastTime', 'first'], reportRideDate],
+    [
+      (turn) => hasConcept(turn, 'average') && !hasConcept(turn, 'power', 'heartRate', 'cadence'),
+      reportWeeklyAverage,
+    ],
+  ],
+  reportTotals,
+);
+
+/** "And in March?" repeats the previous question for another period. */
+function inheritConcepts(turn: Turn): Turn {
+  const isContinuation =
+    turn.previous.intent === 'query_ride_history' && !hasConcept(turn, ...MEASURES);
+  const inherited = (turn.previous.concepts ?? []).filter(
+    (concept) => findCategories(turn).length === 0 || !concept.endsWith('Category'),
+  );
+  return isContinuation ? { ...turn, concepts: new Set([...turn.concepts, ...inherited]) } : turn;
+}
+
+export async function queryRideHistory(question: Turn): Promise<Reply> {
+  const turn = inheritConcepts(question);
+  const { text, previous, rider } = turn;
+  // "More than last year" compares with this year.
+  const [period = previous.period, otherPeriod] = findPeriods(
+    text.includes('this ') ? text : text.replace(/than last (\w+)/, 'this $1 than last $1'),
+    turn.today,
+  );
+  const durationSec =
+    findDurationSec(text) ?? findQuantity(text, 'second|s') ?? previous.durationSec;
+  const hasMinimum =
+    /\b(over|more than|longer than|at least|above) \d/.test(text) ||
+    hasConcept(turn, 'when', 'lastTime');
+  const filter = {
+    period: hasConcept(question, 'allTime') && period === previous.period ? undefined : period,
+    category: findCategories(turn)[0],
+    isHard: hasConcept(turn, 'hardDay'),
+    minDurationSec: hasMinimum ? findDurationSec(text) : undefined,
+    minTss: hasMinimum ? findQuantity(text, 'tss') : undefined,
+  };
+  const units = /\bmiles?\b/.test(text)
+    ? 'imperial'
+    : /\b(kms?|kilomet)/.test(text)
+      ? 'metric'
+      : rider.units;
+  const reply = await reportHistory({
+    ...turn,
+    rider: { ...rider, units },
+    filter,
+    otherPeriod,
+    durationSec,
+  });
+  return {
+    ...reply,
+    topic: { ...reply.topic, concepts: [...turn.concepts], period: filter.period, durationSec },
+  };
+}

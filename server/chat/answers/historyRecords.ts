@@ -1,0 +1,146 @@
+import dayjs from 'dayjs';
+import type { SQLWrapper } from 'drizzle-orm';
+import {
+  describeDuration,
+  describeEffortLength,
+  describeOnDay,
+  joinSentences,
+} from '@/domain/analysis/wording';
+import { BEST_POWER_DURATIONS_SEC } from '@/domain/ride/ride';
+import { selectBestPower } from '../../analysis/rideBaseline';
+import { rides } from '../../db/schema/rides';
+import {
+  findBiggestPeriod,
+  listTopRides,
+  RIDE_AGE,
+  RIDE_RECENCY,
+  type RankedRide,
+} from '../data/rideHistory';
+import type { Concept } from '../language/lexicon';
+import { getCalendarRange } from '../language/periods';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import {
+  describeDistance,
+  describePeriod,
+  reportNoRides,
+  reportTotals,
+  type HistoryTurn,
+} from './historyTotals';
+import { linkRide } from './phrases';
+
+interface RideRecord {
+  concepts: Concept[];
+  title: string;
+  column: SQLWrapper;
+  describeValue: (ride: RankedRide, turn: HistoryTurn) => string;
+}
+
+const TSS_RECORD: RideRecord = {
+  concepts: ['tss'],
+  title: 'highest TSS',
+  column: rides.tss,
+  describeValue: ({ value, isTssEstimated }) =>
+    `${isTssEstimated ? 'an estimated ' : ''}${Math.round(value)}`,
+};
+const RIDE_RECORDS: RideRecord[] = [
+  TSS_RECORD,
+  {
+    concepts: ['np'],
+    title: 'highest normalised power',
+    column: rides.npW,
+    describeValue: ({ value }) => `${value} W`,
+  },
+  {
+    concepts: ['heartRate'],
+    title: 'highest average heart rate',
+    column: rides.avgHr,
+    describeValue: ({ value }) => `${value} bpm`,
+  },
+  {
+    concepts: ['distance'],
+    title: 'longest distance',
+    column: rides.distanceM,
+    describeValue: ({ value }, turn) => describeDistance(turn, value),
+  },
+  {
+    concepts: ['longRide', 'hours'],
+    title: 'longest ride',
+    column: rides.durationSec,
+    describeValue: ({ value }) => describeDuration(value),
+  },
+];
+
+function selectRecord(turn: HistoryTurn): RideRecord {
+  return RIDE_RECORDS.find(({ concepts }) => hasConcept(turn, ...concepts)) ?? TSS_RECORD;
+}
+
+export async function reportRideRecord(turn: HistoryTurn): Promise<Reply> {
+  const { title, column, describeValue } = selectRecord(turn);
+  const [ride] = await listTopRides(turn, turn.filter, column);
+  if (!ride) return reportNoRides(turn);
+  return {
+    text: `Your ${title} ${describePeriod(turn)} is ${describeValue(ride, turn)}: ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
+    links: linkRide(ride),
+  };
+}
+
+export async function reportBestPower(turn: HistoryTurn): Promise<Reply> {
+  const requestedSec =
+    turn.durationSec ??
+    (hasConcept(turn, 'intervalsCategory') ? BEST_POWER_DURATIONS_SEC[0] : undefined);
+  const isTracked = BEST_POWER_DURATIONS_SEC.some((durationSec) => durationSec === requestedSec);
+  const results: { ride: RankedRide; line: string }[] = [];
+  for (const period of turn.otherPeriod
+    ? [turn.filter.period, turn.otherPeriod]
+    : [turn.filter.period]) {
+    for (const [index, durationSec] of BEST_POWER_DURATIONS_SEC.entries()) {
+      const [ride] =
+        isTracked && durationSec !== requestedSec
+          ? []
+          : await listTopRides(turn, { period }, selectBestPower(index));
+      if (ride)
+        results.push({
+          ride,
+          line: `Best ${describeEffortLength(durationSec)} power${period ? ` ${period.label}` : ''}: ${ride.value} W, in ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
+        });
+    }
+  }
+  if (!results[0])
+    return { text: `I have no ride with that much recorded power ${describePeriod(turn)}.` };
+  const caveat =
+    requestedSec && !isTracked
+      ? [`I don’t keep a best for ${describeDuration(requestedSec)}, but I have these.`]
+      : [];
+  return {
+    text: [...caveat, ...results.map(({ line }) => line)].join('\n'),
+    links: results.length === 1 ? linkRide(results[0].ride) : [],
+  };
+}
+
+export async function reportBiggestPeriod(
+  turn: HistoryTurn,
+  unit: 'week' | 'month',
+): Promise<Reply> {
+  const startDate = await findBiggestPeriod(turn, turn.filter, unit, selectRecord(turn).column);
+  if (!startDate) return reportNoRides(turn);
+  const name = dayjs(startDate).format(
+    unit === 'week' ? '[the one from] D MMMM YYYY' : 'MMMM YYYY',
+  );
+  const { text } = await reportTotals({
+    ...turn,
+    filter: { ...turn.filter, period: getCalendarRange(startDate, unit, `that ${unit}`) },
+  });
+  return { text: joinSentences(`Your biggest ${unit} ${describePeriod(turn)} was ${name}.`, text) };
+}
+
+export async function reportRideDate(turn: HistoryTurn): Promise<Reply> {
+  const isFirst = hasConcept(turn, 'first');
+  const [ride] = await listTopRides(turn, turn.filter, isFirst ? RIDE_AGE : RIDE_RECENCY);
+  if (!ride) return reportNoRides(turn);
+  return {
+    text: `The ${isFirst ? 'first' : 'latest'} one was ${describeOnDay(ride.localDate, turn.today)}: ${ride.workoutName}, ${describeDuration(ride.durationSec)}.`,
+    links: linkRide(ride),
+    topic: { rideId: ride.id },
+  };
+}

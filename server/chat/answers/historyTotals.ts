@@ -1,0 +1,127 @@
+import {
+  describeCount,
+  describeDuration,
+  describeNumber,
+  joinSentences,
+} from '@/domain/analysis/wording';
+import { countDaysBetween, shiftDate } from '@/domain/calendar';
+import { formatDistance } from '@/domain/units';
+import { listRideDates, sumRides, type RideFilter, type RideTotals } from '../data/rideHistory';
+import { CATEGORY_GUIDES } from '../knowledge/workouts';
+import type { Concept } from '../language/lexicon';
+import { hasConcept } from '../language/utterance';
+import type { DateRange, Reply } from '../reply';
+import type { Turn } from '../turn';
+
+export interface HistoryTurn extends Turn {
+  filter: RideFilter & { period?: DateRange };
+  /** The second period of a comparison. */
+  otherPeriod?: DateRange;
+  /** A duration that the question names. */
+  durationSec?: number;
+}
+
+export function describePeriod({ filter }: HistoryTurn): string {
+  return filter.period?.label ?? 'so far';
+}
+
+function describeRides(
+  { filter: { category, isHard, minDurationSec, minTss } }: HistoryTurn,
+  rideCount: number,
+): string {
+  const noun = `${category ? `${CATEGORY_GUIDES[category].name} ` : isHard ? 'hard ' : ''}ride`;
+  const minimum = minDurationSec ? describeDuration(minDurationSec) : minTss && `${minTss} TSS`;
+  return `${rideCount === 0 ? `no ${noun}s` : describeCount(rideCount, noun)}${minimum ? ` of ${minimum} or more` : ''}`;
+}
+
+export function reportNoRides(turn: HistoryTurn): Reply {
+  return {
+    text: `I have ${describeRides(turn, 0)} from you ${describePeriod(turn)}. Rides recorded elsewhere count once you add them on the Coach tab.`,
+  };
+}
+
+export function describeDistance({ rider }: Turn, distanceM: number): string {
+  const { value, unit } = formatDistance(distanceM, rider.units);
+  return `${describeNumber(Number(value))} ${unit}`;
+}
+
+function describeMean(value: number | null, unit: string): string {
+  return value === null ? `with no ${unit} data` : `at an average of ${Math.round(value)} ${unit}`;
+}
+
+/** Each completes "You rode …". */
+const MEASURES: [Concept, (totals: RideTotals, turn: Turn) => string][] = [
+  ['distance', ({ distanceM }, turn) => describeDistance(turn, distanceM)],
+  ['tss', ({ tss }) => `${describeNumber(tss)} TSS`],
+  ['work', ({ workKj }) => `${describeNumber(workKj)} kJ, about as many calories,`],
+  ['heartRate', ({ avgHr }) => describeMean(avgHr, 'bpm')],
+  ['cadence', ({ avgCadence }) => describeMean(avgCadence, 'rpm')],
+  ['power', ({ avgPowerW }) => describeMean(avgPowerW, 'W')],
+];
+
+function findZoneNumber(turn: Turn): number | undefined {
+  return Number(/\bin (?:zone |z)([1-7])\b/.exec(turn.text)?.[1]) || undefined;
+}
+
+async function describeTotals(turn: HistoryTurn): Promise<string> {
+  const zoneNumber = findZoneNumber(turn);
+  const totals = await sumRides(
+    turn,
+    zoneNumber ? { period: turn.filter.period } : turn.filter,
+    zoneNumber,
+  );
+  if (totals.rideCount === 0) return reportNoRides(turn).text;
+  const duration = describeDuration(totals.durationSec);
+  const period = describePeriod(turn);
+  if (zoneNumber)
+    return `You spent ${describeDuration(totals.zoneSec)} in zone ${zoneNumber} ${period}, out of ${duration}.`;
+  const rides = describeRides(turn, totals.rideCount);
+  const measure = MEASURES.find(([concept]) => hasConcept(turn, concept))?.[1](totals, turn);
+  if (measure) return `${period} you rode ${measure} in ${rides} (${duration}).`;
+  const days = turn.words.includes('days') ? ` on ${describeCount(totals.dayCount, 'day')}` : '';
+  return `${period} you rode ${duration} in ${rides}${days}, for ${describeDistance(turn, totals.distanceM)} and ${describeNumber(totals.tss)} TSS.`;
+}
+
+export async function reportTotals(turn: HistoryTurn): Promise<Reply> {
+  const { filter, otherPeriod, today } = turn;
+  return {
+    text: joinSentences(
+      await describeTotals(turn),
+      otherPeriod &&
+        (await describeTotals({ ...turn, filter: { ...filter, period: otherPeriod } })),
+      otherPeriod &&
+        [filter.period, otherPeriod].some((period) => period && period.endDate > today) &&
+        'The current period isn’t over yet.',
+      hasConcept(turn, 'distance') &&
+        'Indoor distance is what your trainer reports, or an estimate from power.',
+    ),
+  };
+}
+
+export async function reportWeeklyAverage(turn: HistoryTurn): Promise<Reply> {
+  const { filter, today } = turn;
+  const totals = await sumRides(turn, filter);
+  if (!totals.firstDate) return reportNoRides(turn);
+  const endDate = filter.period && filter.period.endDate < today ? filter.period.endDate : today;
+  const weekCount = Math.max(
+    1,
+    (countDaysBetween(filter.period?.startDate ?? totals.firstDate, endDate) + 1) / 7,
+  );
+  return {
+    text: `Your average week ${describePeriod(turn)} is ${describeDuration(totals.durationSec / weekCount)} in ${(totals.rideCount / weekCount).toFixed(1)} rides, for ${describeDistance(turn, totals.distanceM / weekCount)} and ${describeNumber(totals.tss / weekCount)} TSS.`,
+  };
+}
+
+export async function reportStreak(turn: HistoryTurn): Promise<Reply> {
+  const dates = await listRideDates(turn, turn.filter);
+  if (dates.length === 0) return reportNoRides(turn);
+  let streakLength = 0;
+  let maxStreakLength = 0;
+  dates.forEach((date, index) => {
+    streakLength = dates[index - 1] === shiftDate(date, -1) ? streakLength + 1 : 1;
+    maxStreakLength = Math.max(maxStreakLength, streakLength);
+  });
+  return {
+    text: `You have ridden on ${describeCount(dates.length, 'day')} ${describePeriod(turn)}, and your longest streak is ${describeCount(maxStreakLength, 'day')} in a row.`,
+  };
+}

@@ -1,0 +1,95 @@
+import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { countDaysBetween } from '@/domain/calendar';
+import { FITNESS_TIME_CONSTANT_DAYS } from '@/domain/load/trainingLoad';
+import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
+import { findPlanDay } from '../data/planLookup';
+import { listTopRides, RIDE_RECENCY } from '../data/rideHistory';
+import { findDates } from '../language/dates';
+import { findDayCount } from '../language/quantities';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { routeByAspect, type PlanTurn } from '../turn';
+import { describeNextItem, describeSession, linkRide, linkWorkout } from './phrases';
+import { chooseWorkout } from './sessionChoice';
+
+const MIN_BREAK_DAYS = 7;
+const RETURN_RIDE_SEC = 45 * 60;
+
+async function adviseAfterBreak(turn: PlanTurn): Promise<Reply> {
+  const { load, today, rider } = turn;
+  const [lastRide] = await listTopRides(turn, {}, RIDE_RECENCY);
+  const dayCount =
+    findDayCount(turn.text) ??
+    Math.max(MIN_BREAK_DAYS, countDaysBetween(lastRide?.localDate ?? today, today));
+  const before = load.days.at(-1 - dayCount) ?? load.days[0]!;
+  const workout = chooseWorkout(turn, 'z2', RETURN_RIDE_SEC);
+  return {
+    text: joinSentences(
+      `Your fitness is ${Math.round(load.current.ctl)}, against ${Math.round(before.ctl)} ${describeOnDay(before.date, today)}, and it comes back faster than it was built.`,
+      dayCount > MIN_BREAK_DAYS
+        ? `Ride only easy for the first week, however fresh your form looks, starting with ${describeSession(workout)}. Then take the ramp test, since ${rider.ftpW} W may be too high for now.`
+        : `Don’t make up the lost rides: start with ${describeSession(workout)}, then pick up the plan.`,
+    ),
+    links: linkWorkout(workout),
+  };
+}
+
+async function explainCredit(turn: PlanTurn): Promise<Reply> {
+  const rule =
+    'A planned session is marked done when a ride that day reaches 70 % of its time or TSS; a hard one also needs hard riding.';
+  const [date] = findDates(turn.text, turn.today, 'past');
+  const [ride] = await listTopRides(
+    turn,
+    { period: date ? { startDate: date, endDate: date } : undefined },
+    RIDE_RECENCY,
+  );
+  if (!ride)
+    return {
+      text: `Whatever you ride counts towards your load, but I can’t see that ride yet, so save it, or add it on the Coach tab. ${rule}`,
+    };
+  const item = (await findPlanDay(turn, ride.localDate))?.items[0];
+  return {
+    text: joinSentences(
+      `Whatever you ride counts: ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)} added ${Math.round(ride.tss ?? 0)} TSS in ${describeDuration(ride.durationSec)}.`,
+      rule,
+      item &&
+        `${item.name} is ${item.status === 'done' ? 'marked done' : 'not marked done, but there is no need to repeat it'}.`,
+    ),
+    links: linkRide(ride),
+  };
+}
+
+async function adviseAfterMiss(turn: PlanTurn): Promise<Reply> {
+  const { today } = turn;
+  const date = findDates(turn.text, today, 'past').find((day) => day < today) ?? turn.previous.date;
+  const items = date ? ((await findPlanDay(turn, date))?.items ?? []) : listWeekItems(turn.week);
+  const missedItem = items.findLast(({ status }) => status === 'missed');
+  const nextItem = await findNextItem(turn);
+  const isRepeated =
+    turn.previous.intent === 'handle_missed_session' && !hasConcept(turn, 'makeUp');
+  return {
+    text: joinSentences(
+      isRepeated
+        ? 'Yes, dropping one session is fine.'
+        : 'Let it go, and don’t double up: stacking sessions costs more than missing one.',
+      missedItem &&
+        `Missing ${missedItem.name} ${describeOnDay(missedItem.date, today)} costs about ${(missedItem.targetTss / FITNESS_TIME_CONSTANT_DAYS).toFixed(1)} of your ${Math.round(turn.load.current.ctl)} fitness points.`,
+      !isRepeated &&
+        'The plan brings a missed hard workout back by itself when the week has room for it.',
+      describeNextItem(nextItem, today),
+    ),
+    links: linkWorkout(nextItem),
+    topic: { itemId: nextItem?.id },
+  };
+}
+
+export const handleMissedSession = routeByAspect<PlanTurn>(
+  [
+    [['credit'], explainCredit],
+    [
+      (turn) => hasConcept(turn, 'comeback') || (findDayCount(turn.text) ?? 0) >= MIN_BREAK_DAYS,
+      adviseAfterBreak,
+    ],
+  ],
+  adviseAfterMiss,
+);

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import dayjs from 'dayjs';
+import { describeOnDay, joinSentences, joinWords } from '@/domain/analysis/wording';
+import { getWeekdayName, shiftDate, type LocalDate } from '@/domain/calendar';
+import { availabilityOverrideSchema } from '@/domain/plan/availability';
+import { isPending } from '@/domain/plan/planItem';
+import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
+import { createItemMatcher, findPlanDay, findPlanWeek, findPreviousItem } from '../data/planLookup';
+import { findDates } from '../language/dates';
+import { findDayCount } from '../language/quantities';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { routeByAspect, type PlanTurn } from '../turn';
+import { proposeDayOff, proposeMove } from './moveSession';
+import { describeNextItem, describeSession, linkScreen } from './phrases';
+
+/** The day that follows one of these is where a session goes, not where it is. */
+const DESTINATION_PATTERN =
+  /\b(?:to|until|till|for|(?:do|put|make) .*?(?:on|it)) (?:the |next |this )?(?:\w+day|tomorrow|tonight|weekend)\b(?!s)/;
+
+function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
+  const { text, today, week } = turn;
+  if (!hasConcept(turn, 'unavailable') || hasConcept(turn, 'instead')) return undefined;
+  const [first, second] = findDates(text, today, 'future');
+  const dayCount = findDayCount(text) ?? 0;
+  if (first && second) {
+    const isRange =
+      /(day|tomorrow) (to |until |till |through |and back )?\w+day\b|weekend/.test(text) ||
+      (/ and \w+/.test(text) && second === shiftDate(first, 1));
+    return isRange && !/move \w+ to/.test(text)
+      ? [first, second < first ? shiftDate(second, 7) : second]
+      : undefined;
+  }
+  if (first && /until|till/.test(text) && !hasConcept(turn, 'move')) return [today, first];
+  if (dayCount > 1) return [first ?? today, shiftDate(first ?? today, dayCount - 1)];
+  if (first || !hasConcept(turn, 'week')) return undefined;
+  const sunday = shiftDate(week.weekStartDate, 6);
+  return hasConcept(turn, 'nextWeek')
+    ? [shiftDate(sunday, 1), shiftDate(sunday, 7)]
+    : [today, sunday];
+}
+
+async function proposeTimeOff(turn: PlanTurn): Promise<Reply> {
+  const [date, endDate] = findAbsence(turn)!;
+  const cause = hasConcept(turn, 'travel') ? 'travel' : 'other';
+  const { data: override, error } = availabilityOverrideSchema.safeParse({
+    kind: 'time_off',
+    id: randomUUID(),
+    date,
+    endDate,
+    cause,
+  });
+  if (!override) return { text: error.issues[0]!.message, links: linkScreen('availability') };
+
+  const nextWeek = await findPlanWeek(turn, shiftDate(turn.today, 7));
+  const sessions = [turn.week, ...(nextWeek ? [nextWeek] : [])]
+    .flatMap(listWeekItems)
+    .filter(
+      (item) => isPending(item) && !item.isOptional && item.date >= date && item.date <= endDate,
+    )
+    .map((item) => `${item.name} on ${getWeekdayName(item.date)}`);
+  const range = [date, endDate].map((day) => dayjs(day).format('ddd D MMM')).join(' to ');
+  return {
+    text: joinSentences(
+      sessions.length > 0
+        ? `Time off from ${range} takes out ${joinWords(sessions)}.`
+        : `Nothing is planned yet from ${range}, and I can keep it free.`,
+      'The plan rebuilds around the gap, but the other days won’t absorb all of the lost load, and you shouldn’t try to.',
+    ),
+    proposal: { label: `Take ${range} off`, change: { kind: 'override', override } },
+  };
+}
+
+async function rescheduleBetweenDays(turn: PlanTurn, dates: LocalDate[]): Promise<Reply> {
+  const [from, to] = /instead of|rather than/.test(turn.text)
+    ? [dates[1]!, dates[0]!]
+    : [dates[0]!, dates[1]!];
+  // "Swap Friday and Saturday" may name the empty day first.
+  for (const [sourceDate, targetDate] of hasConcept(turn, 'swap')
+    ? [
+        [from, to],
+        [to, from],
+      ]
+    : [[from, to]]) {
+    const item = (await findPlanDay(turn, sourceDate!))?.items[0];
+    if (item) return proposeMove(turn, item, targetDate);
+  }
+  return explainEmptyDay(turn, from);
+}
+
+async function explainEmptyDay(turn: PlanTurn, date: LocalDate): Promise<Reply> {
+  const nextItem = await findNextItem(turn);
+  return {
+    text: `Nothing is planned ${describeOnDay(date, turn.today)}, so there is nothing to move. ${describeNextItem(nextItem, turn.today)}`,
+    proposal:
+      date > shiftDate(turn.week.weekStartDate, 6) && hasConcept(turn, 'unavailable')
+        ? proposeDayOff(date, turn.today)
+        : undefined,
+    topic: { itemId: nextItem?.id },
+  };
+}
+
+async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
+  const dates = findDates(turn.text, turn.today, 'future').filter((date) => date >= turn.today);
+  if (dates.length > 1) return rescheduleBetweenDays(turn, dates);
+
+  const [date] = dates;
+  const isMatch = createItemMatcher(turn);
+  const previousItem =
+    findPreviousItem(turn) ??
+    (turn.previous.date && (await findPlanDay(turn, turn.previous.date))?.items[0]);
+  const isUnavailable = hasConcept(turn, 'unavailable', 'dayOff');
+  const isDestination =
+    !isUnavailable &&
+    (DESTINATION_PATTERN.test(turn.text) || (Boolean(previousItem) && !hasConcept(turn, 'move')));
+  const item =
+    date && !isDestination
+      ? (await findPlanDay(turn, date))?.items[0]
+      : (!isMatch && previousItem) ||
+        (await findNextItem(turn, isMatch ?? (({ locked }) => !locked)));
+  if (!item) {
+    return date && !isDestination
+      ? explainEmptyDay(turn, date)
+      : {
+          text: 'I can’t find that session among those still to ride. Tell me its day, as in “move Tuesday to Friday”.',
+          links: linkScreen('plan'),
+        };
+  }
+  if (hasConcept(turn, 'dayOff') && item.canEdit) {
+    return {
+      text: `That drops ${describeSession(item)}, and the plan rearranges the rest of the week without stacking load.`,
+      proposal: proposeDayOff(item.date, turn.today),
+      topic: { itemId: item.id },
+    };
+  }
+  const dayOffset = Number(hasConcept(turn, 'dayLater')) - Number(hasConcept(turn, 'dayEarlier'));
+  return proposeMove(
+    turn,
+    item,
+    dayOffset ? shiftDate(item.date, dayOffset) : isDestination ? date : undefined,
+  );
+}
+
+export const rescheduleSession = routeByAspect<PlanTurn>(
+  [
+    [
+      ['backToBack'],
+      () => ({
+        text: 'Not two hard days in a row: the second would be too tired to do its job, so the plan never schedules it. Make the first day the hard one and the second a longer zone 2 ride. Set the days you are free, and the plan arranges that.',
+        links: linkScreen('availability'),
+      }),
+    ],
+    [
+      ['permanent'],
+      () => ({
+        text: 'For a lasting change, edit your usual week in the availability editor and put any group ride or race on its new day. Events are locked, and the plan rebuilds around them as soon as you save.',
+        links: linkScreen('availability'),
+      }),
+    ],
+    [(turn) => findAbsence(turn) !== undefined, proposeTimeOff],
+    [
+      (turn) => hasConcept(turn, 'timeZone') && !hasConcept(turn, 'move'),
+      () => ({
+        text: 'Plan days follow your local calendar date, and your time zone updates when you open the app there, so no session shifts. Keep the first ride after a long journey easy. If you won’t have a bike, tell me the days, as in “away Friday to Monday”.',
+      }),
+    ],
+  ],
+  rescheduleItem,
+);

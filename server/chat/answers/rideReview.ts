@@ -1,0 +1,145 @@
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { deriveRideFacts, GOOD_DECOUPLING_PCT, type RideFacts } from '@/domain/analysis/rideFacts';
+import {
+  describeDuration,
+  describeOnDay,
+  joinSentences,
+  joinWords,
+} from '@/domain/analysis/wording';
+import { composeAnalysis, selectAnalysedRide, type AnalysedRide } from '../../analysis/analyses';
+import { getRideBaseline } from '../../analysis/rideBaseline';
+import { rides } from '../../db/schema/rides';
+import { findDates } from '../language/dates';
+import type { Concept } from '../language/lexicon';
+import { hasConcept } from '../language/utterance';
+import type { Reply } from '../reply';
+import { findCategories, type Turn } from '../turn';
+import { linkRide } from './phrases';
+
+const MAX_LISTED_INTERVAL_COUNT = 8;
+
+async function findReferencedRide(turn: Turn): Promise<AnalysedRide | undefined> {
+  const dates = findDates(turn.text.replace('day before', ''), turn.today, 'past');
+  const categories = findCategories(turn);
+  const { rideId } = turn.previous;
+  const matchPreviousRide = (id: string) =>
+    hasConcept(turn, 'previousRide')
+      ? lt(rides.startedAt, sql`(select started_at from rides where id = ${id})`)
+      : hasConcept(turn, 'recentRide')
+        ? undefined
+        : eq(rides.id, id);
+  const kindCondition = and(
+    categories.length > 0 ? inArray(rides.workoutCategory, categories) : undefined,
+    hasConcept(turn, 'longRide') ? gte(rides.durationSec, 5400) : undefined,
+  );
+  const condition =
+    dates.length > 0
+      ? inArray(rides.localDate, dates)
+      : rideId
+        ? matchPreviousRide(rideId)
+        : hasConcept(turn, 'hours')
+          ? undefined
+          : kindCondition;
+  return (await selectAnalysedRide(turn.context, turn.rider.id, condition))[0];
+}
+
+function describeEfficiency({ efficiencyFactor, usualEfficiencyFactor, ride }: RideFacts): string {
+  const definition = 'Efficiency factor is normalised power divided by average heart rate';
+  if (efficiencyFactor === null)
+    return `${definition}, and this ride has no ${ride.avgHr ? 'complete power' : 'heart-rate'} data.`;
+  return `${definition}, so it needs both: here ${ride.npW} W ÷ ${ride.avgHr} bpm = ${efficiencyFactor.toFixed(2)}${usualEfficiencyFactor ? `, against ${usualEfficiencyFactor.toFixed(2)} on similar recent rides` : ''}.`;
+}
+
+function describeHeartRate({ ride, signals: { halfHrs, decouplingPct } }: RideFacts): string {
+  return joinSentences(
+    ride.avgHr
+      ? `Heart rate averaged ${ride.avgHr} bpm${halfHrs ? `: ${halfHrs[0]} in the first half and ${halfHrs[1]} in the second` : ''}.`
+      : 'It has no heart-rate data.',
+    decouplingPct !== null &&
+      `That is ${Math.max(0, decouplingPct).toFixed(1)} % decoupling from power; under ${GOOD_DECOUPLING_PCT} % is good.`,
+    'A rise at the same power is cardiac drift, usually from heat, too little fluid or fatigue.',
+  );
+}
+
+function describeCadence({ ride, intervals }: RideFacts): string {
+  if (!ride.avgCadence) return 'It has no cadence data.';
+  const [first, last] = [intervals[0]?.cadence, intervals.at(-1)?.cadence];
+  return `Cadence averaged ${ride.avgCadence} rpm${intervals.length > 1 && first && last ? `, with ${first} in the first interval and ${last} in the last` : ''}. Most riders do best at 85–95 rpm.`;
+}
+
+function describeZones({ ride }: RideFacts): string {
+  const times = ride.timeInZoneSec.flatMap((zoneSec, index) =>
+    zoneSec >= 60 ? `${describeDuration(zoneSec)} in zone ${index + 1}` : [],
+  );
+  return times.length > 0
+    ? `You spent ${joinWords(times)}.`
+    : 'Without power there is no time in zone.';
+}
+
+function describePower({ ride, intervals, hasPower, signals: { halfPowersW } }: RideFacts): string {
+  if (!hasPower) return 'Without complete power data I can’t judge its pacing.';
+  const hitCount = intervals.filter(({ outcome }) => outcome === 'on_target').length;
+  const powers =
+    intervals.length <= MAX_LISTED_INTERVAL_COUNT
+      ? `: ${joinWords(intervals.map(({ powerW, targetPowerW }) => `${powerW} of ${targetPowerW} W`))}`
+      : '';
+  return joinSentences(
+    `You averaged ${ride.avgPowerW} W.`,
+    intervals.length > 0
+      ? `${hitCount} of ${intervals.length} efforts were on target${powers}.`
+      : halfPowersW &&
+          `The first half was at ${halfPowersW[0]} W and the second at ${halfPowersW[1]} W.`,
+  );
+}
+
+const DETAILS: [Concept[], (facts: RideFacts) => string][] = [
+  [['efficiency'], describeEfficiency],
+  [['heartRate'], describeHeartRate],
+  [['cadence'], describeCadence],
+  [['zone', 'hours'], describeZones],
+  [['pacing', 'target', 'power', 'np'], describePower],
+];
+
+function summarizeFigures({ ride }: AnalysedRide, { today }: Turn): string {
+  const figures = [
+    describeDuration(ride.durationSec),
+    ...(ride.npW === null || ride.isTssEstimated ? [] : [`NP ${ride.npW} W`]),
+    ...(ride.tss === null
+      ? []
+      : [`${ride.isTssEstimated ? 'an estimated ' : ''}${Math.round(ride.tss)} TSS`]),
+  ];
+  return `${ride.workoutName} ${describeOnDay(ride.localDate, today)}: ${figures.join(', ')}.`;
+}
+
+async function describeFindings(turn: Turn, row: AnalysedRide): Promise<string> {
+  const { context, rider } = turn;
+  const describeDetail = DETAILS.find(([concepts]) => hasConcept(turn, ...concepts))?.[1];
+  if (describeDetail)
+    return describeDetail(
+      deriveRideFacts({
+        ...row,
+        baseline: await getRideBaseline(context, row.ride),
+        maxHr: rider.maxHr,
+      }),
+    );
+  const { wentWell, toFix, nextStep } = await composeAnalysis(context, rider, row);
+  return joinSentences(wentWell, toFix, nextStep);
+}
+
+export async function reviewRide(turn: Turn): Promise<Reply> {
+  const referencedRow = await findReferencedRide(turn);
+  const row = referencedRow ?? (await selectAnalysedRide(turn.context, turn.rider.id))[0];
+  if (!row)
+    return {
+      text: 'There is no ride in your account yet. Save or import one, and I will go through it with you.',
+    };
+  return {
+    text: joinSentences(
+      !referencedRow && 'I can’t find that ride in your account, so this is your latest.',
+      summarizeFigures(row, turn),
+      await describeFindings(turn, row),
+    ),
+    links: linkRide(row.ride),
+    topic: { rideId: row.ride.id },
+  };
+}

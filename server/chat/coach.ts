@@ -1,0 +1,67 @@
+import { joinSentences } from '@/domain/analysis/wording';
+import type { LocalDate } from '@/domain/calendar';
+import type { ServerContext } from '../context';
+import type { Rider } from '../db/schema/users';
+import { admitUncertainty, declineMedical, declineOffTopic } from './answers/declines';
+import { adjustDifficulty } from './answers/difficulty';
+import { prepareForEvent } from './answers/eventPreparation';
+import { explainFitnessMetrics } from './answers/fitnessMetrics';
+import { adviseFtp } from './answers/ftp';
+import { adviseFuelling } from './answers/fuelling';
+import { queryRideHistory } from './answers/history';
+import { adviseHydration } from './answers/hydration';
+import { handleMissedSession } from './answers/missedSession';
+import { adviseRecovery } from './answers/recovery';
+import { rescheduleSession } from './answers/reschedule';
+import { reviewRide } from './answers/rideReview';
+import { recommendSession } from './answers/sessionChoice';
+import { explainWeeklyPlan } from './answers/weeklyPlan';
+import { explainWorkout } from './answers/workoutGuide';
+import { isFollowUp, rankIntents } from './intentClassifier';
+import { PAIN_CAUTION } from './knowledge/safety';
+import type { KnownIntent } from './language/intentModel';
+import { convertToDigits } from './language/quantities';
+import { hasConcept, parseUtterance } from './language/utterance';
+import type { Reply, Topic } from './reply';
+import { providePlan, type Answer, type Turn } from './turn';
+
+const ANSWERS: Record<KnownIntent, Answer<Turn>> = {
+  recommend_today_session: providePlan(recommendSession),
+  explain_workout: providePlan(explainWorkout),
+  adjust_workout_difficulty: providePlan(adjustDifficulty),
+  reschedule_session: providePlan(rescheduleSession),
+  handle_missed_session: providePlan(handleMissedSession),
+  explain_weekly_plan: providePlan(explainWeeklyPlan),
+  prepare_for_event: providePlan(prepareForEvent),
+  advise_fuelling: providePlan(adviseFuelling),
+  advise_hydration: providePlan(adviseHydration),
+  explain_fitness_metrics: providePlan(explainFitnessMetrics),
+  advise_recovery: providePlan(adviseRecovery),
+  advise_ftp: adviseFtp,
+  review_ride: reviewRide,
+  query_ride_history: queryRideHistory,
+  decline_medical: declineMedical,
+  decline_off_topic: declineOffTopic,
+};
+
+export async function answerQuestion(
+  context: ServerContext,
+  rider: Rider,
+  { question, today, previousTopic }: { question: string; today: LocalDate; previousTopic?: Topic },
+): Promise<Reply & { topic: Topic }> {
+  const utterance = parseUtterance(question);
+  const { intent, nearestIntents } = rankIntents(utterance, previousTopic?.intent);
+  const text = convertToDigits(utterance.words.join(' '));
+  const previous = (isFollowUp(utterance) && previousTopic) || {};
+  const reply =
+    intent === 'unknown'
+      ? admitUncertainty(nearestIntents)
+      : await ANSWERS[intent]({ ...utterance, context, rider, today, text, previous });
+  const needsCaution =
+    hasConcept(utterance, 'ache') && intent !== 'decline_medical' && intent !== 'unknown';
+  return {
+    ...reply,
+    text: joinSentences(reply.text, needsCaution && PAIN_CAUTION),
+    topic: { ...reply.topic, intent },
+  };
+}

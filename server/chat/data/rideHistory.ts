@@ -1,0 +1,141 @@
+import {
+  and,
+  asc,
+  between,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { LocalDate } from '@/domain/calendar';
+import type { WorkoutCategory } from '@/domain/workout/workout';
+import { rides } from '../../db/schema/rides';
+import type { DateRange } from '../reply';
+import type { Turn } from '../turn';
+
+const MIN_HARD_IF = 0.8;
+
+/** These queries read only the figures stored with each ride, never its samples. */
+export interface RideFilter {
+  period?: Pick<DateRange, 'startDate' | 'endDate'>;
+  category?: WorkoutCategory;
+  isHard?: boolean;
+  minDurationSec?: number;
+  minTss?: number;
+}
+
+function matchRides(
+  { rider }: Turn,
+  { period, category, isHard, minDurationSec, minTss }: RideFilter,
+) {
+  return and(
+    eq(rides.userId, rider.id),
+    period && between(rides.localDate, period.startDate, period.endDate),
+    category && eq(rides.workoutCategory, category),
+    isHard ? gte(rides.intensityFactor, MIN_HARD_IF) : undefined,
+    minDurationSec ? gte(rides.durationSec, minDurationSec) : undefined,
+    minTss ? gte(rides.tss, minTss) : undefined,
+  );
+}
+
+function selectSum(value: SQLWrapper) {
+  return sql`coalesce(sum(${value}), 0)`.mapWith(Number);
+}
+
+function selectTimeWeightedMean(value: SQLWrapper) {
+  return sql<
+    number | null
+  >`sum(${value} * ${rides.durationSec}) / nullif(sum(${rides.durationSec}) filter (where ${value} is not null), 0)`;
+}
+
+/** `zoneSec` is the time in the zone with `zoneNumber`, from 1 to 7. */
+export async function sumRides(turn: Turn, filter: RideFilter, zoneNumber = 1) {
+  const [totals] = await turn.context.db
+    .select({
+      rideCount: count(),
+      dayCount: countDistinct(rides.localDate),
+      firstDate: sql<LocalDate | null>`min(${rides.localDate})::text`,
+      durationSec: selectSum(rides.durationSec),
+      distanceM: selectSum(rides.distanceM),
+      tss: selectSum(rides.tss),
+      workKj: selectSum(rides.workKj),
+      zoneSec: selectSum(sql`${rides.timeInZoneSec}[${zoneNumber}::int]`),
+      avgPowerW: selectTimeWeightedMean(rides.avgPowerW),
+      avgHr: selectTimeWeightedMean(rides.avgHr),
+      avgCadence: selectTimeWeightedMean(rides.avgCadence),
+    })
+    .from(rides)
+    .where(matchRides(turn, filter));
+  return totals!;
+}
+export type RideTotals = Awaited<ReturnType<typeof sumRides>>;
+
+/** Returns the rides with the highest `value`, the earliest first among equals. */
+export function listTopRides(turn: Turn, filter: RideFilter, value: SQLWrapper, limit = 1) {
+  return turn.context.db
+    .select({
+      id: rides.id,
+      workoutName: rides.workoutName,
+      localDate: rides.localDate,
+      durationSec: rides.durationSec,
+      tss: rides.tss,
+      isTssEstimated: rides.isTssEstimated,
+      ftpW: rides.ftpW,
+      value: sql`${value}`.mapWith(Number),
+    })
+    .from(rides)
+    .where(and(matchRides(turn, filter), isNotNull(value)))
+    .orderBy(desc(value), asc(rides.startedAt))
+    .limit(limit);
+}
+export type RankedRide = Awaited<ReturnType<typeof listTopRides>>[number];
+
+/** Values for `listTopRides`. */
+export const RIDE_RECENCY: SQL = sql`extract(epoch from ${rides.startedAt})`;
+export const RIDE_AGE: SQL = sql`-${RIDE_RECENCY}`;
+export const RAMP_TEST_RECENCY: SQL = sql`case when ${rides.workoutId} = 'ramp-test' then ${RIDE_RECENCY} end`;
+
+/** Returns the calendar week or month with the highest sum of `value`. */
+export async function findBiggestPeriod(
+  turn: Turn,
+  filter: RideFilter,
+  unit: 'week' | 'month',
+  value: SQLWrapper,
+): Promise<LocalDate | undefined> {
+  const [row] = await turn.context.db
+    .select({
+      startDate: sql<LocalDate>`date_trunc(${unit}, ${rides.localDate}::timestamp)::date::text`,
+    })
+    .from(rides)
+    .where(matchRides(turn, filter))
+    .groupBy(sql`1`)
+    .orderBy(desc(selectSum(value)))
+    .limit(1);
+  return row?.startDate;
+}
+
+export async function listRideDates(turn: Turn, filter: RideFilter): Promise<LocalDate[]> {
+  const rows = await turn.context.db
+    .selectDistinct({ date: rides.localDate })
+    .from(rides)
+    .where(matchRides(turn, filter))
+    .orderBy(rides.localDate);
+  return rows.map(({ date }) => date);
+}
+
+export async function averageEfficiencyFactor(
+  turn: Turn,
+  filter: RideFilter,
+): Promise<number | null> {
+  const [row] = await turn.context.db
+    .select({ mean: sql<number | null>`avg(${rides.npW} / nullif(${rides.avgHr}, 0))` })
+    .from(rides)
+    .where(and(matchRides(turn, filter), not(rides.isTssEstimated)));
+  return row!.mean;
+}

@@ -1,0 +1,59 @@
+import { GB as dateParser, type ParsedResult } from 'chrono-node/en';
+import { getWeekdayIndex, shiftDate, type LocalDate } from '@/domain/calendar';
+
+/** Whether a bare weekday or month is the coming one or the one gone by. */
+export type Tense = 'future' | 'past';
+
+const NON_DATE_PATTERN =
+  /^(for|within) |second|minute|hour|^(this|last|past|next) (\w+ )?(days|weeks?|months?|years?)$|^[\d\s./-]{1,7}$/;
+
+export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[] {
+  // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
+  const separatedText = text
+    .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1')
+    .replace(/ (to|until|till|through) /g, ' ; ')
+    .replace('day after tomorrow', 'in 2 days')
+    .replace('day before yesterday', '2 days ago');
+  return dateParser
+    .parse(separatedText, { instant: new Date(`${today}T12:00:00Z`), timezone: 0 })
+    .filter((result) => !NON_DATE_PATTERN.test(result.text));
+}
+
+export function resolveDate(
+  { start, text }: ParsedResult,
+  today: LocalDate,
+  tense: Tense,
+): LocalDate {
+  const isBareWeekday =
+    start.isCertain('weekday') && !start.isCertain('day') && !/next|last/.test(text);
+  if (isBareWeekday) {
+    // chrono-node numbers weekdays from Sunday.
+    const daysAhead = (start.get('weekday')! + 13 - getWeekdayIndex(today)) % 7;
+    return shiftDate(today, tense === 'future' || daysAhead === 0 ? daysAhead : daysAhead - 7);
+  }
+  const getDateInYear = (year: number) =>
+    new Date(Date.UTC(year, start.get('month')! - 1, start.get('day')!)).toISOString().slice(0, 10);
+  if (start.isCertain('year') || !start.isCertain('month'))
+    return getDateInYear(start.get('year')!);
+  const year = Number(today.slice(0, 4));
+  const date = getDateInYear(year);
+  if (tense === 'future') return date < today ? getDateInYear(year + 1) : date;
+  return date > today ? getDateInYear(year - 1) : date;
+}
+
+/** Returns the days that `text` names, in order of mention. A weekend is two days. */
+export function findDates(text: string, today: LocalDate, tense: Tense): LocalDate[] {
+  const dates = parseDatePhrases(text, today)
+    .filter(
+      ({ start, text: phrase }) =>
+        start.isCertain('month') || start.isCertain('weekday') || phrase.startsWith('this '),
+    )
+    .filter(({ start }) => Math.abs(start.get('year')! - Number(today.slice(0, 4))) < 100)
+    .flatMap((result) => {
+      const date = resolveDate(result, today, tense);
+      if (!result.text.includes('weekend')) return date;
+      const saturday = shiftDate(date, 5 - getWeekdayIndex(date));
+      return [saturday, shiftDate(saturday, 1)];
+    });
+  return [...new Set(dates)];
+}
