@@ -27,6 +27,7 @@ export const TEXT_VARIANTS = {
   detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   overline: {
     fontSize: 12,
     lineHeight: 16,

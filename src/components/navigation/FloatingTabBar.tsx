@@ -2,15 +2,17 @@ import { BlurView } from 'expo-blur';
 import * as Haptics from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GUTTER, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
+import { MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { BottomFade } from './BottomFade';
 import { TabHighlight } from './TabHighlight';
-import { TAB_BAR_HEIGHT } from './useBottomClearance';
+import { useTabBarGeometry } from './useBottomClearance';
 
-export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const { colors, isDark } = useTheme();
+  const { isCompact, height, bottomOffset, clearance } = useTabBarGeometry();
 
   function selectTab({ key, name }: (typeof state.routes)[number]) {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -20,8 +22,11 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   }
 
   return (
-    <View role="navigation" style={[styles.container, { bottom: Math.max(insets.bottom, GUTTER) }]}>
-      <View style={[styles.bar, { borderColor: colors.track }]}>
+    <View role="navigation" style={[styles.container, { paddingBottom: bottomOffset }]}>
+      <BottomFade height={clearance} />
+      <View
+        style={[styles.bar, isCompact && styles.compactBar, { height, borderColor: colors.track }]}
+      >
         {/* Android can blur only a wrapped target view, so its bar is opaque. */}
         {Platform.OS !== 'android' && (
           <BlurView
@@ -49,11 +54,11 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
                   aria-label={title}
                   aria-selected={isSelected}
                   onPress={() => selectTab(route)}
-                  style={styles.tab}
+                  style={[styles.tab, isCompact && styles.compactTab]}
                 >
-                  {tabBarIcon?.({ focused: isSelected, color: colors[tone], size: 24 })}
+                  {tabBarIcon?.({ focused: isSelected, color: colors[tone], size: 22 })}
                   <Text
-                    variant="caption"
+                    variant="tabLabel"
                     tone={tone}
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.15}
@@ -73,20 +78,29 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SPACE.xl,
-    right: SPACE.xl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.xl,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   bar: {
     width: '100%',
     maxWidth: MAX_WIDTH.dialog,
-    height: TAB_BAR_HEIGHT,
     borderRadius: RADIUS.pill,
     borderWidth: 0.75,
     overflow: 'hidden',
   },
+  compactBar: { maxWidth: 560 },
   surface: { flex: 1, padding: SPACE.xs },
   tabs: { flex: 1, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  compactTab: { flexDirection: 'row', gap: SPACE.sm },
+  tab: {
+    flex: 1,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
 });
