@@ -22,8 +22,8 @@ const MAX_LEVEL = 10;
 /** Skipped intervals and an early stop lower TSS; a skipped cool-down hardly does. */
 const COMPLETED_TSS_FRACTION = 0.8;
 const LEVELS_PER_FTP_PCT = 0.2;
-const LEVEL_RETENTION_DAYS = 21;
-const LEVELS_LOST_PER_DAY = 0.1;
+const LEVEL_RETENTION_DAYS = 28;
+const LEVELS_LOST_PER_DAY = 0.15;
 /** How far above the starting level completions without a rating can lead. */
 const MAX_UNRATED_GAIN = 2;
 

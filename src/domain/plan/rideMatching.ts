@@ -38,12 +38,11 @@ function isAbovePlan(tss: number, plannedTss: number): boolean {
   return tss - plannedTss > Math.max(minTolerance, plannedTss * fraction);
 }
 
-/** `item` is the item that the ride completed, if any. */
-export function isHardRide(ride: PlanRide, item?: PlanItem): boolean {
+export function isHardRide(ride: PlanRide, completedItems: readonly PlanItem[] = []): boolean {
   const tss = ride.tss ?? 0;
-  const isPlannedLoad = item !== undefined && !isAbovePlan(tss, item.targetTss);
-  if (item?.isHard) return true;
-  if (isPlannedLoad && item.workoutId !== null && item.workoutId === ride.workoutId) return false;
+  const isPlannedLoad = !isAbovePlan(tss, sumTargetTss(completedItems));
+  if (completedItems.some(({ isHard }) => isHard)) return true;
+  if (isPlannedLoad && completedItems.some((item) => isAttempted(item, [ride]))) return false;
   return (
     (isHardCategory(ride.workoutCategory) && ride.durationSec >= MIN_HARD_WORKOUT_SEC) ||
     (tss >= HARD_RIDE_TSS && !isPlannedLoad) ||
@@ -68,12 +67,7 @@ export function isAttempted(item: PlanItem, rides: readonly PlanRide[]): boolean
   );
 }
 
-/** Derives each item's `status` and `rideId` from `rides`, so a late import reverses a miss. */
-export function matchRides(
-  items: readonly PlanItem[],
-  rides: readonly PlanRide[],
-  today: LocalDate,
-): PlanItem[] {
+function assignRides(items: readonly PlanItem[], rides: readonly PlanRide[]) {
   const ridesByItem = new Map<PlanItem, PlanRide>();
   const requiredItemsFirst = [...items].sort((a, b) => Number(a.isOptional) - Number(b.isOptional));
   for (const needsSameWorkout of [true, false]) {
@@ -89,6 +83,24 @@ export function matchRides(
       if (ride) ridesByItem.set(item, ride);
     }
   }
+  // An optional ride on a workout's day may be ridden as an extension of that workout.
+  for (const optionalItem of items.filter((item) => item.isOptional && !ridesByItem.has(item))) {
+    for (const [{ date, targetTss }, ride] of [...ridesByItem]) {
+      const minTss = targetTss + optionalItem.targetTss * DONE_FRACTION;
+      if (date === optionalItem.date && (ride.tss ?? 0) >= minTss)
+        ridesByItem.set(optionalItem, ride);
+    }
+  }
+  return ridesByItem;
+}
+
+/** Derives each item's `status` and `rideId` from `rides`, so a late import reverses a miss. */
+export function matchRides(
+  items: readonly PlanItem[],
+  rides: readonly PlanRide[],
+  today: LocalDate,
+): PlanItem[] {
+  const ridesByItem = assignRides(items, rides);
   return items.map((item) => {
     const rideId = ridesByItem.get(item)?.id ?? null;
     const isMissed = item.date < today && !item.isOptional;
@@ -102,12 +114,9 @@ export function calculateSurplusTss(
   items: readonly PlanItem[],
   rides: readonly PlanRide[],
 ): number {
-  const isAnyDone = items.some(({ status }) => status === 'done');
-  // One longer ride may cover both the planned workout and the day's optional ride.
   const plannedTss = sumTargetTss(
     items.filter(
-      (item) =>
-        item.status === 'done' || (item.isOptional && isAnyDone) || isAttempted(item, rides),
+      (item) => item.status === 'done' || (!item.isOptional && isAttempted(item, rides)),
     ),
   );
   const tss = sumRideTss(rides);

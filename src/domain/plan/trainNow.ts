@@ -13,6 +13,7 @@ import { isPending } from './planItem';
 import { COSTS, scoreDeviation } from './search/costs';
 import { createLevelScorer } from './search/workoutOptions';
 import { MAX_HARD_DAY_COUNT } from './week/dayRules';
+import { RECOVERY_FORM } from './week/fatigue';
 import { PHASE_RULES } from './week/phase';
 import { collectRecentWorkoutIds } from './week/recentWorkouts';
 import { countHardDays, isHardDay, type Week, type WeekDay } from './week/week';
@@ -28,7 +29,7 @@ interface FormBand {
 }
 
 function getFormBand(form: number): FormBand {
-  if (form < -25) {
+  if (form < RECOVERY_FORM) {
     return { categories: ['recovery'], targetShare: 0.04, conclusion: 'so today is for recovery' };
   }
   if (form < -10) {

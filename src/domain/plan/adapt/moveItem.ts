@@ -20,6 +20,7 @@ import { findEditRefusal, refuseEdit, type EditResult } from './itemEdit';
 
 /** In TSS. */
 const REPEATED_WORKOUT_COST = 10;
+const MIN_SHORTENED_FRACTION = 2 / 3;
 
 /** Returns the largest easy workout that `day` allows, up to the load of `item`. */
 function findShortenedWorkout(week: Week, day: WeekDay, item: PlanItem) {
@@ -30,6 +31,18 @@ function findShortenedWorkout(week: Week, day: WeekDay, item: PlanItem) {
       ? Infinity
       : Number(recentWorkoutIds.has(workoutId)) * REPEATED_WORKOUT_COST - targetTss,
   );
+}
+
+/** Shortens a zone 2 ride that nearly fits `day`. Any other item is returned unchanged. */
+function fitItemToDay(week: Week, day: WeekDay, item: PlanItem): PlanItem {
+  const fraction = (getMaxMinutes(day) * 60) / item.durationSec;
+  const canShorten =
+    item.category === 'z2' &&
+    !day.isAfterRace &&
+    fraction >= MIN_SHORTENED_FRACTION &&
+    fraction < 1;
+  const workout = canShorten ? findShortenedWorkout(week, day, item) : undefined;
+  return workout ? { ...item, ...createWorkoutFields(workout) } : item;
 }
 
 /** Gives `day`, which the moved item has left, to the workout that the move displaced. */
@@ -70,20 +83,26 @@ function tryMove(week: Week, item: PlanItem, date: LocalDate): EditResult {
 
   const displacedItem = day.event ? undefined : findMainItem(week, date);
   const otherItemsWeek = removeItems(week, [item, displacedItem]);
-  const violation = findViolation(otherItemsWeek, day, item);
+  const fittedItem = fitItemToDay(week, day, item);
+  const violation = findViolation(otherItemsWeek, day, fittedItem);
   if (violation) return refuseEdit(violation);
 
   const isMovedBack = item.movedFromDate === date;
   const movedWeek = upsertItem(otherItemsWeek, {
-    ...item,
+    ...fittedItem,
     date,
     status: isMovedBack ? 'planned' : 'moved',
     movedFromDate: isMovedBack ? null : (item.movedFromDate ?? item.date),
     isPinned: true,
   });
-  return displacedItem
+  const result = displacedItem
     ? placeDisplacedItem(movedWeek, displacedItem, getItemDay(week, item))
     : { week: movedWeek, reason: `${getWeekdayName(item.date)} becomes a rest day.` };
+  if (!result.week || fittedItem === item) return result;
+  return {
+    ...result,
+    reason: `Shortened to ${formatMinutes(fittedItem.durationSec)}. ${result.reason}`,
+  };
 }
 
 export function listMoveOptions(week: Week, item: PlanItem): MoveOption[] {

@@ -16,8 +16,7 @@ export function joinPhrases(phrases: readonly string[], conjunction: 'and' | 'or
   return [leadingText, phrases.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }
 
-function describeDayChange(before: PlanItem | undefined, after: PlanItem | undefined) {
-  if (!after) return before ? 'is now a rest day' : null;
+function describeWorkoutChange(before: PlanItem | undefined, after: PlanItem): string | null {
   if (after.category === null) return null;
   if (after.category !== before?.category) return `is now ${formatCategory(after.category)}`;
   if (after.durationSec !== before.durationSec) {
@@ -35,14 +34,20 @@ export function explainChange(
   week: Week,
   clause: string,
 ): string | null {
-  const phrases = week.days
-    .filter(({ date }) => date >= week.today)
-    .flatMap(({ date, index, rides }) => {
-      const item = findMainItem(week, date);
-      const change = describeDayChange(findMainItem(previous, date), item);
-      if (!change) return [];
-      return `${getDayName(index)} ${!item && rides.length > 0 ? 'needs no more riding' : change}`;
-    });
+  const phrases: string[] = [];
+  const restDayNames: string[] = [];
+  for (const { date, index, rides } of week.days.filter((day) => day.date >= week.today)) {
+    const [before, after] = [findMainItem(previous, date), findMainItem(week, date)];
+    const change = after ? describeWorkoutChange(before, after) : null;
+    if (change) phrases.push(`${getDayName(index)} ${change}`);
+    if (after || !before) continue;
+    if (rides.length > 0) phrases.push(`${getDayName(index)} needs no more riding`);
+    else restDayNames.push(getDayName(index));
+  }
+  if (restDayNames.length > 0) {
+    const predicate = restDayNames.length > 1 ? 'are now rest days' : 'is now a rest day';
+    phrases.push(`${joinPhrases(restDayNames, 'and')} ${predicate}`);
+  }
   if (phrases.length === 0) return null;
   const summary =
     phrases.length > MAX_LISTED_DAY_COUNT
@@ -61,6 +66,6 @@ export function explainOptionalRideChange(previous: { items: readonly PlanItem[]
     return `${getDayName(after.index)} now has an optional ride: you have the time and the freshness for it.`;
   }
   return before && !after
-    ? `${getDayName(before.index)}’s optional ride is gone: the week is full enough without it.`
+    ? `${getDayName(before.index)}’s optional ride is withdrawn: it no longer fits your week.`
     : null;
 }

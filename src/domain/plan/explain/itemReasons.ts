@@ -102,7 +102,7 @@ function explainEasyWorkout(week: Week, item: PlanItem, day: WeekDay): string {
       ? 'Your long ride, on the day you have the most time.'
       : 'Your long ride: time in zone 2 builds endurance.';
   }
-  if (isFatiguedDay(week, day)) return 'You are carrying a lot of fatigue, so this day stays easy.';
+  if (isFatiguedDay(week, day)) return 'You are carrying a lot of fatigue, so keep this one easy.';
   const neighbours = describeHardNeighbours(week, day);
   if (!neighbours) return CATEGORY_PURPOSES[item.category!];
   return `${item.category === 'z2' ? 'Easy aerobic riding' : 'A gentle spin'} ${neighbours}.`;

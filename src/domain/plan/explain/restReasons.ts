@@ -14,12 +14,12 @@ const TIME_OFF_REASONS: Record<TimeOffCause, string> = {
 };
 
 const PHASE_REST_REASONS: Partial<Record<Phase, string>> = {
-  reduced: 'Extra rest in a reduced week.',
-  taper: 'Rest as you taper for your priority race.',
-  race_week: 'Rest, to reach your priority race fresh.',
+  reduced: 'Extra recovery in a reduced week.',
+  taper: 'Part of the taper for your priority race.',
+  race_week: 'Saving your legs for your priority race.',
   after_priority_race: 'Recovery after your priority race.',
-  after_illness: 'Rest while you get back to full health.',
-  after_break: 'Rest between rides as you ease back in.',
+  after_illness: 'Time to get back to full health.',
+  after_break: 'Recovery between rides as you ease back in.',
 };
 
 /** Returns why `day` has no required item. */
@@ -39,11 +39,11 @@ export function explainRestDay(week: Week, day: WeekDay, budget: Budget): string
   if (budget.eventTss >= week.targetTss) return 'Your events already fill this week’s target.';
   const phaseReason = PHASE_REST_REASONS[day.phase];
   if (phaseReason) return phaseReason;
-  if (budget.surplusTss > 0) return 'Rest, because you have ridden more than planned this week.';
-  if (isFatiguedDay(week, day)) return 'Rest, because you are carrying a lot of fatigue.';
+  if (budget.surplusTss > 0) return 'You have ridden more than planned this week.';
+  if (isFatiguedDay(week, day)) return 'You are carrying a lot of fatigue.';
   if (week.days.every((other) => other === day || findMainItem(week, other.date))) {
-    return 'Your one full day of rest: this is when training turns into fitness.';
+    return 'Your one full day off: this is when training turns into fitness.';
   }
   const neighbours = describeHardNeighbours(week, day);
-  return neighbours ? `Rest ${neighbours}.` : 'The other days cover this week’s training.';
+  return neighbours ? `Recovery ${neighbours}.` : 'The other days cover this week’s training.';
 }

@@ -4,11 +4,12 @@ import { FITNESS_TIME_CONSTANT_DAYS } from '../../load/trainingLoad';
 import { RAMP_TEST_PROGRAM } from '../../player/rampTest';
 import { formatSignedInteger } from '../../units';
 import { sumRideTss } from '../rideMatching';
+import { RECOVERY_FORM } from '../week/fatigue';
 import { PHASE_RULES } from '../week/phase';
 import { isPendingWorkout } from '../week/week';
+import { calculateToleranceTss } from '../week/weekInput';
 import { findStoredWeek, type RiderData, type RiderPlan } from './riderPlan';
 
-const REDUCED_WEEK_FORM = -25;
 const REDUCED_WEEK_PCT = PHASE_RULES.reduced.loadFactor * 100;
 const MAX_PLAUSIBLE_HOUR_INTENSITY_FACTOR = 1.05;
 const RETEST_INTERVAL_DAYS = 56;
@@ -24,7 +25,7 @@ function isAboveTargetForThreeWeeks({ data, week }: RiderPlan): boolean {
     const rides = data.rides.filter(
       ({ localDate }) => getWeekStartDate(localDate) === weekStartDate,
     );
-    return Math.round(sumRideTss(rides)) > Math.round(stored.targetTss);
+    return sumRideTss(rides) - stored.targetTss > calculateToleranceTss(stored.targetTss);
   });
 }
 
@@ -40,7 +41,7 @@ export function describeReducedWeek(plan: RiderPlan): PlanWeek['reducedWeek'] {
     week.items.some(isPendingWorkout) && week.days.every(({ phase }) => phase === 'build');
   if (storedWeek.reducedWeekAnswer === 'declined' || !canReduce) return null;
   const offer = `A reduced week at ${REDUCED_WEEK_PCT} % of the load would let your body catch up.`;
-  if (week.form < REDUCED_WEEK_FORM) {
+  if (week.form < RECOVERY_FORM) {
     return {
       state: 'offered',
       text: `Your form is down to ${formatSignedInteger(week.form)}. ${offer}`,

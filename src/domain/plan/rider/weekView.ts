@@ -28,11 +28,11 @@ export function canMarkRidden(item: PlanItem, today: LocalDate): boolean {
 
 function explainTarget({ ctl, reducedWeekAnswer }: StoredWeek, period: PlanWeek['period']): string {
   if (reducedWeekAnswer === 'accepted') {
-    return `Reduced from the usual ${Math.round(calculateTargetTss(ctl))} TSS.`;
+    return `Your target is reduced from the usual ${Math.round(calculateTargetTss(ctl))} TSS.`;
   }
-  if (ctl < MIN_TARGET_CTL) return 'A starting target, which grows as your fitness does.';
+  if (ctl < MIN_TARGET_CTL) return 'This is a starting target. It grows as your fitness does.';
   const fitness = `${period === 'next' ? 'expected ' : ''}fitness of ${Math.round(ctl)}`;
-  return `5 % more than it takes to hold your ${fitness} at the start of the week.`;
+  return `The target is 5 % more than it takes to hold your ${fitness} from the start of the week.`;
 }
 
 function createPlanDays(

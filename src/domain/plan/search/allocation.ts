@@ -83,10 +83,12 @@ export function estimateMaxTss({ slots, maxIntenseCount }: SearchSpace): number 
   );
 }
 
+function getTss({ weight, minTss, maxTss }: RideSlot, tssPerWeight: number): number {
+  return Math.min(maxTss, Math.max(minTss, weight * tssPerWeight));
+}
+
 /** Divides `budgetTss` in proportion to the weights, as far as each ride's range allows. */
 export function allocateTss(rideSlots: readonly RideSlot[], budgetTss: number): number[] {
-  const getTss = ({ weight, minTss, maxTss }: RideSlot, tssPerWeight: number) =>
-    Math.min(maxTss, Math.max(minTss, weight * tssPerWeight));
   let tssPerWeight = budgetTss / sumBy(rideSlots, ({ weight }) => weight);
   // Each pass hands the difference to the rides that are not at their limit.
   for (let passIndex = 0; passIndex < rideSlots.length; passIndex++) {

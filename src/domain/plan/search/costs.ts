@@ -4,12 +4,13 @@ import type { SearchSpace } from './searchSpace';
 /** How much a coach would object to each flaw. The week with the lowest sum is chosen. */
 export const COSTS = {
   // The week's intensity
-  noHardDay: 120,
-  missingHardDay: 70,
+  noHardDay: 140,
+  missingHardDay: 90,
   missingSweetSpot: 10,
-  intensityWhileFatigued: 75,
+  intensityWhileFatigued: 150,
   sweetSpotBesideHardDay: 14,
-  hardDayAfterLongRide: 8,
+  hardDayAfterLongRide: 15,
+  intensityAfterWeekend: 20,
   hardDayTwoDaysFromRace: 6,
   hardDaysTwoDaysApart: 2,
   intensityAfterRidingDay: 1.5,
@@ -20,13 +21,16 @@ export const COSTS = {
   noLongRide: 65,
   intensityInLongRide: 60,
   rideLongerThanLongRide: 30,
-  longRideAfterHardDay: 3,
+  longRideAfterHardDay: 11,
 
   // Rhythm
   noRestOrRecoveryDay: 35,
   noRestDay: 20,
   rideCountDeviation: 8,
-  recoveryRide: 3,
+  rideWhileFatigued: 10,
+  rideAfterWeekend: 6,
+  restBeforeRace: 4,
+  recoveryRide: 5,
   dayBeyondThreeRidingDays: 3,
   dayBeyondTwoRestDays: 3,
   consecutiveRidingDays: 0.5,
@@ -36,9 +40,11 @@ export const COSTS = {
   wholeTargetMissing: 200,
 
   // The workouts
-  repeatedWorkout: 30,
-  sameWorkoutInWeek: 60,
+  repeatedWorkout: 60,
+  sameWorkoutInWeek: 100,
+  repeatedMainSet: 8,
   sameFamilyInWeek: 3,
+  recoveryPerMinute: 0.1,
   levelBelowProgression: 5,
   levelAboveProgression: 12,
   noStepUp: 20,

@@ -1,6 +1,6 @@
 import { sumBy } from '../aggregation';
 import { isFatiguedDay } from '../week/fatigue';
-import { allocateTss, findLongRideIndex, listRideSlots } from './allocation';
+import { allocateTss, findLongRideIndex, type RideSlot } from './allocation';
 import { COSTS, scoreDeviation, scoreTotalTss } from './costs';
 import {
   getItemRole,
@@ -90,14 +90,17 @@ export function scoreRhythm(space: SearchSpace, layout: Layout): number {
     if (!isOpen) continue;
     if (preferredItem !== undefined && getItemRole(preferredItem) !== role)
       cost += COSTS.changedRole;
+    if (role === 'endurance' && isFatiguedDay(space.week, day)) cost += COSTS.rideWhileFatigued;
+    if (day.isBeforeRace && role === 'rest') cost += COSTS.restBeforeRace;
     // A short spin next to a race is routine, so it is neither a flaw nor one of the week's rides.
     if (day.isAfterRace || day.isBeforeRace) continue;
     if (role === 'recovery') cost += COSTS.recoveryRide;
     if (role !== 'rest') rideCount += role === 'recovery' ? 0.5 : 1;
   }
-  // The weeks repeat, so Monday follows Sunday's ride.
-  if (ridingRunLength > 0 && layout[0] !== 'rest' && layout[0] !== 'recovery') {
-    cost += COSTS.dayBeyondThreeRidingDays;
+  // The weeks repeat, so Monday follows Sunday's event, workout or optional ride.
+  const { minutes, event } = space.week.days[6]!;
+  if ((minutes > 0 || event) && layout[0] !== 'rest' && layout[0] !== 'recovery') {
+    cost += isIntenseRole(layout[0]) ? COSTS.intensityAfterWeekend : COSTS.rideAfterWeekend;
   }
   if (!layout.includes('rest')) {
     cost += layout.includes('recovery') ? COSTS.noRestDay : COSTS.noRestOrRecoveryDay;
@@ -105,18 +108,24 @@ export function scoreRhythm(space: SearchSpace, layout: Layout): number {
   return cost + Math.abs(rideCount - space.idealRideCount) * COSTS.rideCountDeviation;
 }
 
-/** Estimates how well the layout's rides can hold the budget, before any workout is chosen. */
-export function scoreAllocation(space: SearchSpace, layout: Layout) {
-  const rideSlots = listRideSlots(space, layout);
-  if (sumBy(rideSlots, ({ minTss }) => minTss) > space.budgetTss) {
-    return { balanceCost: 0, targetCost: Infinity };
-  }
-  const totalTss = Math.min(
-    space.budgetTss,
+function estimateTotalTss({ budgetTss }: SearchSpace, rideSlots: readonly RideSlot[]): number {
+  return Math.min(
+    budgetTss,
     sumBy(rideSlots, ({ maxTss }) => maxTss),
   );
+}
+
+/** Scores how much of the budget the rides can hold, before any workout is chosen. */
+export function estimateTargetCost(space: SearchSpace, rideSlots: readonly RideSlot[]): number {
+  const isTooLarge = sumBy(rideSlots, ({ minTss }) => minTss) > space.budgetTss;
+  return isTooLarge ? Infinity : scoreTotalTss(space, estimateTotalTss(space, rideSlots));
+}
+
+/** Scores how far time limits force the rides away from their ideal proportions. */
+export function scoreBalance(space: SearchSpace, rideSlots: readonly RideSlot[]): number {
+  const totalTss = estimateTotalTss(space, rideSlots);
   const tssPerWeight = totalTss / sumBy(rideSlots, ({ weight }) => weight);
-  const balanceCost = allocateTss(rideSlots, totalTss).reduce((cost, tss, index) => {
+  return allocateTss(rideSlots, totalTss).reduce((cost, tss, index) => {
     const { role, weight, isLong } = rideSlots[index]!;
     const oversizeTss = isIntenseRole(role) && !isLong ? tss - MAX_INTENSE_RIDE_TSS : 0;
     return (
@@ -125,5 +134,4 @@ export function scoreAllocation(space: SearchSpace, layout: Layout) {
       Math.max(0, oversizeTss) * COSTS.intensityPerOversizeTss
     );
   }, 0);
-  return { balanceCost, targetCost: scoreTotalTss(space, totalTss) };
 }

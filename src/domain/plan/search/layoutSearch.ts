@@ -1,10 +1,9 @@
-import { estimateMaxTss } from './allocation';
+import { estimateMaxTss, listRideSlots } from './allocation';
 import { scoreTotalTss } from './costs';
-import { scoreAllocation, scoreIntensity, scoreRhythm } from './layoutScore';
+import { estimateTargetCost, scoreBalance, scoreIntensity, scoreRhythm } from './layoutScore';
 import { isIntenseRole, type Layout, type Role, type SearchSpace } from './searchSpace';
 
 const SHORTLIST_LENGTH = 4;
-const MAX_RECOVERY_RIDE_COUNT = 2;
 
 interface RankedLayout {
   layout: Layout;
@@ -13,22 +12,33 @@ interface RankedLayout {
   estimatedCost: number;
 }
 
-/** Calls `visitLayout` with the combinations of `roleOptions`, in one reused array. */
-function forEachLayout(
-  roleOptions: readonly (readonly Role[])[],
-  visitLayout: (layout: Layout) => void,
+/**
+ * Calls `visitLayout`, with one reused array, for each way to give easy roles to the open days that
+ * `intensityLayout` leaves at rest. Away from races, a week has at most one recovery ride.
+ */
+function forEachCompletion(
+  { slots }: SearchSpace,
+  intensityLayout: Layout,
+  visitLayout: (layout: Layout, restDayCount: number) => void,
 ): void {
-  const layout: Role[] = [];
-  function assignDay(index: number, recoveryCount: number): void {
-    if (recoveryCount > MAX_RECOVERY_RIDE_COUNT) return;
-    const roles = roleOptions[index];
-    if (!roles) return visitLayout(layout);
+  const layout = [...intensityLayout];
+  const variableSlots = slots.filter(({ day, isOpen }) => isOpen && layout[day.index] === 'rest');
+  function assignSlot(slotIndex: number, restDayCount: number, hasRecoveryRide: boolean): void {
+    const slot = variableSlots[slotIndex];
+    if (!slot) return visitLayout(layout, restDayCount);
+    const { day, roles } = slot;
     for (const role of roles) {
-      layout[index] = role;
-      assignDay(index + 1, recoveryCount + Number(role === 'recovery' && roles.length > 1));
+      const isRecoveryRide = role === 'recovery' && !day.isAfterRace && !day.isBeforeRace;
+      if (isIntenseRole(role) || (isRecoveryRide && hasRecoveryRide)) continue;
+      layout[day.index] = role;
+      assignSlot(
+        slotIndex + 1,
+        role === 'rest' ? restDayCount : restDayCount - 1,
+        hasRecoveryRide || isRecoveryRide,
+      );
     }
   }
-  assignDay(0, 0);
+  assignSlot(0, layout.filter((role) => role === 'rest').length, false);
 }
 
 /** Returns each way to place the intense days, with every other open day at rest. */
@@ -75,17 +85,15 @@ export function findBestLayouts(space: SearchSpace): RankedLayout[] {
 
   for (const { layout: intensityLayout, intensityCost } of intensityLayouts) {
     if (intensityCost + minTargetCost >= getRestingBound()) break;
-    const roleOptions = space.slots.map(({ day, isOpen, roles }) => {
-      const role = intensityLayout[day.index]!;
-      return isOpen && role === 'rest' ? roles.filter((other) => !isIntenseRole(other)) : [role];
-    });
-    forEachLayout(roleOptions, (layout) => {
-      const hasRestDay = layout.includes('rest');
+    forEachCompletion(space, intensityLayout, (layout, restDayCount) => {
+      const hasRestDay = restDayCount > 0;
       const bound = hasRestDay ? getRestingBound() : (fullLayouts[0]?.estimatedCost ?? Infinity);
       const structureCost = intensityCost + scoreRhythm(space, layout);
       if (structureCost + minTargetCost >= bound) return;
-      const { balanceCost, targetCost } = scoreAllocation(space, layout);
-      const cost = structureCost + balanceCost;
+      const rideSlots = listRideSlots(space, layout);
+      const targetCost = estimateTargetCost(space, rideSlots);
+      if (structureCost + targetCost >= bound) return;
+      const cost = structureCost + scoreBalance(space, rideSlots);
       if (cost + targetCost >= bound) return;
       const shortlist = hasRestDay ? restingLayouts : fullLayouts;
       shortlist.push({ layout: [...layout], cost, estimatedCost: cost + targetCost });

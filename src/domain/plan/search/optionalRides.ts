@@ -3,11 +3,14 @@ import { MIN_DAY_MINUTES } from '../availability';
 import { listCandidates, type Candidate } from '../catalog';
 import { isPending, type PlanItem } from '../planItem';
 import { calculateBudget } from '../week/budget';
+import { RECOVERY_FORM } from '../week/fatigue';
 import { collectRecentWorkoutIds } from '../week/recentWorkouts';
 import {
   findMainItem,
   findVacatingItem,
   getItemDay,
+  isHardDay,
+  isPendingWorkout,
   removeItems,
   type Week,
   type WeekDay,
@@ -16,9 +19,10 @@ import { appendItem, createWorkoutDraft } from '../week/weekItems';
 
 const MIN_OPTIONAL_RIDE_FORM = -10;
 const MAX_OPTIONAL_RIDE_TSS = 90;
+const MAX_OPTIONAL_RIDE_INTENSITY_FACTOR = 0.68;
 const OPTIONAL_RIDE_TARGET_FRACTION = 0.2;
 /** In TSS, like the distance from the ride's full size with which they are compared. */
-const PLACEMENT_COSTS = { secondRideOfDay: 15, repeatedWorkout: 20, dayBeforeIntensity: 5 };
+const PLACEMENT_COSTS = { secondRideOfDay: 8, repeatedWorkout: 20, dayBeforeIntensity: 5 };
 
 /** Returns the minutes that `day` has for optional zone 2. The week's last rest day has none. */
 function getSpareMinutes(week: Week, day: WeekDay): number {
@@ -33,8 +37,8 @@ function getSpareMinutes(week: Week, day: WeekDay): number {
 }
 
 function isRecoveryDay(week: Week, day: WeekDay): boolean {
-  const followsEvent = day.isAfterRace || week.days[day.index - 1]?.event?.isHard === true;
-  return followsEvent && day.minutes > 0 && !findMainItem(week, day.date);
+  const isUseful = day.isBeforeRace || isHardDay(week, day.index - 1);
+  return isUseful && day.minutes > 0 && !findMainItem(week, day.date);
 }
 
 function addOptionalRide(week: Week, day: WeekDay, candidate: Candidate): Week {
@@ -45,8 +49,8 @@ function addOptionalRide(week: Week, day: WeekDay, candidate: Candidate): Week {
 function offerEndurance(week: Week, days: readonly WeekDay[]): Week {
   const maxTss = Math.min(MAX_OPTIONAL_RIDE_TSS, week.targetTss * OPTIONAL_RIDE_TARGET_FRACTION);
   const recentWorkoutIds = collectRecentWorkoutIds(week);
-  const scoreCandidate = ({ workoutId, targetTss }: Candidate) =>
-    targetTss > maxTss
+  const scoreCandidate = ({ workoutId, targetTss, intensityFactor }: Candidate) =>
+    targetTss > maxTss || intensityFactor > MAX_OPTIONAL_RIDE_INTENSITY_FACTOR
       ? Infinity
       : maxTss -
         targetTss +
@@ -78,30 +82,33 @@ function offerRecovery(week: Week, day: WeekDay): Week {
 }
 
 /**
- * Offers one optional zone 2 ride in a normal week, or optional recovery rides where events fill
- * the target, and withdraws offers that no longer suit the week.
+ * Offers one optional zone 2 ride in a normal week, or optional recovery rides once events or
+ * extra riding have used up the target, and withdraws offers that no longer suit the week.
  */
 export function updateOptionalRides(initialWeek: Week): Week {
   const { today, form, days, targetTss } = initialWeek;
   const { eventTss, surplusTss } = calculateBudget(initialWeek);
-  const isFilledByEvents = eventTss >= targetTss;
+  const isTargetUsedUp =
+    eventTss >= targetTss || (surplusTss > 0 && !initialWeek.items.some(isPendingWorkout));
   const allowsEndurance =
-    !isFilledByEvents &&
+    !isTargetUsedUp &&
     surplusTss === 0 &&
-    days.every(({ phase, timeOffCause }) => phase === 'build' && timeOffCause !== 'illness');
+    days.every(
+      (day) => day.date < today || (day.phase === 'build' && day.timeOffCause !== 'illness'),
+    );
   const isFresh = form >= MIN_OPTIONAL_RIDE_FORM;
 
   function isWithdrawn(item: PlanItem): boolean {
     if (!item.isOptional || !isPending(item) || item.date < today) return false;
     const day = getItemDay(initialWeek, item);
-    if (item.category === 'recovery') return !isFilledByEvents || !isRecoveryDay(initialWeek, day);
+    if (item.category === 'recovery') return !isTargetUsedUp || !isRecoveryDay(initialWeek, day);
     const hasTime = item.durationSec <= getSpareMinutes(initialWeek, day) * 60;
-    return !allowsEndurance || !hasTime || (item.date === today && !isFresh);
+    return !allowsEndurance || !hasTime || (item.date === today && form < RECOVERY_FORM);
   }
 
   const week = removeItems(initialWeek, initialWeek.items.filter(isWithdrawn));
   const remainingDays = days.filter(({ date, rides }) => date >= today && rides.length === 0);
-  if (isFilledByEvents) return remainingDays.reduce(offerRecovery, week);
+  if (isTargetUsedUp) return remainingDays.reduce(offerRecovery, week);
   const isOffered = week.items.some(({ isOptional, category }) => isOptional && category === 'z2');
   return allowsEndurance && isFresh && !isOffered ? offerEndurance(week, remainingDays) : week;
 }

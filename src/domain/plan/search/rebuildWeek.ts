@@ -1,7 +1,8 @@
 import type { PlanItem } from '../planItem';
 import { calculateScheduledTss } from '../week/budget';
-import { findViolation } from '../week/dayRules';
+import { findViolation, MAX_HARD_DAY_COUNT } from '../week/dayRules';
 import {
+  countHardDays,
   findMainItem,
   findVacatingItem,
   getItemDay,
@@ -21,10 +22,11 @@ import { searchWorkouts } from './workoutSelection';
 function removeReplaceableWorkouts(week: Week): Week {
   const pendingWorkouts = week.items.filter(isPendingWorkout);
   let fixedWeek = removeItems(week, pendingWorkouts);
-  for (const item of pendingWorkouts) {
+  for (const item of pendingWorkouts.sort((a, b) => Number(b.isPinned) - Number(a.isPinned))) {
     const day = getItemDay(week, item);
+    const isExtraHardDay = item.isHard && countHardDays(fixedWeek) >= MAX_HARD_DAY_COUNT;
     const isFixed =
-      (item.isPinned || day.rides.length > 0) &&
+      (item.isPinned || (day.rides.length > 0 && !isExtraHardDay)) &&
       findViolation(fixedWeek, day, item) === null &&
       calculateScheduledTss([...fixedWeek.items, item]) <= week.targetTss;
     if (isFixed) fixedWeek = upsertItem(fixedWeek, item);

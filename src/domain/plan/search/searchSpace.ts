@@ -42,8 +42,8 @@ export interface SearchSpace {
 }
 
 export const MIN_LONG_DAY_MINUTES = 75;
-/** Below this CTL the second hard day is sweet spot instead. */
-const MIN_TWO_HARD_DAYS_CTL = 18;
+/** Below this CTL the target has room for only one intense day beside a long ride. */
+export const NOVICE_MAX_CTL = 17;
 /** Saturday, Sunday, then the latest weekday. */
 const LONG_RIDE_DAY_ORDER = [5, 6, 4, 3, 2, 1, 0];
 
@@ -101,6 +101,24 @@ function listLongRideIndexes(week: Week, slots: readonly Slot[]): number[] {
     .map(({ day }) => day.index);
 }
 
+/** The limits do not depend on the budget, so intensity is never added to reach the target. */
+function calculateIntensityLimits(week: Week, slots: readonly Slot[]) {
+  if (week.ctl < NOVICE_MAX_CTL) {
+    // A novice alternates between threshold and sweet spot weeks.
+    const latestRide = week.rides.findLast(
+      ({ workoutCategory }) => workoutCategory === 'threshold' || workoutCategory === 'sweet_spot',
+    );
+    return {
+      maxHardCount: latestRide?.workoutCategory === 'threshold' ? 0 : 1,
+      maxIntenseCount: 1,
+    };
+  }
+  // A rider with two days or more always has one that is not intense.
+  const ridingDayCount = slots.filter(({ roles }) => roles[0] !== 'rest').length;
+  const maxCount = Math.min(MAX_HARD_DAY_COUNT, Math.max(1, ridingDayCount - 1));
+  return { maxHardCount: maxCount, maxIntenseCount: maxCount };
+}
+
 /** `preferredItems` is null when the search should ignore the previous plan. */
 export function createSearchSpace(
   week: Week,
@@ -120,23 +138,19 @@ export function createSearchSpace(
     };
   });
 
-  const { freeTss, loadFactor } = calculateBudget(week);
+  const { freeTss, workoutScale } = calculateBudget(week);
   const budgetTss = Math.max(0, freeTss);
   // Three rides a week at the lowest target, rising to six from a CTL of about 65. An easy phase
   // keeps that frequency and shortens the rides.
   const fullTargetTss = calculateTargetTss(week.ctl);
   const weeklyRideCount = Math.min(6, 2.1 + fullTargetTss / 125);
-  // A rider with two days or more always has one that is not intense.
-  const ridingDayCount = slots.filter(({ roles }) => roles[0] !== 'rest').length;
-  const maxIntenseCount = Math.min(MAX_HARD_DAY_COUNT, Math.max(1, ridingDayCount - 1));
 
   return {
     week,
     slots,
     budgetTss,
-    maxHardCount: week.ctl < MIN_TWO_HARD_DAYS_CTL ? 1 : maxIntenseCount,
-    maxIntenseCount,
-    idealRideCount: (budgetTss / (fullTargetTss * loadFactor)) * weeklyRideCount,
+    ...calculateIntensityLimits(week, slots),
+    idealRideCount: budgetTss && (budgetTss / (fullTargetTss * workoutScale)) * weeklyRideCount,
     longRideIndexes: listLongRideIndexes(week, slots),
   };
 }

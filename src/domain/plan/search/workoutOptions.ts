@@ -1,12 +1,8 @@
 import { countDaysBetween } from '../../calendar';
-import type { WorkoutCategory } from '../../workout/workout';
-import {
-  findItemCandidate,
-  isEasyCategory,
-  isHardCategory,
-  listCandidates,
-  type Candidate,
-} from '../catalog';
+import { findBundledWorkout } from '../../workout/library';
+import type { BundledWorkout, WorkoutCategory } from '../../workout/workout';
+import { MIN_DAY_MINUTES } from '../availability';
+import { findItemCandidate, isHardCategory, listCandidates, type Candidate } from '../catalog';
 import { calculateProgression, getLevelStep } from '../progression';
 import { findAdjacentHardIndex } from '../week/dayRules';
 import { PHASE_RULES } from '../week/phase';
@@ -14,7 +10,7 @@ import { collectRecentWorkoutIds } from '../week/recentWorkouts';
 import type { Week, WeekDay } from '../week/week';
 import { getRoleMinutes, type RideSlot } from './allocation';
 import { COSTS } from './costs';
-import type { SearchSpace } from './searchSpace';
+import { NOVICE_MAX_CTL, type SearchSpace } from './searchSpace';
 
 const MAX_LEVEL_EXCESS = 0.4;
 const MIN_EASY_INTENSITY_FACTOR = 0.6;
@@ -37,6 +33,7 @@ function chooseHardCategories(
 ): WorkoutCategory[] {
   const weekNumber = Math.abs(countDaysBetween(REFERENCE_MONDAY, week.weekStartDate) / 7);
   const highCategory = weekNumber % 3 === 2 ? 'intervals' : 'vo2max';
+  if (week.ctl < NOVICE_MAX_CTL) return ['threshold'];
   if (count > 1) return [highCategory, 'threshold'];
   if (otherCategories.includes('threshold')) return [highCategory];
   if (otherCategories.some(isHardCategory)) return ['threshold'];
@@ -72,7 +69,9 @@ export function createLevelScorer(week: Week, day: WeekDay, category: WorkoutCat
   const step = latest ? getLevelStep(latest.outcome) : 0;
   const latestLevel = latest?.workout.level ?? 0;
   // The easiest workouts of the category always qualify.
-  const minLevel = Math.min(...listCandidates(category, 30).map((candidate) => candidate.level));
+  const minLevel = Math.min(
+    ...listCandidates(category, MIN_DAY_MINUTES).map((candidate) => candidate.level),
+  );
   const idealLevel = Math.max(minLevel, targetLevel);
   return (candidateLevel: number): number => {
     if (candidateLevel > idealLevel + MAX_LEVEL_EXCESS) return Infinity;
@@ -86,46 +85,76 @@ export function createLevelScorer(week: Week, day: WeekDay, category: WorkoutCat
   };
 }
 
-function createIntensityScorer(week: Week, day: WeekDay, category: WorkoutCategory) {
-  if (!isEasyCategory(category)) {
-    const scoreLevel = createLevelScorer(week, day, category);
-    return ({ level }: Candidate) => scoreLevel(level);
+/** Workouts of one family and level differ only in the zone 2 around their main set. */
+function isSameMainSet(first: Candidate, second: BundledWorkout): boolean {
+  return first.level === second.level && first.familyId === second.familyId;
+}
+
+/** Returns how strongly an easy ride on `day` should be gentle. */
+function getGentlenessFactor(week: Week, day: WeekDay): number {
+  if (day.isBeforeRace || PHASE_RULES[day.phase].maxIntensity === 'endurance') return 10;
+  return day.phase !== 'build' || findAdjacentHardIndex(week, day) !== undefined ? 3 : 1;
+}
+
+function createCategoryScorer(
+  week: Week,
+  day: WeekDay,
+  category: WorkoutCategory,
+  recentWorkouts: readonly BundledWorkout[],
+): (candidate: Candidate) => number {
+  if (category === 'recovery') {
+    return ({ durationSec }) => (durationSec / 60 - MIN_DAY_MINUTES) * COSTS.recoveryPerMinute;
   }
-  // Longer and gentler is preferred at equal TSS, above all around events and in easy phases.
-  const isSensitive = day.phase !== 'build' || findAdjacentHardIndex(week, day) !== undefined;
-  const weight = COSTS.easyRideIntensityFactor * (isSensitive ? 3 : 1);
-  return ({ intensityFactor }: Candidate) =>
-    Math.max(0, intensityFactor - MIN_EASY_INTENSITY_FACTOR) * weight;
+  if (category === 'z2') {
+    const weight = COSTS.easyRideIntensityFactor * getGentlenessFactor(week, day);
+    return ({ intensityFactor }) =>
+      Math.max(0, intensityFactor - MIN_EASY_INTENSITY_FACTOR) * weight;
+  }
+  const scoreLevel = createLevelScorer(week, day, category);
+  const workouts = recentWorkouts.filter((workout) => workout.category === category);
+  return (candidate) =>
+    scoreLevel(candidate.level) +
+    Number(workouts.some((workout) => isSameMainSet(candidate, workout))) * COSTS.repeatedMainSet;
 }
 
 export type OptionLister = (rideSlot: RideSlot, category: WorkoutCategory) => WorkoutOption[];
 
-/** The result caches its lists, which the layouts of one search share. */
-export function createOptionLister({ week }: SearchSpace): OptionLister {
+/** The result caches its lists, which similar days and the layouts of one search share. */
+export function createOptionLister({ week, budgetTss }: SearchSpace): OptionLister {
   const recentWorkoutIds = collectRecentWorkoutIds(week);
+  const recentWorkouts = [...recentWorkoutIds].flatMap((id) => findBundledWorkout(id ?? '') ?? []);
   const optionsByKey = new Map<string, WorkoutOption[]>();
 
   const listOptions: OptionLister = ({ slot: { day, preferredItem }, role }, category) => {
     const minutes = getRoleMinutes(day, role);
-    const scoreCandidateIntensity = createIntensityScorer(week, day, category);
+    const scoreForCategory = createCategoryScorer(week, day, category, recentWorkouts);
     const preferred = preferredItem ? findItemCandidate(preferredItem) : undefined;
     const canKeep = preferred?.category === category && preferred.durationSec <= minutes * 60;
     const options = canKeep ? [{ candidate: preferred, cost: 0 }] : [];
     for (const candidate of listCandidates(category, minutes)) {
+      const categoryCost = candidate.targetTss > budgetTss ? Infinity : scoreForCategory(candidate);
+      if (categoryCost === Infinity) continue;
       const extraMinutes = candidate.extraEnduranceSec / 60;
       const cost =
-        scoreCandidateIntensity(candidate) +
-        Number(canKeep) * COSTS.changedWorkout +
-        Number(recentWorkoutIds.has(candidate.workoutId)) * COSTS.repeatedWorkout +
-        Number(extraMinutes > 0) * COSTS.extension +
-        extraMinutes * COSTS.extensionPerMinute;
-      if (cost < Infinity) options.push({ candidate, cost });
+        categoryCost +
+        (canKeep ? COSTS.changedWorkout : 0) +
+        (recentWorkoutIds.has(candidate.workoutId) ? COSTS.repeatedWorkout : 0) +
+        (extraMinutes > 0 ? COSTS.extension + extraMinutes * COSTS.extensionPerMinute : 0);
+      options.push({ candidate, cost });
     }
     return options;
   };
 
   return (rideSlot, category) => {
-    const key = `${rideSlot.slot.day.index}:${category}`;
+    const { day, preferredItem } = rideSlot.slot;
+    const minutes = getRoleMinutes(day, rideSlot.role);
+    const key = [
+      category,
+      minutes,
+      day.phase,
+      getGentlenessFactor(week, day),
+      preferredItem?.id,
+    ].join();
     const options = optionsByKey.get(key) ?? listOptions(rideSlot, category);
     optionsByKey.set(key, options);
     return options;

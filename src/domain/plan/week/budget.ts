@@ -19,8 +19,8 @@ export interface Budget {
   surplusTss: number;
   /** What further workouts may add to the week's items; negative when they are over budget. */
   freeTss: number;
-  /** The phases' mean `loadFactor`. */
-  loadFactor: number;
+  /** The workouts' load as a share of a normal week's. */
+  workoutScale: number;
 }
 
 export function calculateScheduledTss(items: readonly PlanItem[]): number {
@@ -71,6 +71,6 @@ export function calculateBudget(week: Week): Budget {
     missedTss,
     surplusTss,
     freeTss: Math.floor(workoutTss - usedTss),
-    loadFactor,
+    workoutScale: workoutTss && workoutTss / (calculateTargetTss(week.ctl) - eventTss),
   };
 }

@@ -1,5 +1,7 @@
 import type { Week, WeekDay } from './week';
 
+/** Below this form a rider needs recovery rather than training. */
+export const RECOVERY_FORM = -25;
 const FATIGUED_FORM = -20;
 /** Roughly what a day without intensity restores. */
 const FORM_GAIN_PER_DAY = 10;

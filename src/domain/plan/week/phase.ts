@@ -21,8 +21,8 @@ interface PhaseRules {
 export const PHASE_RULES: Record<Phase, PhaseRules> = {
   build: { loadFactor: 1, maxIntensity: 'hard', levelOffset: 0 },
   reduced: { loadFactor: 0.6, maxIntensity: 'sweet_spot', levelOffset: -2 },
-  taper: { loadFactor: 0.6, maxIntensity: 'hard', levelOffset: -1.5 },
-  race_week: { loadFactor: 0.45, maxIntensity: 'hard', levelOffset: -2.5 },
+  taper: { loadFactor: 0.57, maxIntensity: 'hard', levelOffset: -1.5 },
+  race_week: { loadFactor: 0.36, maxIntensity: 'hard', levelOffset: -2.5 },
   after_priority_race: { loadFactor: 0.5, maxIntensity: 'endurance', levelOffset: 0 },
   after_illness: { loadFactor: 0.5, maxIntensity: 'endurance', levelOffset: 0 },
   after_break: { loadFactor: 0.7, maxIntensity: 'endurance', levelOffset: 0 },

@@ -39,15 +39,14 @@ export interface Week extends WeekInput {
 
 /** An event counts even when no ride matches it, because the ride may not be imported yet. */
 function hasHardEffort(items: readonly PlanItem[], rides: readonly PlanRide[]): boolean {
-  const optionalTss = items.find(({ isOptional }) => isOptional)?.targetTss ?? 0;
   return (
     items.some(({ locked, isHard }) => locked && isHard) ||
-    rides.some((ride) => {
-      const item = items.find(({ rideId }) => rideId === ride.id);
-      // One longer ride may cover both the planned workout and the day's optional ride.
-      const addedTss = item?.isOptional ? 0 : optionalTss;
-      return isHardRide(ride, item && { ...item, targetTss: item.targetTss + addedTss });
-    })
+    rides.some((ride) =>
+      isHardRide(
+        ride,
+        items.filter(({ rideId }) => rideId === ride.id),
+      ),
+    )
   );
 }
 

@@ -86,7 +86,7 @@ export function synchronizeEvents(
     if (!isKnownToApply) continue;
     const draft = createEventDraft(date, event);
     items = pendingItem
-      ? [...items, { ...draft, id: pendingItem.id }]
+      ? [...items, { ...draft, id: pendingItem.id, reason: pendingItem.reason }]
       : appendItem(input, items, draft);
   }
   return items;
