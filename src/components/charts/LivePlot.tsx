@@ -88,14 +88,14 @@ export function LivePlot({
   const cursorX = Math.round(viewport.toX(cursorSec) - windowX);
 
   return (
-    <View style={styles.window}>
+    <View testID={isDetailed ? 'main-plot' : 'strip-plot'} style={styles.window}>
       <View style={{ width: viewport.width, transform: [{ translateX: -Math.round(windowX) }] }}>
         <ProfileLayer profile={profile} viewport={viewport} isDetailed={isDetailed} />
         {isDetailed && (
           <RecentTraceLayer profile={profile} viewport={viewport} recentSamples={recentSamples} />
         )}
       </View>
-      {isDetailed && <ReferenceLabel {...findReference(profile, viewport)} />}
+      {isDetailed && <ReferenceLabel side="right" {...findReference(profile, viewport)} />}
       <ChartCursor x={clampToRange(cursorX, [1, width - 1])} height={plotHeight} />
     </View>
   );

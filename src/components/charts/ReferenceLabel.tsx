@@ -4,8 +4,14 @@ import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
 import { MAX_LABEL_FONT_SCALE } from './AxisLabels';
 
-/** Names the reference line at `y`, from just above its left end. */
-export function ReferenceLabel({ y, text }: { y: number; text: string }) {
+interface ReferenceLabelProps {
+  y: number;
+  text: string;
+  side?: 'left' | 'right';
+}
+
+/** Names the reference line at `y`, from just above one of its ends. */
+export function ReferenceLabel({ y, text, side = 'left' }: ReferenceLabelProps) {
   const { colors } = useTheme();
   const top = Math.max(0, y - TEXT_VARIANTS.caption.lineHeight - 1);
   return (
@@ -13,7 +19,7 @@ export function ReferenceLabel({ y, text }: { y: number; text: string }) {
       aria-hidden
       variant="caption"
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-      style={[styles.label, { top, backgroundColor: colors.card }]}
+      style={[styles.label, { top, [side]: -SPACE.xs, backgroundColor: colors.card }]}
     >
       {text}
     </Text>
@@ -23,10 +29,8 @@ export function ReferenceLabel({ y, text }: { y: number; text: string }) {
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    left: 0,
-    paddingRight: SPACE.xs,
-    borderTopRightRadius: SPACE.xs,
-    borderBottomRightRadius: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.xs,
     userSelect: 'none',
   },
 });

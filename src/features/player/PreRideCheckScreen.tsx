@@ -59,19 +59,8 @@ function PreRideForm({
       }
     >
       <InterruptedRideBanner />
-      <TwoColumns
-        first={
-          <>
-            <ProgramCard
-              program={program}
-              extraEnduranceSec={extraEnduranceSec}
-              ftpW={ftpInput.value}
-            />
-            <FtpCard input={ftpInput} />
-          </>
-        }
-        second={<DevicesCard />}
-      />
+      <ProgramCard program={program} extraEnduranceSec={extraEnduranceSec} ftpW={ftpInput.value} />
+      <TwoColumns first={<FtpCard input={ftpInput} />} second={<DevicesCard />} />
     </Screen>
   );
 }

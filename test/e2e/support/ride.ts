@@ -7,15 +7,16 @@ declare const simulator: Simulator;
 
 interface RideOptions {
   workoutId?: string;
+  extraEnduranceSec?: number;
   ftpW?: number;
   deviceTypes?: DeviceType[];
 }
 
 export async function openPreRideCheck(
   page: Page,
-  { workoutId = 'sweet-spot-3x12-60', ftpW = 250 }: RideOptions = {},
+  { workoutId = 'sweet-spot-3x12-60', extraEnduranceSec = 0, ftpW = 250 }: RideOptions = {},
 ) {
-  await page.goto(`/ride/check?workoutId=${workoutId}`);
+  await page.goto(`/ride/check?workoutId=${workoutId}&extraEnduranceSec=${extraEnduranceSec}`);
   await page.getByTestId('ftp-input').fill(String(ftpW));
 }
 

@@ -54,10 +54,11 @@ const ZONE_BOUNDARY_PCTS = ZONE_MAX_PCTS.map((maxPct) => maxPct + 0.5);
 export function splitAtZoneBoundaries(block: Block): Block[] {
   const { startSec, endSec, startPct, endPct } = block;
   if (startPct === endPct) return [block];
-  const crossingTimesSec = ZONE_BOUNDARY_PCTS.map(
-    createLinearScale([startPct, endPct], [startSec, endSec]),
-  )
-    .filter((timeSec) => timeSec > startSec && timeSec < endSec)
+  // A part of less than 1 % would be a sliver of another colour.
+  const minPct = Math.min(startPct, endPct) + 1;
+  const maxPct = Math.max(startPct, endPct) - 1;
+  const crossingTimesSec = ZONE_BOUNDARY_PCTS.filter((ftpPct) => ftpPct > minPct && ftpPct < maxPct)
+    .map(createLinearScale([startPct, endPct], [startSec, endSec]))
     .sort((first, second) => first - second);
   return [startSec, ...crossingTimesSec].flatMap((timeSec, index) =>
     clipBlocks([block], [timeSec, crossingTimesSec[index] ?? endSec]),

@@ -50,6 +50,12 @@ function WebGlCanvas({ canvasKit, shapes, width, height, onContextLoss }: WebGlC
 export function SkiaSurface(props: SurfaceProps) {
   const canvasKit = useCanvasKit();
   const [hasWebGl, setHasWebGl] = useState(true);
+
+  function handleContextLoss() {
+    console.warn('WebGL is unavailable; the chart is drawn with SVG');
+    setHasWebGl(false);
+  }
+
   if (!canvasKit || !hasWebGl) return <SvgSurface {...props} />;
-  return <WebGlCanvas {...props} canvasKit={canvasKit} onContextLoss={() => setHasWebGl(false)} />;
+  return <WebGlCanvas {...props} canvasKit={canvasKit} onContextLoss={handleContextLoss} />;
 }

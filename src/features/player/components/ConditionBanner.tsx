@@ -106,7 +106,7 @@ interface ConditionBannerProps {
 
 export function ConditionBanner({ condition, onOpenDevices }: ConditionBannerProps) {
   const { colors } = useTheme();
-  const { isSpacious } = usePlayerLayout();
+  const { textScale } = usePlayerLayout();
   const { title, advice, icon, surface, tone, opensDevices } = BANNERS[condition];
 
   useEffect(() => {
@@ -119,9 +119,9 @@ export function ConditionBanner({ condition, onOpenDevices }: ConditionBannerPro
       testID="condition-banner"
       style={[styles.banner, { backgroundColor: colors[surface] }]}
     >
-      <Icon icon={icon} tone={tone} size={isSpacious ? 28 : 22} />
+      <Icon icon={icon} tone={tone} size={22 * textScale} />
       <Column fill>
-        <PlayerText variant={isSpacious ? 'cardTitle' : 'label'} tone={tone}>
+        <PlayerText variant="label" tone={tone}>
           {title}
         </PlayerText>
         <PlayerText variant="detail" tone={tone}>

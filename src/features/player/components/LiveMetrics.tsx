@@ -24,7 +24,7 @@ interface TileProps {
 }
 
 function Tile({ label, metric, unit, ...digitsProps }: TileProps) {
-  const { cardPadding, metricsWidth, gap, tileFontSize } = usePlayerLayout();
+  const { cardPadding, metricsWidth, gap, tileFontSize, textScale } = usePlayerLayout();
   const contentWidth = (metricsWidth - gap) / 2 - 2 * cardPadding.paddingHorizontal;
   return (
     <Card accessible style={[styles.tile, cardPadding]}>
@@ -32,7 +32,7 @@ function Tile({ label, metric, unit, ...digitsProps }: TileProps) {
       <Row align="baseline" gap="xs">
         <LiveDigits
           maxFontSize={tileFontSize}
-          maxWidth={contentWidth - (unit ? UNIT_WIDTH : 0)}
+          maxWidth={contentWidth - (unit ? UNIT_WIDTH * textScale : 0)}
           {...digitsProps}
         />
         {unit !== undefined && <PlayerText variant="detail">{unit}</PlayerText>}

@@ -15,6 +15,9 @@ import { usePlayerLayout } from '../layout/playerLayout';
 import { canHoldTargets, isErgOn } from '../rideCondition';
 import { PlayerText } from './PlayerText';
 
+/** Fits the widest label, so that switching moves nothing. */
+const PILL_WIDTH = 76;
+
 export function PlayerTitle({
   onEnd,
   onOpenDevices,
@@ -23,7 +26,7 @@ export function PlayerTitle({
   onOpenDevices: () => void;
 }) {
   const { colors } = useTheme();
-  const { isSpacious, isLandscape } = usePlayerLayout();
+  const { isLandscape } = usePlayerLayout();
   const workoutName = useRideState((state) => state.workoutName);
   const { text, tone } = summarizeDevices(useDeviceState((state) => state.devices));
   return (
@@ -34,9 +37,7 @@ export function PlayerTitle({
         onPress={onOpenDevices}
         style={styles.title}
       >
-        <PlayerText variant={isSpacious ? 'cardTitle' : isLandscape ? 'strong' : 'label'}>
-          {workoutName}
-        </PlayerText>
+        <PlayerText variant={isLandscape ? 'strong' : 'label'}>{workoutName}</PlayerText>
         <Row gap="xs">
           <Dot color={colors[tone]} />
           <PlayerText variant="caption" style={styles.devices}>
@@ -50,6 +51,7 @@ export function PlayerTitle({
 
 function ErgSwitch() {
   const { colors } = useTheme();
+  const { textScale } = usePlayerLayout();
   const controller = useRideController();
   const isOn = useRideState(isErgOn);
   const isActive = useDeviceState(({ ergStatus }) => canHoldTargets(ergStatus)) && isOn;
@@ -62,7 +64,15 @@ function ErgSwitch() {
       onPress={() => toggleErg(controller)}
       style={styles.switch}
     >
-      <View style={[styles.pill, { backgroundColor: isActive ? colors.accent : colors.control }]}>
+      <View
+        style={[
+          styles.pill,
+          {
+            width: PILL_WIDTH * textScale,
+            backgroundColor: isActive ? colors.accent : colors.control,
+          },
+        ]}
+      >
         <PlayerText variant="label" tone={isActive ? 'onAccent' : 'text'} align="center">
           {isActive ? 'ERG on' : isOn ? 'No ERG' : 'ERG off'}
         </PlayerText>
@@ -85,7 +95,6 @@ const styles = StyleSheet.create({
   devices: { flex: 1 },
   switch: { height: MIN_HEIGHT.rideControl, justifyContent: 'center' },
   pill: {
-    width: 76,
     height: MIN_HEIGHT.control,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

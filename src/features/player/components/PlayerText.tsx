@@ -3,15 +3,30 @@ import { StyleSheet } from 'react-native';
 import { MISSING_VALUE } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/palettes';
+import { TEXT_VARIANTS } from '@/theme/tokens';
 import type { RideState } from '../controller/rideController';
 import { useRideState } from '../controller/useRideController';
-import { fitFontSize } from '../layout/playerLayout';
+import { fitFontSize, usePlayerLayout } from '../layout/playerLayout';
 
 /** The player cannot scroll, so its text is one line and follows the system size only this far. */
 const MAX_FONT_SCALE = 1.15;
 
-export function PlayerText(props: ComponentProps<typeof Text>) {
-  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+export function PlayerText({ variant = 'body', style, ...props }: ComponentProps<typeof Text>) {
+  const { textScale } = usePlayerLayout();
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const sizeStyle = {
+    fontSize: Math.round(fontSize * textScale),
+    lineHeight: Math.round(lineHeight * textScale),
+  };
+  return (
+    <Text
+      variant={variant}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[sizeStyle, style]}
+      {...props}
+    />
+  );
 }
 
 export type ValueSelector = (state: RideState) => string | number | null;

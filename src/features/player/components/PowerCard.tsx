@@ -9,17 +9,16 @@ import { PowerGauge } from './PowerGauge';
 
 const TARGET_SIZE_RATIO = 0.56;
 /** Both unit symbols, and the least space between the two numbers. */
-const RESERVED_WIDTH = 46;
+const RESERVED_WIDTH = 52;
 
 function SegmentAverage() {
   const averageW = useRideState((state) => state.segmentAvgPowerW);
   const isFreeRide = useRideState(({ mode }) => mode === 'free_ride');
-  const { isSpacious } = usePlayerLayout();
   return (
     averageW !== null && (
       <PlayerText
-        variant={isSpacious ? 'strong' : 'caption'}
-        tone="secondary"
+        variant="caption"
+
         isTabular
         style={styles.average}
       >

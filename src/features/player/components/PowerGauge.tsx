@@ -14,7 +14,7 @@ function Needle({ color }: { color: string }) {
 
 export function PowerGauge() {
   const { colors } = useTheme();
-  const { isSpacious } = usePlayerLayout();
+  const { powerFontSize } = usePlayerLayout();
   const position = useRideState((state) => {
     const needlePct = calculateNeedlePct(state);
     return needlePct === null ? null : classifyNeedle(needlePct);
@@ -26,7 +26,7 @@ export function PowerGauge() {
       aria-label={position ? `Power is ${position} target` : 'No power to compare with a target'}
       style={[
         styles.track,
-        { height: isSpacious ? SPACE.lg : SPACE.sm, backgroundColor: colors.track },
+        { height: Math.round(powerFontSize / 9), backgroundColor: colors.track },
       ]}
     >
       <View

@@ -18,6 +18,8 @@ import { changeIntensity, togglePause } from '../input/rideCommands';
 import { usePlayerLayout } from '../layout/playerLayout';
 import { PlayerText } from './PlayerText';
 
+const STEPPER_WIDTH = 140;
+
 interface ControlButtonProps extends TouchableProps {
   label: string;
   icon: LucideIcon;
@@ -25,10 +27,10 @@ interface ControlButtonProps extends TouchableProps {
 }
 
 function ControlButton({ label, icon, tone, style, ...props }: ControlButtonProps) {
-  const { isSpacious } = usePlayerLayout();
+  const { textScale } = usePlayerLayout();
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-      <Icon icon={icon} tone={tone} size={isSpacious ? 30 : 24} />
+      <Icon icon={icon} tone={tone} size={24 * textScale} />
     </Touchable>
   );
 }
@@ -56,9 +58,16 @@ function useIntensity() {
 function IntensityStepper() {
   const { colors } = useTheme();
   const controller = useRideController();
+  const { textScale } = usePlayerLayout();
   const { name, valueText, isAtMin, isAtMax } = useIntensity();
   return (
-    <Row align="stretch" style={[styles.stepper, { backgroundColor: colors.control }]}>
+    <Row
+      align="stretch"
+      style={[
+        styles.stepper,
+        { flexBasis: STEPPER_WIDTH * textScale, backgroundColor: colors.control },
+      ]}
+    >
       <ControlButton
         label={`Decrease ${name.toLowerCase()}`}
         testID="difficulty-decrease-button"
@@ -140,7 +149,6 @@ const styles = StyleSheet.create({
   pause: { flexGrow: 5 },
   stepper: {
     flexGrow: 5,
-    flexBasis: 140,
     flexShrink: 1,
     borderRadius: RADIUS.card,
     borderCurve: 'continuous',

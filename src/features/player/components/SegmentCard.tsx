@@ -13,22 +13,17 @@ import { describeNextSegment, describeSegment, selectTargetZone } from '../segme
 import { PlayerText } from './PlayerText';
 
 function CurrentSegment() {
-  const { isSpacious } = usePlayerLayout();
   const segment = useRideState((state) => state.segment);
   const zoneIndex = useRideState(selectTargetZone);
   const difficultyPct = useRideState((state) => state.difficultyPct);
   return (
     <Column fill accessible aria-live="polite" testID="current-segment">
-      <PlayerText variant={isSpacious ? 'screenTitle' : 'strong'} headingLevel={1}>
+      <PlayerText variant="cardTitle" headingLevel={1}>
         {segment.label || `Segment ${segment.index + 1}`}
       </PlayerText>
-      <Row gap={isSpacious ? 'sm' : 'xs'}>
+      <Row gap="xs">
         {zoneIndex !== null && <Dot color={ZONE_COLORS[zoneIndex]} />}
-        <PlayerText
-          variant={isSpacious ? 'cardTitle' : 'detail'}
-          tone="secondary"
-          style={styles.fill}
-        >
+        <PlayerText variant="detail" tone="secondary" style={styles.fill}>
           {describeSegment(segment, zoneIndex, difficultyPct)}
         </PlayerText>
       </Row>
@@ -37,7 +32,7 @@ function CurrentSegment() {
 }
 
 function NextSegment() {
-  const { isSpacious } = usePlayerLayout();
+  const { isLandscape } = usePlayerLayout();
   const { extendLastSegment } = useRideController();
   const nextSegment = useRideState((state) => state.nextSegment);
   const canExtend = useRideState((state) => state.canExtend);
@@ -58,10 +53,10 @@ function NextSegment() {
   }
   return (
     <Column accessible testID="next-segment" style={styles.next}>
-      <PlayerText variant={isSpacious ? 'body' : 'detail'} tone="secondary" align="right">
-        {isSpacious && nextSegment.label ? `Next: ${nextSegment.label}` : 'Next'}
+      <PlayerText variant="detail" tone="secondary" align="right">
+        {isLandscape && nextSegment.label ? `Next: ${nextSegment.label}` : 'Next'}
       </PlayerText>
-      <PlayerText variant={isSpacious ? 'title' : 'label'} align="right">
+      <PlayerText variant="strong" align="right">
         {describeNextSegment(nextSegment, ftpW, difficultyPct)}
       </PlayerText>
     </Column>

@@ -16,8 +16,7 @@ function PortraitArrangement({
   chart,
   controls,
 }: PlayerParts) {
-  const { kind, gap, isSpacious } = usePlayerLayout();
-  const slotHeight = isSpacious ? MIN_HEIGHT.row : MIN_HEIGHT.button;
+  const { kind, gap, bannerHeight } = usePlayerLayout();
   return (
     <>
       <Row gap="sm">
@@ -28,8 +27,8 @@ function PortraitArrangement({
         {metrics}
         <Column fill style={{ gap }}>
           {chart}
-          {kind === 'phone' && <Row style={{ height: slotHeight }}>{!banner && totals}</Row>}
-          <View style={[styles.bannerOverlay, { height: slotHeight }]}>{banner}</View>
+          {kind === 'phone' && <Row style={{ height: bannerHeight }}>{!banner && totals}</Row>}
+          <View style={[styles.bannerOverlay, { height: bannerHeight }]}>{banner}</View>
         </Column>
         {controls}
       </Column>
@@ -46,13 +45,13 @@ function LandscapeArrangement({
   chart,
   controls,
 }: PlayerParts) {
-  const { kind, gap, metricsWidth } = usePlayerLayout();
+  const { kind, gap, metricsWidth, bannerHeight } = usePlayerLayout();
   const isTablet = kind === 'tablet';
   return (
     <Column fill style={isTablet && { gap }}>
       <Row style={{ gap }}>
         <Row style={{ width: metricsWidth }}>{title}</Row>
-        <Column fill style={{ height: isTablet ? MIN_HEIGHT.row : MIN_HEIGHT.control }}>
+        <Column fill style={{ height: bannerHeight }}>
           {banner}
         </Column>
         {actions}

@@ -1,18 +1,18 @@
 import { createContext, use } from 'react';
-import { clampToRange } from '@/components/charts/geometry/scale';
 import type { Size } from '@/components/charts/geometry/shapes';
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 
 export interface PlayerLayout {
   kind: 'smallPhone' | 'phone' | 'phoneLandscape' | 'tablet';
   isLandscape: boolean;
-  /** Whether secondary text is set larger, for a screen that stands further away. */
-  isSpacious: boolean;
+  /** Enlarges labels and icons on a tablet, which stands further from the rider. */
+  textScale: number;
   gap: number;
   cardPadding: { paddingHorizontal: number; paddingVertical: number };
   /** The width of the column that holds the power card and the tiles. */
   metricsWidth: number;
   controlHeight: number;
+  bannerHeight: number;
   stripHeight: number;
   powerFontSize: number;
   tileFontSize: number;
@@ -44,13 +44,14 @@ export function calculatePlayerLayout(size: Size): PlayerLayout {
   return {
     kind,
     isLandscape: width > height,
-    isSpacious,
+    textScale: isSpacious ? 1.35 : 1,
     gap: isCompact ? 6 : SPACE.sm,
     cardPadding: isCompact
       ? { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }
       : { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
     metricsWidth: width > height ? Math.round(width * 0.44) : width,
     controlHeight: MIN_HEIGHT.rideControl + (isSpacious ? SPACE.lg : 0),
+    bannerHeight: MIN_HEIGHT.button + (isSpacious ? SPACE.lg : 0),
     stripHeight: Math.round(
       height * (kind === 'tablet' ? 0.12 : kind === 'phoneLandscape' ? 0.07 : 0.045),
     ),

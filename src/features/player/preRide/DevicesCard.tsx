@@ -22,7 +22,7 @@ export function DevicesCard() {
         <Notice
           severity="warning"
           title="No trainer: targets only, no ERG"
-          message="Connect a smart trainer to have it hold each target for you, or start now and use your gears."
+          message="Connect one, or use your gears."
         />
       )}
       <DevicePairing />

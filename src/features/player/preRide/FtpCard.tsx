@@ -25,7 +25,7 @@ export function FtpCard({ input }: { input: ReturnType<typeof useNumberInput<num
         testID="ftp-input"
         hint={
           isFirstRide
-            ? 'The power you can hold for about an hour. It sets every target, so enter yours or get an estimate.'
+            ? 'Enter the power you can hold for about an hour. It sets every target.'
             : 'Every target is a percentage of this.'
         }
         trailing={

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { findPeakPct } from '@/components/charts/geometry/blocks';
 import { MiniProfile } from '@/components/charts/MiniProfile';
@@ -11,6 +12,9 @@ import { calculateTargetPower } from '@/domain/workout/targetPower';
 import { estimateWorkoutLoad } from '@/domain/workout/workoutLoad';
 import { useIsWide } from '@/theme/useIsWide';
 
+/** In a lower window the profile would push the devices out of view. */
+const MIN_HEIGHT_WITH_PROFILE = 700;
+
 interface ProgramCardProps {
   program: RideProgram;
   extraEnduranceSec: number;
@@ -20,7 +24,9 @@ interface ProgramCardProps {
 
 export function ProgramCard({ program, extraEnduranceSec, ftpW }: ProgramCardProps) {
   const { mode, description, durationSec, segments } = program;
-  const profileHeight = useIsWide() ? 160 : 56;
+  const profileHeight = useIsWide() ? 140 : 56;
+  const hasProfile =
+    useWindowDimensions().height >= MIN_HEIGHT_WITH_PROFILE && mode !== 'free_ride';
   return (
     <Card isTinted>
       {durationSec === null ? (
@@ -37,7 +43,7 @@ export function ProgramCard({ program, extraEnduranceSec, ftpW }: ProgramCardPro
           />
         </Row>
       )}
-      {mode !== 'free_ride' && (
+      {hasProfile && (
         <ChartFrame height={profileHeight}>
           {(size) => <MiniProfile segments={segments} {...size} />}
         </ChartFrame>

@@ -1,0 +1,109 @@
+import { expect, test } from './support/fixtures';
+import { measurePlot } from './support/plotPixels';
+import { advanceSimulation, readClockValue, startSimulatedRide } from './support/ride';
+import { VIEWPORTS } from './support/viewports';
+
+// The segments of sweet-spot-3x12-60 end at 600, 660, 1380, 1620 s and so on.
+const WORKOUT_DURATION_SEC = 3600;
+const TOLERANCE_SEC = 25;
+
+test.use({ colorScheme: 'dark', viewport: VIEWPORTS.tablet });
+
+/** Checks a plot of the whole workout against the highlighted range and the time left in it. */
+async function expectPlot(page, testId, startSec, endSec) {
+  await expect(async () => {
+    const cursorSec = endSec - (await readClockValue(page, 'segment-remaining-value'));
+    const plot = await measurePlot(page.getByTestId(testId));
+    const expectedSeconds = { highlightStart: startSec, highlightEnd: endSec, cursor: cursorSec };
+    for (const [name, expectedSec] of Object.entries(expectedSeconds)) {
+      expect(Math.abs(plot[name] * WORKOUT_DURATION_SEC - expectedSec), name).toBeLessThan(
+        TOLERANCE_SEC,
+      );
+    }
+  }).toPass({ timeout: 20_000 });
+}
+
+test('the canvas shows the segment and cursor after time, a skip, a step back and a difficulty change', async ({
+  page,
+}) => {
+  const mainPlot = page.getByTestId('main-plot');
+  await startSimulatedRide(page);
+  await expect(page.getByTestId('profile-chart').locator('canvas')).toHaveCount(2);
+  await advanceSimulation(page, 150);
+  await expectPlot(page, 'strip-plot', 0, 600);
+  await advanceSimulation(page, 950);
+  await expectPlot(page, 'strip-plot', 660, 1380);
+
+  await test.step('the zoomed plot follows the cursor between redraws', async () => {
+    for (const durationSec of [25, 25]) {
+      await advanceSimulation(page, durationSec);
+      const { cursor, highlightEnd } = await measurePlot(mainPlot);
+      expect(cursor).toBeCloseTo(1 / 3, 2);
+      expect((highlightEnd - cursor) * 720).toBeCloseTo(
+        await readClockValue(page, 'segment-remaining-value'),
+        -1,
+      );
+    }
+  });
+
+  await page.getByTestId('profile-chart').click();
+  await page.getByTestId('skip-button').click();
+  await expectPlot(page, 'main-plot', 1380, 1620);
+  expect((await measurePlot(mainPlot)).isEmptyAt(1270 / WORKOUT_DURATION_SEC)).toBe(true);
+
+  await page.getByTestId('step-back-button').click();
+  await expectPlot(page, 'main-plot', 660, 1380);
+  const originalPlot = await measurePlot(mainPlot);
+  expect(originalPlot.cursor * WORKOUT_DURATION_SEC).toBeGreaterThan(1100);
+
+  await page.getByTestId('difficulty-increase-button').click({ clickCount: 2 });
+  const harderPlot = await measurePlot(mainPlot);
+  const calculateGrowth = (timeSec) =>
+    harderPlot.getHighlightHeight(timeSec / WORKOUT_DURATION_SEC) /
+    originalPlot.getHighlightHeight(timeSec / WORKOUT_DURATION_SEC);
+  expect(calculateGrowth(900)).toBeCloseTo(1, 2);
+  expect(calculateGrowth(1270)).toBeCloseTo(1.1, 1);
+});
+
+const SKIA_FAULTS = {
+  'Skia cannot be downloaded': (page) => page.route('**/canvaskit.wasm', (route) => route.abort()),
+  'WebGL is unavailable': (page) =>
+    page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null)),
+};
+
+for (const [faultName, injectFault] of Object.entries(SKIA_FAULTS)) {
+  test(`SVG draws the live chart when ${faultName}`, async ({ page }) => {
+    await injectFault(page);
+    const warning = page.waitForEvent('console', (message) =>
+      message.text().includes('drawn with SVG'),
+    );
+    await startSimulatedRide(page, { deviceTypes: [] });
+    await warning;
+    await advanceSimulation(page, 5);
+    await page.getByTestId('skip-button').click({ clickCount: 2 });
+    await expectPlot(page, 'strip-plot', 660, 1380);
+    await expect(page.locator('canvas')).toHaveCount(0);
+  });
+}
+
+test('the workout chart is inspected by hover and arrow key, also after WebGL is lost', async ({
+  page,
+}) => {
+  await page.goto('/workout/sweet-spot-3x12-60');
+  const chart = page.getByRole('slider', { name: /Workout profile/ });
+  await chart
+    .locator('canvas')
+    .evaluate((canvas) =>
+      canvas.getContext('webgl2').getExtension('WEBGL_lose_context').loseContext(),
+    );
+  await expect(chart.locator('svg path').first()).toBeVisible();
+
+  await chart.press('ArrowRight');
+  await expect(page.getByTestId('chart-readout')).toContainText('0:30 · Warm-up');
+  await chart.hover();
+  await expect(page.getByTestId('chart-readout')).toContainText(
+    /Sweet spot 2 of 3.*Z3 · 90 % FTP · 162 W/,
+  );
+  await page.mouse.move(0, 0);
+  await expect(page.getByTestId('chart-readout')).toContainText('Drag across the chart');
+});
