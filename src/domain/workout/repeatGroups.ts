@@ -46,6 +46,10 @@ function matchRepeat(
 function findLongestRepeat(segments: readonly Segment[], startIndex: number): RepeatMatch | null {
   let longestMatch: RepeatMatch | null = null;
   for (let period = 1; startIndex + 2 * period - 1 <= segments.length; period++) {
+    // A multiple of the period within the matched run would rescan that run and end where it ends.
+    if (longestMatch && period % longestMatch.period === 0 && period <= longestMatch.segmentCount) {
+      continue;
+    }
     const match = matchRepeat(segments, startIndex, period);
     if (match.repeatCount > 1 && match.segmentCount > (longestMatch?.segmentCount ?? 0)) {
       longestMatch = match;

@@ -12,6 +12,7 @@ import { useCurrentWeek } from '@/features/plan/useCurrentWeek';
 import { ReducedWeekNotice } from '@/features/plan/week/PlanNotices';
 import { SubscriberGate } from '@/features/subscription/SubscriberGate';
 import { useEndpointQuery } from '@/services/useEndpoint';
+import { useIsWide } from '@/theme/useIsWide';
 import { CoachLinks } from './overview/CoachLinks';
 import { ScoreCard } from './overview/ScoreCard';
 import { TodayCard } from './overview/TodayCard';
@@ -19,6 +20,7 @@ import { WeekCard } from './overview/WeekCard';
 import { WeeklyHoursCard } from './overview/WeeklyHoursCard';
 
 function CoachOverview() {
+  const isWide = useIsWide();
   const { query: weekQuery, today } = useCurrentWeek();
   const load = useEndpointQuery(planEndpoints.getLoad, { query: { range: '6w' } });
   const trainNow = useEndpointQuery(planEndpoints.getTrainNow, {});
@@ -53,12 +55,13 @@ function CoachOverview() {
               {week.reducedWeek?.state === 'offered' && (
                 <ReducedWeekNotice reducedWeek={week.reducedWeek} />
               )}
+              {isWide && <CoachLinks />}
             </>
           }
           second={
             <>
               <WeekCard week={week} today={today} />
-              <CoachLinks />
+              {!isWide && <CoachLinks />}
               <LatestAnalysisCard />
             </>
           }

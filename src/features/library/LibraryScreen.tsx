@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router/react-navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -12,14 +12,16 @@ import type { Workout } from '@/domain/workout/workout';
 import { ImportWorkoutsButton } from '@/features/imports/ImportWorkoutsButton';
 import { useOwnWorkouts } from '@/features/imports/ownWorkouts';
 import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
-import { GUTTER } from '@/theme/tokens';
-import { useIsWide } from '@/theme/useIsWide';
+import { GUTTER, MAX_WIDTH } from '@/theme/tokens';
 import { LibraryControls } from './list/LibraryControls';
 import { INITIAL_FILTER, selectWorkouts } from './list/libraryFilter';
 import { ROW_MARGIN, WorkoutRow } from './list/WorkoutRow';
 
+const MIN_COLUMN_WIDTH = 360;
+
 export function LibraryScreen() {
-  const columnCount = useIsWide() ? 3 : 1;
+  const listWidth = Math.min(useWindowDimensions().width, MAX_WIDTH.wide);
+  const columnCount = Math.max(1, Math.floor(listWidth / MIN_COLUMN_WIDTH));
   const bottomClearance = useBottomClearance();
   const ownWorkouts = useOwnWorkouts((state) => state.workouts);
   const [filter, setFilter] = useState(INITIAL_FILTER);
@@ -57,6 +59,7 @@ export function LibraryScreen() {
                 key={resetCount}
                 filter={filter}
                 matchCount={workouts.length}
+                isWide={columnCount > 1}
                 hasOwnWorkouts={ownWorkouts.length > 0}
                 onChange={(changes) => setFilter((current) => ({ ...current, ...changes }))}
               />

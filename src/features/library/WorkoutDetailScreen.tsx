@@ -13,6 +13,7 @@ import { ExportWorkoutButton } from '@/features/exports/ExportWorkoutButton';
 import { DeleteWorkoutButton } from '@/features/imports/DeleteWorkoutButton';
 import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
 import { useProfileStore } from '@/storage/profileStore';
+import { ProgressionCard } from './detail/ProgressionCard';
 import { SegmentList } from './detail/SegmentList';
 import { WorkoutOverview } from './detail/WorkoutOverview';
 import { useWorkout } from './useWorkout';
@@ -71,7 +72,12 @@ export function WorkoutDetailScreen() {
       <InterruptedRideBanner />
       <TwoColumns
         first={<WorkoutOverview workout={workout} ftpW={ftpW} />}
-        second={<SegmentList segments={workout.segments} ftpW={ftpW} />}
+        second={
+          <>
+            <SegmentList segments={workout.segments} ftpW={ftpW} />
+            {workout.bundled && <ProgressionCard workoutId={workout.id} />}
+          </>
+        }
       />
     </Screen>
   );

@@ -25,6 +25,7 @@ export function WorkoutSummary({ workout }: { workout: Workout }) {
           <Column fill>
             <Text variant="detail">
               {`${CATEGORY_LABELS[workout.category]} · ${formatMinutes(workout.durationSec)} · ${tss} TSS`}
+              {!workout.bundled && ' · Imported'}
             </Text>
           </Column>
         </Row>

@@ -16,7 +16,7 @@ const LOAD_PANE_FRACTION = 0.62;
 const PANE_GAP = 22;
 const STROKE_INSET = 2;
 const MIN_LABEL_SPACING = 70;
-const DASH_LENGTHS = [3, 5];
+const DASH_LENGTHS = [3, 6];
 /** The form pane always includes the level below which a rider needs recovery. */
 const RECOVERY_TSB = -25;
 const MIN_SPARKLINE_SPAN = 10;

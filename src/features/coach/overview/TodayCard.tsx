@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
@@ -17,7 +17,7 @@ import { WorkoutSummary } from '@/features/library/WorkoutSummary';
 import { MarkRiddenButton } from '@/features/plan/MarkRiddenButton';
 import { formatItemLoad, formatRideLoad } from '@/features/plan/planText';
 import { findPrescribedWorkout } from '@/features/plan/prescribedWorkout';
-import { MIN_HEIGHT } from '@/theme/tokens';
+import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 interface WorkoutOfferProps {
@@ -93,6 +93,12 @@ function TrainNowSection({ trainNow, isPrimary }: { trainNow: TrainNow; isPrimar
   );
 }
 
+function getTrainNowHeading({ isPlanned, plannedItem }: TrainNow, rideCount: number): string {
+  if (isPlanned) return 'Still on your plan';
+  if (plannedItem) return 'Or ride to your form';
+  return rideCount > 0 ? 'If you want more' : 'If you want to ride anyway';
+}
+
 interface TodayCardProps {
   /** Undefined when the cached plan does not reach today. */
   day: PlanDay | undefined;
@@ -109,6 +115,10 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
     : (trainNow?.plannedItem ?? day?.items.find(isPending));
   const isPlanPrimary = plannedItem !== undefined && trainNow?.primary !== 'train_now';
   const hasPlanSection = rides.length > 0 || Boolean(restReason) || plannedItem !== undefined;
+  // On a rest day, or once the day's ride is done, the card does not urge the rider to train.
+  const isTrainNowPrimary = plannedItem
+    ? !isPlanPrimary
+    : !hasPlanSection || Boolean(trainNow?.isPlanned);
   return (
     <Card title="Today">
       {rides.map((ride) => (
@@ -122,9 +132,11 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
       {restReason ? <MenuRow icon={Moon} title="Rest day" detail={restReason} /> : null}
       {plannedItem && <PlannedSection item={plannedItem} isPrimary={isPlanPrimary} />}
       {hasPlanSection && trainNow && (
-        <View style={[styles.divider, { backgroundColor: colors.track }]} />
+        <Text variant="overline" style={[styles.divider, { borderColor: colors.track }]}>
+          {getTrainNowHeading(trainNow, rides.length)}
+        </Text>
       )}
-      {trainNow && <TrainNowSection trainNow={trainNow} isPrimary={!isPlanPrimary} />}
+      {trainNow && <TrainNowSection trainNow={trainNow} isPrimary={isTrainNowPrimary} />}
       {!hasPlanSection && !trainNow && (
         <Text variant="detail">
           Go online to get today’s workout, or choose one from the Library.
@@ -136,5 +148,5 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
 
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_HEIGHT.control },
-  divider: { height: StyleSheet.hairlineWidth },
+  divider: { paddingTop: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

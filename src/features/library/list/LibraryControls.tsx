@@ -8,7 +8,6 @@ import { FREE_RIDE_PROGRAM } from '@/domain/player/rideProgram';
 import { formatCount } from '@/domain/units';
 import { CATEGORY_LABELS, WORKOUT_CATEGORIES } from '@/domain/workout/workout';
 import { GUTTER, SPACE } from '@/theme/tokens';
-import { useIsWide } from '@/theme/useIsWide';
 import { openPreRideCheck } from '../workoutRoutes';
 import { DurationSlider } from './DurationSlider';
 import type { LibraryFilter } from './libraryFilter';
@@ -21,6 +20,7 @@ interface LibraryControlsProps {
   filter: LibraryFilter;
   matchCount: number;
   hasOwnWorkouts: boolean;
+  isWide: boolean;
   onChange: (changes: Partial<LibraryFilter>) => void;
 }
 
@@ -28,9 +28,9 @@ export function LibraryControls({
   filter,
   matchCount,
   hasOwnWorkouts,
+  isWide,
   onChange,
 }: LibraryControlsProps) {
-  const isWide = useIsWide();
   const scopes = SCOPES.filter(
     (scope) => scope !== 'own' || hasOwnWorkouts || filter.scope === 'own',
   );

@@ -21,8 +21,8 @@ export function describeWeek(drafts: WeekdayDraft[]): string {
     (total, draft) => total + (parseWeekdayDraft(draft).data?.minutes ?? 0),
     0,
   );
-  const hours = formatCount(Math.round(totalMinutes / 15) / 4, 'hour');
-  return `${formatCount(dayCount, 'day')}, up to ${hours} a week. Your plan uses only the time that it needs.`;
+  const hours = formatCount(Math.round(totalMinutes / 30) / 2, 'hour');
+  return `${formatCount(dayCount, 'day')}, about ${hours} a week. Your plan uses only the time that it needs.`;
 }
 
 export function describeOverride(override: AvailabilityOverride, today: LocalDate) {

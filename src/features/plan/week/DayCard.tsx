@@ -20,11 +20,13 @@ interface DayCardProps {
 }
 
 function UnplannedRideEntry({ ride }: { ride: CountedRide }) {
+  const separator = useIsWide() ? '\n' : ' · ';
   return (
     <Touchable onPress={() => router.navigate(`/history/${ride.id}`)} style={styles.ride}>
       <Text variant="strong">{ride.name}</Text>
       <Text variant="detail">
-        {formatRideLoad(ride)} ·{' '}
+        {formatRideLoad(ride)}
+        {separator}
         <Text variant="label" tone="accent">
           Unplanned
         </Text>

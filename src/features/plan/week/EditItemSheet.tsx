@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { MiniProfile } from '@/components/charts/MiniProfile';
+import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Column } from '@/components/ui/Flex';
 import { QueryStatus, RequestErrorNotice } from '@/components/ui/QueryView';
@@ -64,6 +66,12 @@ export function EditItemSheet({ item, onClose }: { item: PlanWeekItem; onClose: 
     { enabled: !editor.isPending, gcTime: 0, meta: { isPersisted: false } },
   );
   const weekdayName = getWeekdayName(item.date);
+
+  function openAvailability() {
+    onClose();
+    router.navigate('/coach/availability');
+  }
+
   return (
     <Sheet
       title={`${weekdayName}: ${item.name}`}
@@ -82,7 +90,14 @@ export function EditItemSheet({ item, onClose }: { item: PlanWeekItem; onClose: 
           ) : (
             <SwapOptions swaps={options.data.swaps} editor={editor} />
           )}
-          {mode === 'swap' && (
+          {mode === 'move' ? (
+            <Button
+              label="Make time on another day"
+              variant="plain"
+              isCompact
+              onPress={openAvailability}
+            />
+          ) : (
             <OptionRow
               title="Rest instead"
               reason={`Takes ${weekdayName} off; the other days adapt.`}

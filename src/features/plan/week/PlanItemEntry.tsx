@@ -96,9 +96,11 @@ export function PlanItemEntry({ item, ride, today, onEdit }: PlanItemEntryProps)
           </Column>
           <ItemGraphic item={item} />
         </View>
-        <Text variant="detail" style={item.canEdit && !isWide && styles.reasonBesideButton}>
-          {item.reason}
-        </Text>
+        {(isWide || !ride) && (
+          <Text variant="detail" style={item.canEdit && !isWide && styles.reasonBesideButton}>
+            {item.reason}
+          </Text>
+        )}
       </Touchable>
       {item.canEdit &&
         (isWide ? (

@@ -1,0 +1,42 @@
+import { expect, it } from 'vitest';
+import { formatItemStatus, formatRelativeWeek, formatRideLoad, formatShortDate } from './planText';
+
+const today = '2027-01-07';
+
+it.each([
+  ['2027-01-11', 'Next week'],
+  ['2027-01-04', 'This week'],
+  ['2026-12-28', 'Last week'],
+  ['2026-12-14', '3 weeks ago'],
+])('formats the week of %s as %s', (weekStartDate, expectedText) => {
+  expect(formatRelativeWeek(weekStartDate, today)).toBe(expectedText);
+});
+
+it('adds the year only to a date of another year', () => {
+  expect(formatShortDate('2027-03-01', today)).toBe('Mon 1 Mar');
+  expect(formatShortDate('2026-12-31', today)).toBe('Thu 31 Dec 2026');
+});
+
+it('labels estimated TSS', () => {
+  expect(formatRideLoad({ durationSec: 5400, tss: 82.5, isTssEstimated: true })).toBe(
+    '90 min · 83 TSS (estimated)',
+  );
+});
+
+it.each([
+  [{}, 'Today'],
+  [{ date: '2027-01-08' }, 'Planned'],
+  [{ isOptional: true }, 'Optional'],
+  [{ isOptional: true, status: 'done' }, 'Done'],
+  [{ status: 'moved', movedFromDate: '2027-01-09' }, 'Moved from Saturday'],
+  [{ status: 'missed', movedFromDate: '2027-01-09' }, 'Missed'],
+])('formats the status of %j as %s', (changes, expectedText) => {
+  const item = {
+    status: 'planned',
+    date: today,
+    isOptional: false,
+    movedFromDate: null,
+    ...changes,
+  };
+  expect(formatItemStatus(item, today)).toBe(expectedText);
+});
