@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IsTabScreenContext } from './useBottomClearance';
 
 export function TabScene({ children }: PropsWithChildren) {
@@ -17,5 +17,5 @@ export function TabScene({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   scene: { flex: 1 },
   // An inactive tab stays mounted; this removes its controls from the keyboard's tab order.
-  hiddenOnWeb: { visibility: 'hidden' } as ViewStyle,
+  hiddenOnWeb: { visibility: 'hidden' },
 });
