@@ -17,7 +17,7 @@ import { reviewRide } from './answers/rideReview';
 import { recommendSession } from './answers/sessionChoice';
 import { explainWeeklyPlan } from './answers/weeklyPlan';
 import { explainWorkout } from './answers/workoutGuide';
-import { isFollowUp, rankIntents } from './intentClassifier';
+import { assessDependence, rankIntents } from './intentClassifier';
 import { PAIN_CAUTION } from './knowledge/safety';
 import type { KnownIntent } from './language/intentModel';
 import { convertToDigits } from './language/quantities';
@@ -52,7 +52,7 @@ export async function answerQuestion(
   const utterance = parseUtterance(question);
   const { intent, nearestIntents } = rankIntents(utterance, previousTopic?.intent);
   const text = convertToDigits(utterance.words.join(' '));
-  const previous = (isFollowUp(utterance) && previousTopic) || {};
+  const previous = (assessDependence(utterance) !== 'none' && previousTopic) || {};
   const reply =
     intent === 'unknown'
       ? admitUncertainty(nearestIntents)

@@ -2,6 +2,7 @@ import { weighEvidence } from './language/evidence';
 import { scoreIntents, type KnownIntent } from './language/intentModel';
 import { isSubjectConcept } from './language/lexicon';
 import { MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
+import { isKnownWord } from './language/spelling';
 import { hasConcept, parseUtterance, type Utterance } from './language/utterance';
 
 export type Intent = KnownIntent | 'unknown';
@@ -9,7 +10,14 @@ export type Intent = KnownIntent | 'unknown';
 const MIN_SCORE = 0.22;
 /** From this score a question is declined as medical, even if another intent scores higher. */
 const MIN_MEDICAL_SCORE = 0.36;
-const MAX_FRAGMENT_WORD_COUNT = 4;
+
+/** What the previous intent adds to its own score. */
+const CONTEXT_BONUSES = {
+  fragment: { withSubject: 0.6, withoutSubject: 1.3 },
+  reference: { withSubject: 0.35, withoutSubject: 0.8 },
+  none: { withSubject: 0.1, withoutSubject: 0.2 },
+};
+const MAX_WORD_COUNTS = { fragment: 2, reference: 4 };
 const FOLLOW_UP_OPENING =
   /^(and|but|so|or|ok|okay|then|also|even|actually|(what|how) (about|if))\b/;
 const REFERRING_WORDS = new Set([
@@ -41,21 +49,23 @@ function isMedicalQuestion(utterance: Utterance): boolean {
   );
 }
 
-/** Whether the wording depends on the previous message, as in "and for 3 hours?". */
-export function isFollowUp({ words }: Utterance): boolean {
-  return (
-    words.length <= MAX_FRAGMENT_WORD_COUNT ||
-    FOLLOW_UP_OPENING.test(words.join(' ')) ||
+/** How much the wording relies on the previous message: "and for 3 hours?" is a fragment. */
+export function assessDependence(utterance: Utterance): keyof typeof CONTEXT_BONUSES {
+  const { words } = utterance;
+  if (hasConcept(utterance, 'greeting', 'thanks', 'identity', 'nextSession')) return 'none';
+  if (words.length <= MAX_WORD_COUNTS.fragment || FOLLOW_UP_OPENING.test(words.join(' ')))
+    return 'fragment';
+  return words.length <= MAX_WORD_COUNTS.reference ||
     words.some((word) => REFERRING_WORDS.has(word))
-  );
+    ? 'reference'
+    : 'none';
 }
 
-/** Returns what the previous intent adds to its own score. */
 function calculateContextBonus(utterance: Utterance): number {
-  if (hasConcept(utterance, 'greeting', 'thanks', 'identity')) return 0;
   const hasSubject = [...utterance.concepts].some(isSubjectConcept);
-  if (isFollowUp(utterance)) return hasSubject ? 0.6 : 1.3;
-  return hasSubject ? 0.1 : 0.3;
+  return CONTEXT_BONUSES[assessDependence(utterance)][
+    hasSubject ? 'withSubject' : 'withoutSubject'
+  ];
 }
 
 /** Returns the intent of `utterance`, and every known intent from the nearest to the farthest. */
@@ -76,7 +86,8 @@ export function rankIntents(
   if (medicalScore >= MIN_MEDICAL_SCORE || isMedicalQuestion(utterance))
     return { intent: 'decline_medical', nearestIntents };
   const best = ranking[0]!;
-  const isConfident = utterance.words.length > 0 && best.score >= MIN_SCORE;
+  const isIntelligible = utterance.words.some((word) => isKnownWord(word) || /\d/.test(word));
+  const isConfident = isIntelligible && best.score >= MIN_SCORE;
   return { intent: isConfident ? best.intent : 'unknown', nearestIntents };
 }
 

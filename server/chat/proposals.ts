@@ -4,36 +4,8 @@ import { chatExchanges } from '../db/schema/chat';
 import type { Rider } from '../db/schema/users';
 import { runWithRiderLock } from '../db/transaction';
 import { HttpError } from '../http/httpError';
-import {
-  answerReducedWeek,
-  movePlanItem,
-  saveAvailabilityOverride,
-  swapPlanItem,
-} from '../plan/planCommands';
-import { getPlanItemOptions } from '../plan/planQueries';
 import { convertToExchange, matchExchange } from './exchanges';
-import type { PlanChange } from './reply';
-
-const OUTDATED_MESSAGE = 'This suggestion is out of date. Ask again for a new one.';
-
-/** The plan's commands check their own rules again, against the plan as it is now. */
-async function applyPlanChange(context: ServerContext, rider: Rider, change: PlanChange) {
-  switch (change.kind) {
-    case 'move':
-      return movePlanItem(context, rider, change.itemId, change.date);
-    case 'swap': {
-      const { swaps } = await getPlanItemOptions(context, rider, change.itemId);
-      const swap = swaps.find(({ direction }) => direction === change.direction);
-      if (swap?.workout?.workoutId !== change.workoutId)
-        throw new HttpError('refused', OUTDATED_MESSAGE);
-      return swapPlanItem(context, rider, change.itemId, change.direction);
-    }
-    case 'override':
-      return saveAvailabilityOverride(context, rider, change.override);
-    case 'reduced_week':
-      return answerReducedWeek(context, rider, true);
-  }
-}
+import { applyPlanChange, OUTDATED_MESSAGE } from './planChanges';
 
 export function applyProposal(
   context: ServerContext,

@@ -7,7 +7,8 @@ import type { Intent } from './intentClassifier';
 import type { Concept } from './language/lexicon';
 
 export type PlanChange =
-  | { kind: 'move'; itemId: string; date: LocalDate }
+  /** `override` first makes enough time available on `date`. */
+  | { kind: 'move'; itemId: string; date: LocalDate; override?: AvailabilityOverride }
   | { kind: 'swap'; itemId: string; direction: SwapDirection; workoutId: string }
   | { kind: 'override'; override: AvailabilityOverride }
   | { kind: 'reduced_week' };
@@ -35,6 +36,8 @@ export interface Topic {
   date?: LocalDate;
   category?: WorkoutCategory;
   durationSec?: number;
+  /** The length of a best effort. */
+  effortSec?: number;
   period?: DateRange;
   /** The load of a ride that the rider has mentioned. */
   reportedTss?: number;

@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import {
-  describeDay,
-  describeDuration,
-  describeOnDay,
-  joinSentences,
-} from '@/domain/analysis/wording';
+import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
 import { MIN_DAY_MINUTES } from '@/domain/plan/availability';
 import type { SwapDirection } from '@/domain/plan/planItem';
 import { getPlanItemOptions } from '../../plan/planQueries';
@@ -13,6 +7,7 @@ import { findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
+import { offerAvailableTime } from './moveSession';
 import { describeForm, describeSession, FORM_LIMITS, linkScreen, linkWorkout } from './phrases';
 
 /** Adds a swap of the session in question to `advice`, if the plan's rules allow one. */
@@ -46,23 +41,7 @@ async function shortenSession(turn: PlanTurn): Promise<Reply> {
   const { item } = await findReferencedSession(turn);
   if (!item?.canEdit || availableSec >= item.durationSec || availableSec < MIN_DAY_MINUTES * 60)
     return offerSwap(turn, 'shorter', advice);
-  const day = describeDay(item.date, turn.today);
-  return {
-    text: `I can limit ${day} to ${describeDuration(availableSec)}, and the plan will replace ${describeSession(item)} with a workout that fits.`,
-    proposal: {
-      label: `Limit ${day} to ${describeDuration(availableSec)}`,
-      change: {
-        kind: 'override',
-        override: {
-          kind: 'duration',
-          id: randomUUID(),
-          date: item.date,
-          minutes: Math.floor(availableSec / 60),
-        },
-      },
-    },
-    topic: { date: item.date },
-  };
+  return offerAvailableTime(turn, item.date, availableSec);
 }
 
 function describeStep({ rider }: PlanTurn): string {
@@ -71,7 +50,8 @@ function describeStep({ rider }: PlanTurn): string {
 
 function adviseEasing(turn: PlanTurn): Reply | Promise<Reply> {
   const advice = `In the player, lower the difficulty by 5–10 % first; each 5 % is ${describeStep(turn)}, and the workout still does its job.`;
-  if (!hasConcept(turn, 'midRide')) return offerSwap(turn, 'easier', advice);
+  if (hasConcept(turn, 'easier') && !hasConcept(turn, 'midRide'))
+    return offerSwap(turn, 'easier', advice);
   return {
     text: joinSentences(
       advice,

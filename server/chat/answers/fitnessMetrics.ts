@@ -6,14 +6,18 @@ import { getLoad } from '../../plan/planQueries';
 import { averageEfficiencyFactor } from '../data/rideHistory';
 import { METRIC_NOTES, SCORE_AND_FTP_NOTE, SCORE_NOTE } from '../knowledge/metrics';
 import { listNotes } from '../knowledge/notes';
+import { findDates } from '../language/dates';
 import { findPeriods, getRollingRange } from '../language/periods';
 import { findDayCount } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
-import { describeForm, linkScreen } from './phrases';
+import { explainTaperEffect } from './eventPreparation';
+import { describeForm, interpretForm, linkScreen } from './phrases';
+import { reviewRide } from './rideReview';
 
 const EFFICIENCY_WINDOW_DAYS = 28;
+const TREND_DAYS = { recent: 7, usual: 28 };
 
 function describeScore({ load }: PlanTurn): string {
   return `Your ${load.isEstimated ? 'estimated ' : ''}score is ${load.score} out of 100, in the “${load.band.label}” band (${load.band.minScore}–${load.band.maxScore}).`;
@@ -43,7 +47,7 @@ async function explainTrend(turn: PlanTurn): Promise<Reply> {
     findDayCount(text) ??
     (period && period.startDate < today
       ? countDaysBetween(period.startDate, today)
-      : EFFICIENCY_WINDOW_DAYS);
+      : TREND_DAYS[hasConcept(turn, 'why') ? 'recent' : 'usual']);
   const { days } = dayCount < load.days.length ? load : await getLoad(context, rider, '1y');
   const earlier = days.at(-1 - dayCount) ?? days[0]!;
   const [ctl, earlierCtl] = [Math.round(load.current.ctl), Math.round(earlier.ctl)];
@@ -77,6 +81,20 @@ function explainScore(turn: PlanTurn): Reply {
   };
 }
 
+function projectLoad(turn: PlanTurn): Reply {
+  const { load, today } = turn;
+  const [date] = findDates(turn.text, today, 'future');
+  const day =
+    load.projection.find((other) => shiftDate(other.date, 1) === date) ??
+    load.projection.at(-1) ??
+    load.current;
+  const eve = date === shiftDate(load.current.date, 1) ? load.current : day;
+  return {
+    text: `If you ride the plan, you wake up ${describeOnDay(shiftDate(eve.date, 1), today)} with a fitness of ${Math.round(eve.ctl)} and a form of ${formatSignedInteger(eve.tsb)}: ${interpretForm(eve.tsb)}. ${describeLoad(turn)}`,
+    links: linkScreen('fitness'),
+  };
+}
+
 function adviseGrowth(turn: PlanTurn): Reply {
   const holdingTss = Math.round(turn.load.current.ctl * 7);
   return {
@@ -100,14 +118,24 @@ function defineMetrics(turn: PlanTurn): Reply {
   };
 }
 
-function explainScoreAndFtp(turn: PlanTurn): Reply {
+export function explainScoreAndFtp(turn: PlanTurn): Reply {
   return { text: `${SCORE_AND_FTP_NOTE} ${describeScore(turn)}` };
 }
 
 export const explainFitnessMetrics = routeByAspect<PlanTurn>(
   [
     [['ftp'], explainScoreAndFtp],
+    [['projection'], projectLoad],
+    [
+      (turn) =>
+        hasConcept(turn, 'rideMetric') && hasConcept(turn, 'today', 'weekday', 'recentRide'),
+      reviewRide,
+    ],
     [['rideMetric', 'intensityFactor', 'atl', 'tsb'], defineMetrics],
+    [
+      (turn) => hasConcept(turn, 'fitnessLoss') && turn.previous.intent === 'prepare_for_event',
+      explainTaperEffect,
+    ],
     [['improve'], adviseGrowth],
     [['trend', 'fitnessLoss'], explainTrend],
     [['score'], explainScore],

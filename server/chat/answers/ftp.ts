@@ -8,7 +8,8 @@ import { findPeriods, getRollingRange } from '../language/periods';
 import { findDurationSec, findPowerW, findWeightKg } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
-import { routeByAspect, type Turn } from '../turn';
+import { providePlan, routeByAspect, type Turn } from '../turn';
+import { explainScoreAndFtp } from './fitnessMetrics';
 import { linkScreen } from './phrases';
 
 const TEST_PROTOCOLS = [
@@ -105,6 +106,7 @@ function explainHighIntensity({ rider }: Turn): Reply {
 
 export const adviseFtp = routeByAspect<Turn>(
   [
+    [['score'], providePlan(explainScoreAndFtp)],
     [['aboveThreshold', 'intensityFactor'], explainHighIntensity],
     [(turn) => findTestResult(turn) !== undefined, calculateFromResult],
     [['wattsPerKg'], describeWattsPerKg],

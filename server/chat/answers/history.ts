@@ -5,12 +5,15 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, routeByAspect, type Turn } from '../turn';
 import {
+  listRecentRides,
+  reportFavourite,
   reportBestPower,
   reportBiggestPeriod,
   reportRideDate,
   reportRideRecord,
 } from './historyRecords';
 import { reportStreak, reportTotals, reportWeeklyAverage, type HistoryTurn } from './historyTotals';
+import { linkScreen } from './phrases';
 
 const RIDE_MEASURES: Concept[] = ['tss', 'np', 'heartRate', 'distance', 'longRide', 'hardest'];
 const MEASURES: Concept[] = [...RIDE_MEASURES, 'hours', 'work', 'cadence', 'total'];
@@ -36,8 +39,17 @@ const reportRecord = routeByAspect<HistoryTurn>(
 const reportHistory = routeByAspect<HistoryTurn>(
   [
     [['streak'], reportStreak],
+    [['favourite'], reportFavourite],
+    [
+      ['missed'],
+      () => ({
+        text: 'I don’t keep a count of missed sessions. Page back through the weekly plan to see which ones you missed.',
+        links: linkScreen('plan'),
+      }),
+    ],
     [['record', 'farthest'], reportRecord],
     [['when', 'lastTime', 'first'], reportRideDate],
+    [(turn) => hasConcept(turn, 'listing') && !hasConcept(turn, 'average'), listRecentRides],
     [
       (turn) => hasConcept(turn, 'average') && !hasConcept(turn, 'power', 'heartRate', 'cadence'),
       reportWeeklyAverage,
@@ -64,8 +76,7 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
     text.includes('this ') ? text : text.replace(/than last (\w+)/, 'this $1 than last $1'),
     turn.today,
   );
-  const durationSec =
-    findDurationSec(text) ?? findQuantity(text, 'second|s') ?? previous.durationSec;
+  const durationSec = findDurationSec(text) ?? findQuantity(text, 'second|s') ?? previous.effortSec;
   const hasMinimum =
     /\b(over|more than|longer than|at least|above) \d/.test(text) ||
     hasConcept(turn, 'when', 'lastTime');
@@ -76,9 +87,9 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
     minDurationSec: hasMinimum ? findDurationSec(text) : undefined,
     minTss: hasMinimum ? findQuantity(text, 'tss') : undefined,
   };
-  const units = /\bmiles?\b/.test(text)
+  const units = hasConcept(turn, 'miles')
     ? 'imperial'
-    : /\b(kms?|kilomet)/.test(text)
+    : hasConcept(turn, 'kilometres')
       ? 'metric'
       : rider.units;
   const reply = await reportHistory({
@@ -90,6 +101,11 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
   });
   return {
     ...reply,
-    topic: { ...reply.topic, concepts: [...turn.concepts], period: filter.period, durationSec },
+    topic: {
+      ...reply.topic,
+      concepts: [...turn.concepts],
+      period: filter.period,
+      effortSec: durationSec,
+    },
   };
 }

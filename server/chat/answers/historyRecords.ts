@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { SQLWrapper } from 'drizzle-orm';
 import {
+  describeCount,
   describeDuration,
   describeEffortLength,
   describeOnDay,
@@ -14,6 +15,7 @@ import {
   listTopRides,
   RIDE_AGE,
   RIDE_RECENCY,
+  selectFavouriteWorkout,
   type RankedRide,
 } from '../data/rideHistory';
 import type { Concept } from '../language/lexicon';
@@ -28,6 +30,8 @@ import {
   type HistoryTurn,
 } from './historyTotals';
 import { linkRide } from './phrases';
+
+const MAX_LISTED_RIDE_COUNT = 7;
 
 interface RideRecord {
   concepts: Concept[];
@@ -132,6 +136,24 @@ export async function reportBiggestPeriod(
     filter: { ...turn.filter, period: getCalendarRange(startDate, unit, `that ${unit}`) },
   });
   return { text: joinSentences(`Your biggest ${unit} ${describePeriod(turn)} was ${name}.`, text) };
+}
+
+export async function reportFavourite(turn: HistoryTurn): Promise<Reply> {
+  const [workout] = await selectFavouriteWorkout(turn, turn.filter);
+  if (!workout) return reportNoRides(turn);
+  return {
+    text: `Your most ridden workout ${describePeriod(turn)} is ${workout.name}: ${describeCount(workout.rideCount, 'time')}.`,
+  };
+}
+
+export async function listRecentRides(turn: HistoryTurn): Promise<Reply> {
+  const recentRides = await listTopRides(turn, turn.filter, RIDE_RECENCY, MAX_LISTED_RIDE_COUNT);
+  if (recentRides.length === 0) return reportNoRides(turn);
+  const lines = recentRides.map(
+    (ride) =>
+      `${dayjs(ride.localDate).format('ddd D MMM')}: ${ride.workoutName} (${describeDuration(ride.durationSec)})`,
+  );
+  return { text: [`${(await reportTotals(turn)).text} The latest:`, ...lines].join('\n') };
 }
 
 export async function reportRideDate(turn: HistoryTurn): Promise<Reply> {

@@ -77,9 +77,10 @@ async function describeTotals(turn: HistoryTurn): Promise<string> {
     return `You spent ${describeDuration(totals.zoneSec)} in zone ${zoneNumber} ${period}, out of ${duration}.`;
   const rides = describeRides(turn, totals.rideCount);
   const measure = MEASURES.find(([concept]) => hasConcept(turn, concept))?.[1](totals, turn);
-  if (measure) return `${period} you rode ${measure} in ${rides} (${duration}).`;
+  const subject = turn.filter.period ? `${period} you rode` : 'You have ridden';
+  if (measure) return `${subject} ${measure} in ${rides} (${duration}).`;
   const days = turn.words.includes('days') ? ` on ${describeCount(totals.dayCount, 'day')}` : '';
-  return `${period} you rode ${duration} in ${rides}${days}, for ${describeDistance(turn, totals.distanceM)} and ${describeNumber(totals.tss)} TSS.`;
+  return `${subject} ${duration} in ${rides}${days}, for ${describeDistance(turn, totals.distanceM)} and ${describeNumber(totals.tss)} TSS.`;
 }
 
 export async function reportTotals(turn: HistoryTurn): Promise<Reply> {

@@ -8,7 +8,7 @@ import { findQuantity } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
-import { proposeDayOff } from './moveSession';
+import { proposeMinutes } from './moveSession';
 import { describeForm, describeSession, FORM_LIMITS, linkWorkout } from './phrases';
 import { BIG_DAY_TSS, chooseWorkout } from './sessionChoice';
 import { adviseReducedWeek, assessTrainingLoad, describeRecentLoad } from './trainingLoad';
@@ -46,9 +46,11 @@ async function predictReadiness(turn: PlanTurn): Promise<Reply> {
   const isTooSoon = hardItem?.canEdit && hardItem.date < readyDate;
   return {
     text: joinSentences(
+      hasConcept(turn, 'event') &&
+        'After a race, take one or two easy days; after an all-day event, up to a week.',
       isUnrecorded && `I can’t see that ride yet, so I have counted ${reportedTss} TSS for today.`,
       readyDate === today
-        ? `You can go hard today if your legs agree. ${describeForm(turn)}`
+        ? `By your recorded rides, you can go hard today if your legs agree. ${describeForm(turn)}`
         : `Rest or ride easy first, and go hard again ${describeOnDay(readyDate, today)}, when your form should be about ${formatSignedInteger(day.tsb)}.`,
       hardItem &&
         `Your next hard session is ${describeSession(hardItem)} ${describeOnDay(hardItem.date, today)}${isTooSoon ? '; move it if your legs are still heavy' : ''}.`,
@@ -83,7 +85,7 @@ function adviseTiredRider(turn: PlanTurn): Reply {
       describeRecentLoad(turn),
     ),
     links: needsRest ? linkWorkout(workout) : [],
-    proposal: needsRest && isRequired ? proposeDayOff(turn.today, turn.today) : undefined,
+    proposal: needsRest && isRequired ? proposeMinutes(turn.today, turn.today, 0) : undefined,
   };
 }
 
@@ -98,7 +100,10 @@ export const adviseRecovery = routeByAspect<PlanTurn>(
       }),
     ],
     [
-      (turn) => hasConcept(turn, 'when', 'readiness') || findReportedTss(turn) !== undefined,
+      (turn) =>
+        hasConcept(turn, 'when', 'readiness') ||
+        (hasConcept(turn, 'nextHardDay') && !hasConcept(turn, 'tired', 'sleep')) ||
+        findReportedTss(turn) !== undefined,
       predictReadiness,
     ],
     [

@@ -7,16 +7,18 @@ import { isPending } from '@/domain/plan/planItem';
 import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
 import { createItemMatcher, findPlanDay, findPlanWeek, findPreviousItem } from '../data/planLookup';
 import { findDates } from '../language/dates';
-import { findDayCount } from '../language/quantities';
+import { findDayCount, findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
-import { proposeDayOff, proposeMove } from './moveSession';
+import { offerAvailableTime, proposeMinutes, proposeMove } from './moveSession';
 import { describeNextItem, describeSession, linkScreen } from './phrases';
 
 /** The day that follows one of these is where a session goes, not where it is. */
 const DESTINATION_PATTERN =
   /\b(?:to|until|till|for|(?:do|put|make) .*?(?:on|it)) (?:the |next |this )?(?:\w+day|tomorrow|tonight|weekend)\b(?!s)/;
+
+const RANGE_PATTERN = /\b(to|until|till|through|and back)\b|day \w+day\b|weekend/;
 
 function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
   const { text, today, week } = turn;
@@ -25,9 +27,8 @@ function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
   const dayCount = findDayCount(text) ?? 0;
   if (first && second) {
     const isRange =
-      /(day|tomorrow) (to |until |till |through |and back )?\w+day\b|weekend/.test(text) ||
-      (/ and \w+/.test(text) && second === shiftDate(first, 1));
-    return isRange && !/move \w+ to/.test(text)
+      RANGE_PATTERN.test(text) || (/ and \w+/.test(text) && second === shiftDate(first, 1));
+    return isRange && !/\b(move|push|do|put) .*(to|on) \w+day/.test(text)
       ? [first, second < first ? shiftDate(second, 7) : second]
       : undefined;
   }
@@ -94,7 +95,7 @@ async function explainEmptyDay(turn: PlanTurn, date: LocalDate): Promise<Reply> 
     text: `Nothing is planned ${describeOnDay(date, turn.today)}, so there is nothing to move. ${describeNextItem(nextItem, turn.today)}`,
     proposal:
       date > shiftDate(turn.week.weekStartDate, 6) && hasConcept(turn, 'unavailable')
-        ? proposeDayOff(date, turn.today)
+        ? proposeMinutes(date, turn.today, 0)
         : undefined,
     topic: { itemId: nextItem?.id },
   };
@@ -105,6 +106,10 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   if (dates.length > 1) return rescheduleBetweenDays(turn, dates);
 
   const [date] = dates;
+  const availableSec = findDurationSec(turn.text);
+  if (date && availableSec && !hasConcept(turn, 'move', 'instead'))
+    return offerAvailableTime(turn, date, availableSec);
+
   const isMatch = createItemMatcher(turn);
   const previousItem =
     findPreviousItem(turn) ??
@@ -129,7 +134,7 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   if (hasConcept(turn, 'dayOff') && item.canEdit) {
     return {
       text: `That drops ${describeSession(item)}, and the plan rearranges the rest of the week without stacking load.`,
-      proposal: proposeDayOff(item.date, turn.today),
+      proposal: proposeMinutes(item.date, turn.today, 0),
       topic: { itemId: item.id },
     };
   }

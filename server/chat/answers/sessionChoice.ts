@@ -16,6 +16,7 @@ import { findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, routeByAspect, type PlanTurn } from '../turn';
+import { offerAvailableTime } from './moveSession';
 import { describeForm, describeSession, FORM_LIMITS, linkWorkout } from './phrases';
 import { explainPlanDay } from './weeklyPlan';
 
@@ -159,13 +160,18 @@ function recommendDefault(turn: PlanTurn): Reply {
   };
 }
 
+function adviseLaterDay(turn: PlanTurn): Reply | Promise<Reply> {
+  const availableSec = findDurationSec(turn.text);
+  return availableSec
+    ? offerAvailableTime(turn, findDates(turn.text, turn.today, 'future')[0]!, availableSec)
+    : explainPlanDay(turn);
+}
+
 export const recommendSession = routeByAspect<PlanTurn>(
   [
     [
-      (turn) =>
-        !hasConcept(turn, 'today') &&
-        findDates(turn.text, turn.today, 'future').some((date) => date > turn.today),
-      explainPlanDay,
+      (turn) => (findDates(turn.text, turn.today, 'future').sort()[0] ?? '') > turn.today,
+      adviseLaterDay,
     ],
     [
       (turn) =>

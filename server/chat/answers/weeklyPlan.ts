@@ -103,6 +103,7 @@ async function explainTarget(turn: PlanTurn): Promise<Reply> {
     text: joinSentences(
       `Your target is ${week.targetTss} TSS, with ${week.doneTss} ridden so far.`,
       week.targetReason,
+      'A normal week is fitness × 7 days × 1.05.',
       week.notices[0]?.text,
       hasConcept(turn, 'why') &&
         'Rides I can’t see lower it, so add your outdoor rides on the Coach tab.',
@@ -118,7 +119,7 @@ async function locateSession(turn: PlanTurn): Promise<Reply> {
       item
         ? `The next one is ${describeSession(item)} ${describeOnDay(item.date, turn.today)}. ${item.reason}`
         : 'There is none left this week or next.',
-      (!item || hasConcept(turn, 'why', 'total')) && SPACING_RULE,
+      (!item || hasConcept(turn, 'why')) && SPACING_RULE,
     ),
     links: linkWorkout(item),
     topic: { itemId: item?.id, date: item?.date },
@@ -173,6 +174,7 @@ export const explainWeeklyPlan = routeByAspect<PlanTurn>(
     ],
     [['weekday', 'today', 'tomorrow'], explainPlanDay],
     [['target', 'tss'], explainTarget],
+    [['total'], listWeek],
     [(turn) => createItemMatcher(turn) !== undefined, locateSession],
     [['restDay'], locateRestDay],
     [['planChange'], explainChanges],

@@ -49,8 +49,8 @@ function describeExecution(
 function explainCategory(turn: PlanTurn, category: WorkoutCategory): string {
   const { name, ftpPctRange, purpose } = CATEGORY_GUIDES[category];
   return (
-    describeExecution(turn, category, name) ??
-    `In ${name} you ride at ${formatRange(...ftpPctRange)} % of FTP, which is ${describePowerRange(turn.rider.ftpW, ftpPctRange)} for you. ${purpose}`
+    describeExecution(turn, category, `${name} work`) ??
+    `${name} work means ${formatRange(...ftpPctRange)} % of FTP, which is ${describePowerRange(turn.rider.ftpW, ftpPctRange)} for you. ${purpose}`
   );
 }
 

@@ -46,7 +46,8 @@ export interface SessionReference {
 export async function findReferencedSession(turn: PlanTurn): Promise<SessionReference> {
   const isMatch = createItemMatcher(turn);
   const date =
-    findDates(turn.text, turn.today, 'future')[0] ?? (isMatch ? undefined : turn.previous.date);
+    findDates(turn.text, turn.today, 'future').find((day) => day >= turn.today) ??
+    (isMatch ? undefined : turn.previous.date);
   if (date) return { date, item: (await findPlanDay(turn, date))?.items[0] };
   const item = isMatch
     ? await findNextItem(turn, isMatch)

@@ -120,6 +120,16 @@ export async function findBiggestPeriod(
   return row?.startDate;
 }
 
+export function selectFavouriteWorkout(turn: Turn, filter: RideFilter) {
+  return turn.context.db
+    .select({ name: rides.workoutName, rideCount: count() })
+    .from(rides)
+    .where(and(matchRides(turn, filter), isNotNull(rides.workoutCategory)))
+    .groupBy(rides.workoutName)
+    .orderBy(desc(count()), rides.workoutName)
+    .limit(1);
+}
+
 export async function listRideDates(turn: Turn, filter: RideFilter): Promise<LocalDate[]> {
   const rows = await turn.context.db
     .selectDistinct({ date: rides.localDate })

@@ -18,7 +18,7 @@ export const METRIC_NOTES: Notes = {
 };
 
 export const SCORE_NOTE =
-  'The score measures training load, not race ability: 100 is a professional’s 150 TSS a day.';
+  'The score measures training load, not race ability: it is your average daily TSS as a percentage of a professional’s 150.';
 
 export const SCORE_AND_FTP_NOTE =
   'The score follows how much you train, not your FTP or weight. TSS is relative to FTP, so at a higher FTP the same workout scores the same; only more or longer riding lifts the score.';

@@ -48,7 +48,7 @@ export const CATEGORY_GUIDES: Record<WorkoutCategory, CategoryGuide> = {
     feel: '9 out of 10: breathing is flat out by the middle of each effort, and you can’t talk',
   },
   intervals: {
-    name: 'short intervals',
+    name: 'short-interval',
     ftpPctRange: [120, 200],
     cadenceRange: '95–110',
     purpose: 'They train you to surge, recover and surge again, as races and group rides demand.',
@@ -62,6 +62,10 @@ export const TECHNIQUE_NOTES: Notes = {
   erg: 'In ERG mode the trainer sets the resistance to hold the target power, so there is no need to shift. Choose a middle gear, keep your cadence steady, and spin up just before a hard effort: the trainer takes a few seconds to respond and gets heavier if you slow down. Switch ERG off for all-out sprints.',
   standing:
     'Stay seated for most of each effort, because that is the strength you use on the road. Standing for 10–20 seconds every few minutes is fine and relieves the saddle.',
+  climbing:
+    'Climbing speed is sustained power for your weight, so sweet spot and threshold intervals help most, lengthened until they match your climbs. Ride some at 65–75 rpm, and add VO2max for short, steep hills.',
+  strength:
+    'One or two short strength sessions a week help most riders. Put them after a hard ride on the same day, so that easy days stay easy. Your plan and your form don’t count them.',
   warmUp:
     'The warm-up raises your oxygen uptake gradually, so the first interval doesn’t feel like the hardest. Keep it even when time is short, and trim the endurance part instead.',
   coolDown:

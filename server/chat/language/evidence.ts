@@ -34,10 +34,11 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.3, ['whatToDo'], ['today', 'minutes', 'hours']],
     [0.5, ['choice'], CATEGORY, ['today']],
     [0.7, ['secondRide']],
+    [0.2, ['easy', 'quick'], ['workout']],
   ],
   explain_workout: [
     [0.4, ['why', 'definition', 'technique'], SESSION],
-    [0.4, ['cadence', 'erg', 'standing', 'coolDown']],
+    [0.4, ['cadence', 'erg', 'standing', 'coolDown', 'climbing', 'strength']],
   ],
   adjust_workout_difficulty: [
     [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty']],
@@ -52,8 +53,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   handle_missed_session: [
     [0.8, ['missed']],
     [0.4, ['credit'], ['workout']],
-    [0.4, ['comeback'], ['week', 'month']],
-    [0.3, ['didNot'], ['recentRide', 'weekday', 'week']],
+    [0.6, ['comeback'], ['week', 'month']],
+    [0.55, ['didNot'], ['recentRide', 'weekday', 'week']],
   ],
   explain_weekly_plan: [
     [0.35, ['plan']],
@@ -63,7 +64,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   prepare_for_event: [
     [0.9, ['event', 'groupRide'], ['prepare', 'taper', 'warmUp', 'dayBefore']],
-    [0.7, ['groupRide'], ['hardDay', 'credit']],
+    [1, ['groupRide'], ['hardDay', 'credit']],
     [0.5, ['event', 'groupRide', 'fitnessLoss']],
   ],
   advise_fuelling: [
@@ -74,10 +75,12 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   explain_fitness_metrics: [
     [0.7, METRIC, ['definition', 'trend', 'why']],
     [1.1, ['score'], ['definition', 'trend', 'why', 'didNot']],
+    [0.8, ['projection'], ['tsb', 'ctl']],
     [0.4, ['loadMetric', 'atl', 'score']],
   ],
   advise_recovery: [
     [0.7, ['tired', 'recoveryAid', 'overtraining']],
+    [0.9, ['nextHardDay']],
     [0.5, ['sleep']],
     [0.25, ['recover']],
   ],
@@ -88,13 +91,14 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   review_ride: [
     [0.7, ['review']],
     [0.6, ['recentRide'], READING],
-    [0.5, ['why'], ['heartRate', 'rideMetric'], ['today', 'weekday']],
+    [0.9, ['why'], ['heartRate', 'rideMetric'], ['today', 'weekday']],
     [0.45, ['pastTense'], ['recentRide', 'today', 'weekday', ...READING]],
   ],
   query_ride_history: [
     [0.8, ['total', 'record', 'average', 'hours', 'distance', 'howMuch'], PERIOD],
     [0.6, ['total', 'record', 'when', 'howMuch'], ['pastTense']],
     [0.4, ['record'], ['power']],
+    [1.6, ['burned'], ['work'], ['pastTense', 'week', ...PERIOD]],
   ],
   decline_medical: [],
   decline_off_topic: [

@@ -41,10 +41,11 @@ function trainNetwork(): NeuralNetwork {
   return trainedNetwork;
 }
 
-const network = trainNetwork();
+let network: NeuralNetwork | undefined;
 
-/** Returns a score from 0 to about 1 for each intent. */
+/** Returns a score from 0 to about 1 for each intent. The first call trains the model. */
 export function scoreIntents(utterance: Utterance): { intent: KnownIntent; score: number }[] {
+  network ??= trainNetwork();
   return Object.entries(network.run(extractFeatures(utterance))).map(([intent, score]) => ({
     intent: intent as KnownIntent,
     score,

@@ -58,6 +58,10 @@ function findNamedPeriods(text: string, today: LocalDate): Mention[] {
   return [...datedPeriods, ...years];
 }
 
+function removePreposition({ label }: DateRange): string {
+  return label.replace(/^(in|on) /, '');
+}
+
 /** Returns the past periods that `text` names, in order of mention. */
 export function findPeriods(rawText: string, today: LocalDate): DateRange[] {
   const text = rawText
@@ -80,11 +84,24 @@ export function findPeriods(rawText: string, today: LocalDate): DateRange[] {
     })),
     ...findNamedPeriods(text, today),
   ];
-  return mentions
-    .sort((a, b) => a.index - b.index)
-    .map(({ index, ...range }) =>
-      /since (the )?$/.test(text.slice(0, index))
-        ? { ...range, endDate: today, label: `since ${range.label.replace(/^(in|on) /, '')}` }
-        : range,
-    );
+  const [first, second] = mentions.sort((a, b) => a.index - b.index);
+  if (
+    first &&
+    second &&
+    first.startDate <= second.endDate &&
+    /\b(from .+ (to|until)|between .+ and) /.test(text)
+  ) {
+    return [
+      {
+        startDate: first.startDate,
+        endDate: second.endDate,
+        label: `from ${removePreposition(first)} to ${removePreposition(second)}`,
+      },
+    ];
+  }
+  return mentions.map(({ index, ...range }) =>
+    /since (the )?$/.test(text.slice(0, index))
+      ? { ...range, endDate: today, label: `since ${removePreposition(range)}` }
+      : range,
+  );
 }

@@ -23,14 +23,14 @@ const vocabulary = [...countsByWord].sort((a, b) => b[1] - a[1]).map(([word]) =>
 
 const vocabularyStems = new Set(vocabulary.map(stemWord));
 
-function isInflection(word: string): boolean {
+export function isKnownWord(word: string): boolean {
+  if (englishWords.has(word) || countsByWord.has(word)) return true;
   return /(s|ed|ing)$/.test(word) && vocabularyStems.has(stemWord(word));
 }
 
 /** Returns the nearest vocabulary word. English words are kept, so "paint" is never "pain". */
 export function correctSpelling(word: string): string {
-  const isKnown = englishWords.has(word) || countsByWord.has(word) || isInflection(word);
-  if (isKnown || word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
+  if (isKnownWord(word) || word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
 
   let nearestWord = word;
   let maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;

@@ -30,7 +30,7 @@ function adviseAfterCleanRide({ ride, testedFtpW, intervals, isEasyWorkout }: Ri
     return `Train with an FTP of ${testedFtpW} W and retest in four to eight weeks.`;
   if (ride.tss! >= BIG_RIDE_TSS)
     return `${Math.round(ride.tss!)} TSS is a big day, so eat well and get an early night.`;
-  if (isEasyWorkout || intervals.length === 0) return 'Ride the next one like this the same way.';
+  if (isEasyWorkout || intervals.length === 0) return 'Keep riding this way.';
   if (ride.effortRating === 'maximal')
     return 'It took everything you had, so repeat this level before you move up.';
   if (ride.effortRating === 'easy')

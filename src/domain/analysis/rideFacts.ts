@@ -81,10 +81,10 @@ function countUnriddenIntervals({ workoutId, laps }: RideSummary): number {
 function inferHigherFtp({ bestPowersW, durationSec, npW, ftpW }: RideSummary): number | null {
   const estimateW =
     (bestPowersW[BEST_POWER_DURATIONS_SEC.indexOf(1200)] ?? 0) * FTP_FRACTION_OF_20_MINUTES;
-  if (estimateW > ftpW * MIN_FTP_EXCESS) return Math.round(estimateW);
-  return durationSec >= 3600 && npW !== null && npW > ftpW * MAX_PLAUSIBLE_HOUR_IF
-    ? Math.round(npW / MIN_FTP_EXCESS)
-    : null;
+  const isImplausibleHour =
+    durationSec >= 3600 && npW !== null && npW > ftpW * MAX_PLAUSIBLE_HOUR_IF;
+  if (isImplausibleHour) return Math.round(Math.max(estimateW, npW));
+  return estimateW > ftpW * MIN_FTP_EXCESS ? Math.round(estimateW) : null;
 }
 
 /** Derives the figures that the strengths, faults and next step share. */

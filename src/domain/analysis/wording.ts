@@ -44,10 +44,8 @@ export function describeOnDay(date: LocalDate, today: LocalDate): string {
 }
 
 /** Formats as `a, b and c`. */
-export function joinWords(words: readonly string[], conjunction = 'and'): string {
-  return words.length < 2
-    ? words.join('')
-    : `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
+export function joinWords(words: readonly string[]): string {
+  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
 
 /** Joins the truthy arguments and capitalizes each. */

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { chatEndpoints } from '@/domain/contract/chat';
+import { planEndpoints } from '@/domain/contract/plan';
+import heldOutQuestions from '@test/chat/heldOutQuestions.json';
+import { parseAvailability } from '@test/plan/availabilityFixture';
+import { useTestServer } from '@test/server/testServer';
+import { listWeekItems } from '../analysis/nextPlanItem';
+
+const MONDAY = '2027-01-04T12:00:00Z';
+const server = useTestServer({ time: MONDAY });
+
+const askCoach = (rider, text, id = randomUUID()) =>
+  rider.call(chatEndpoints.sendQuestion, { body: { id, text } });
+const applyProposal = (rider, { id }) =>
+  rider.call(chatEndpoints.applyProposal, { params: { exchangeId: id } });
+const listExchanges = (rider, query = {}) => rider.call(chatEndpoints.listExchanges, { query });
+const listItems = async (rider) =>
+  listWeekItems(await rider.call(planEndpoints.getPlan, { query: {} })).filter(
+    ({ isOptional }) => !isOptional,
+  );
+
+async function createPlannedRider(availability = '0 60 0 60 0 120 R120') {
+  const rider = await server.signInSubscriber();
+  await rider.call(planEndpoints.saveWeeklyHours, { body: { weeklyHours: 8 } });
+  await rider.call(planEndpoints.saveAvailability, {
+    body: { days: parseAvailability(availability) },
+  });
+  return rider;
+}
+
+describe('messages', () => {
+  it('stores a repeated id once, also for concurrent requests', async () => {
+    const rider = await server.signInSubscriber();
+    const id = randomUUID();
+    const [first, second] = await Promise.all([
+      askCoach(rider, 'what is ftp', id),
+      askCoach(rider, 'what is ftp', id),
+    ]);
+    expect(second).toEqual(first);
+    expect((await listExchanges(rider)).exchanges).toEqual([first]);
+  });
+
+  it('pages the history from the newest exchange', async () => {
+    const rider = await server.signInSubscriber();
+    for (let index = 0; index < 32; index++) await askCoach(rider, `hello ${index}`);
+    const page = await listExchanges(rider);
+    expect([page.hasEarlier, page.exchanges.at(-1).question]).toEqual([true, 'hello 31']);
+    expect(
+      await listExchanges(rider, { beforeSequence: page.exchanges[0].sequence }),
+    ).toMatchObject({
+      hasEarlier: false,
+      exchanges: [{ question: 'hello 0' }, { question: 'hello 1' }],
+    });
+  });
+
+  it('refuses a question over 2,000 characters', async () => {
+    await expect(askCoach(await server.signInSubscriber(), 'a'.repeat(2001))).rejects.toMatchObject(
+      { status: 400, message: expect.stringContaining('2,000') },
+    );
+  });
+
+  it('offers the nearest questions when it is unsure', async () => {
+    const { reply, suggestions } = await askCoach(await server.signInSubscriber(), 'qwfp zxcv');
+    expect([reply, suggestions.length]).toEqual([expect.stringContaining('not sure'), 3]);
+  });
+
+  it('answers every held-out question for a rider without rides or weight', async () => {
+    const rider = await server.signInSubscriber({ profile: { weightKg: null } });
+    for (const { text } of heldOutQuestions) {
+      expect((await askCoach(rider, text)).reply, text).not.toMatch(/undefined|null|NaN|Infinity/);
+    }
+  });
+});
+
+describe('plan proposals', () => {
+  it('moves a session to an off day only when applied, and only once', async () => {
+    const rider = await createPlannedRider();
+    const items = await listItems(rider);
+    const exchange = await askCoach(rider, 'can I do tmrw’s workout today?');
+    expect(exchange.proposal).toEqual({ label: 'Move to today', state: 'open' });
+    expect(await listItems(rider)).toEqual(items);
+
+    const results = await Promise.all([
+      applyProposal(rider, exchange),
+      applyProposal(rider, exchange),
+    ]);
+    expect(results.map(({ proposal }) => proposal.state)).toEqual(['applied', 'applied']);
+    expect((await listItems(rider))[0]).toMatchObject({
+      id: items[0].id,
+      date: '2027-01-04',
+      status: 'moved',
+    });
+  });
+
+  it('keeps the same session in a follow-up that names another day', async () => {
+    const rider = await createPlannedRider();
+    const [item] = await listItems(rider);
+    expect((await askCoach(rider, 'move tuesday to sunday')).reply).toMatch(/^Sunday won’t work/);
+    const { reply, proposal } = await askCoach(rider, 'ok, wednesday then');
+    expect([reply, proposal.label]).toEqual([
+      expect.stringContaining(item.name),
+      'Move to Wednesday',
+    ]);
+  });
+
+  it('does not offer to move a race', async () => {
+    expect(await askCoach(await createPlannedRider(), 'move sunday to saturday')).toMatchObject({
+      proposal: null,
+      links: [{ screen: 'availability' }],
+    });
+  });
+
+  it('clears the days of a trip', async () => {
+    const rider = await createPlannedRider();
+    await applyProposal(rider, await askCoach(rider, 'travelling tue-thu'));
+    expect((await listItems(rider)).map(({ date }) => date)).toEqual(['2027-01-09', '2027-01-10']);
+  });
+
+  it('swaps to the linked workout, and refuses a swap that the plan has overtaken', async () => {
+    const rider = await createPlannedRider();
+    const [first, second] = [
+      await askCoach(rider, 'make tomorrow easier'),
+      await askCoach(rider, 'make tomorrow easier'),
+    ];
+    await applyProposal(rider, first);
+    await expect(applyProposal(rider, second)).rejects.toMatchObject({ code: 'refused' });
+    expect((await listItems(rider))[0].workoutId).toBe(first.links[0].workout.workoutId);
+  });
+
+  it('expires a proposal at the end of its day', async () => {
+    const rider = await createPlannedRider();
+    const exchange = await askCoach(rider, 'I need thursday off');
+    server.setTime('2027-01-05T00:01:00Z');
+    expect((await listExchanges(rider)).exchanges[0].proposal.state).toBe('expired');
+    await expect(applyProposal(rider, exchange)).rejects.toMatchObject({ code: 'refused' });
+  });
+});
+
+describe('answers', () => {
+  let rider;
+  beforeAll(async () => {
+    server.setTime(MONDAY);
+    rider = await server.signInSubscriber();
+    await rider.saveRide({
+      localDate: '2026-11-30',
+      powerW: 240,
+      workoutName: 'Hour of power',
+      workoutCategory: 'threshold',
+    });
+    await rider.saveRide({
+      localDate: '2026-12-01',
+      powerW: 150,
+      durationSec: 7200,
+      workoutName: 'Long one',
+    });
+    await rider.saveRide({
+      localDate: '2026-12-31',
+      powerW: 200,
+      hr: null,
+      workoutName: 'Year end',
+    });
+  });
+
+  it.each([
+    [['total hours for last month'], /3 h in 2 rides, for 97 km and 136 TSS/],
+    [['how many miles in december', 'and november?'], /November 2026 you rode 20 mi in 1 ride/],
+    [['best 20 minute power last year'], /240 W, in Hour of power on 30 November 2026/],
+    [['best 20 minute power last year', 'what about december'], /200 W, in Year end/],
+    [['my best 8 minute power'], /don’t keep a best for 8 min/],
+    [['longest ride ever'], /2 h: Long one on 1 December 2026/],
+    [['what was my biggest week'], /30 November 2026.* 3 h in 2 rides/],
+    [['when did I last do threshold'], /30 November 2026: Hour of power/],
+    [['how many rides in october'], /no rides from you in October 2026/],
+    [['time in zone 2 last month'], /2 h in zone 2 last month, out of 3 h/],
+    [['review my latest ride', 'and the one before?'], /^Long one .* NP 150 W, 72 TSS/],
+    [['how was my efficiency on thursday'], /no heart-rate data/],
+    [['I did 280 W for 20 minutes, what is my ftp'], /FTP of 266 W/],
+    [['carbs for 45 min of zone 2'], /no carbohydrate/],
+    [
+      ['carbs for 45 min of zone 2', 'and for 5 hours?'],
+      /60–90 g of carbohydrate an hour, 300–450 g.*fructose/,
+    ],
+    [['what do I eat before a race'], /70–290 g.* at 72 kg/],
+    [['how much water for 2 hours'], /0\.8–1\.6 L/],
+    [['I got dizzy in the last sprint', 'can I just spin easy then?'], /^Stop riding now/],
+  ])('answers %j', async (questions, expectedPattern) => {
+    await server.queryRows('delete from chat_exchanges');
+    let exchange;
+    for (const question of questions) exchange = await askCoach(rider, question);
+    expect(exchange.reply).toMatch(expectedPattern);
+  });
+
+  it('links a workout that fits the stated time', async () => {
+    const { links } = await askCoach(rider, 'suggest a workout, I only have 40 minutes');
+    expect(links[0].workout.durationSec).toBeLessThanOrEqual(2400);
+  });
+
+  it('recommends recovery at a form below −25, even on a request for VO2max', async () => {
+    const tiredRider = await server.signInSubscriber();
+    await tiredRider.saveRide({ localDate: '2027-01-03', durationSec: 5 * 3600 });
+    expect((await askCoach(tiredRider, 'give me a vo2 workout')).links[0].workout.category).toBe(
+      'recovery',
+    );
+  });
+
+  it('offers no workout for a warning symptom', async () => {
+    expect(await askCoach(rider, 'my heart is pounding oddly, which workout today?')).toMatchObject(
+      { isUrgent: true, links: [], proposal: null, suggestions: [] },
+    );
+  });
+});

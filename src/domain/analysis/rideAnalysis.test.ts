@@ -1,0 +1,160 @@
+import { describe, expect, it } from 'vitest';
+import { createSamples, createSummary } from '@test/ride/rideData';
+import { findBundledWorkout } from '../workout/library';
+import { analyseRide } from './rideAnalysis';
+import { measureRideSignals } from './rideSignals';
+
+const NO_BASELINE = { bestPowersW: [null, null, null, null], similarEfficiencyFactors: [] };
+const OUTLOOK = {
+  today: '2026-01-05',
+  nextItem: { name: 'Steady Base', date: '2026-01-06', durationSec: 3600 },
+};
+
+function analyseSamples(samples, header = {}, baseline = {}) {
+  const ride = createSummary(samples, header);
+  return analyseRide(
+    {
+      ride,
+      signals: measureRideSignals(ride, samples),
+      baseline: { ...NO_BASELINE, ...baseline },
+      maxHr: 190,
+    },
+    OUTLOOK,
+  );
+}
+
+/** `getReadings` overrides the readings of each work segment, by its number from 1. */
+function analyseWorkout(
+  workoutId,
+  { getReadings = (_number) => ({}), stopSec = Infinity, ...header } = {},
+) {
+  const workout = findBundledWorkout(workoutId);
+  const [blocks, laps] = [[], []];
+  let [startT, workCount] = [0, 0];
+  for (const segment of workout.segments) {
+    const durationSec = Math.min(segment.durationSec, stopSec - startT);
+    if (durationSec <= 0) break;
+    const targetPowerW = Math.round(segment.startPct * 2.5);
+    blocks.push([
+      durationSec,
+      {
+        targetPowerW,
+        powerW: targetPowerW,
+        hr: 150,
+        cadence: 90,
+        ...(segment.role === 'work' && getReadings(++workCount)),
+      },
+    ]);
+    laps.push({ segment, startT, durationSec });
+    startT += durationSec;
+  }
+  return analyseSamples(createSamples(...blocks), {
+    workoutId,
+    workoutCategory: workout.category,
+    plannedDurationSec: workout.durationSec,
+    laps,
+    ...header,
+  });
+}
+
+describe('analyseRide', () => {
+  it('praises a workout ridden on target and names the next planned item', () => {
+    const analysis = analyseWorkout('sweet-spot-3x12-60');
+    expect(analysis.wentWell).toContain('all 3 intervals on target, averaging 225 W against 225 W');
+    expect(analysis.toFix).toMatch(/^Nothing to fix/);
+    expect(analysis.nextStep).toContain('Next in your plan: Steady Base, 60 min, tomorrow.');
+    expect(analysis.efficiencyFactor).toBeCloseTo(analysis.npW / 150);
+  });
+
+  it('reports the unfinished intervals of an abandoned workout', () => {
+    const analysis = analyseWorkout('sweet-spot-3x12-60', { stopSec: 1800 });
+    expect(analysis.wentWell).toContain('1 of 3 intervals');
+    expect(analysis.toFix).toBe(
+      'You rode 30 min of the planned 60 min, leaving 2 intervals unfinished.',
+    );
+    expect(analysis.nextStep).toContain('lower the difficulty');
+  });
+
+  it('does not treat a skipped cool-down as abandonment', () => {
+    expect(analyseWorkout('sweet-spot-3x12-60', { stopSec: 3450 }).toFix).toMatch(
+      /^Nothing to fix/,
+    );
+  });
+
+  it('names the interval in which power faded', () => {
+    const analysis = analyseWorkout('sweet-spot-3x12-60', {
+      getReadings: (number) => (number === 3 ? { powerW: 200 } : {}),
+    });
+    expect(analysis.toFix).toMatch(/You faded: 1 of 3 .* number 3 .* 200 W against 225 W/);
+  });
+
+  it('detects a cadence drop while ERG holds the power', () => {
+    const analysis = analyseWorkout('sweet-spot-3x12-60', {
+      getReadings: (number) => ({ cadence: 100 - number * 7 }),
+    });
+    expect(analysis.toFix).toContain('from 93 rpm in the first interval to 79 rpm');
+  });
+
+  it('does not advise a step up after reduced difficulty', () => {
+    expect(analyseWorkout('sweet-spot-3x12-60', { difficultyPct: 90 }).nextStep).toContain(
+      'Repeat this level',
+    );
+  });
+
+  it('gives a power ceiling after a recovery ride that was too hard', () => {
+    const analysis = analyseWorkout('easy-spin-30', { getReadings: () => ({ powerW: 200 }) });
+    expect(analysis.wentWell).not.toContain('easy');
+    expect(analysis.toFix).toContain('too hard for a recovery ride');
+    expect(analysis.nextStep).toContain('under 135 W');
+  });
+
+  it('labels the load of a ride without power as an estimate', () => {
+    const analysis = analyseSamples(createSamples([7200, { hr: 150 }]), { source: 'imported' });
+    expect(analysis).toMatchObject({ npW: null, efficiencyFactor: null, decouplingPct: null });
+    expect(analysis.wentWell).toMatch(/2 h at an average of 150 bpm, and an estimated 11\d TSS/);
+    expect(analysis.toFix).toContain('no power data');
+  });
+
+  it('omits the efficiency factor without heart rate', () => {
+    expect(analyseSamples(createSamples([1800, { powerW: 170 }]))).toMatchObject({
+      npW: 170,
+      efficiencyFactor: null,
+    });
+  });
+
+  it('measures decoupling only on a steady ride of at least an hour', () => {
+    const createDrift = (halfSec) =>
+      createSamples([600 + halfSec, { powerW: 170, hr: 135 }], [halfSec, { powerW: 170, hr: 150 }]);
+    expect(analyseSamples(createDrift(1800)).toFix).toContain(
+      'from 135 to 150 bpm between the halves, 10.0 %',
+    );
+    expect(analyseSamples(createDrift(900)).decouplingPct).toBeNull();
+    expect(analyseWorkout('vo2max-5x3-45').decouplingPct).toBeNull();
+  });
+
+  it('compares records and efficiency with earlier rides', () => {
+    const { wentWell } = analyseSamples(
+      createSamples([1800, { powerW: 220, hr: 146 }]),
+      {},
+      { bestPowersW: [900, 400, 300, 210], similarEfficiencyFactors: [1.38, 1.42] },
+    );
+    expect(wentWell).toContain('new best 20-minute power of 220 W (up 10 W)');
+    expect(wentWell).toContain('1.51 is 8 % above your last 2 similar rides');
+  });
+
+  it('flags an FTP that the ride disproves', () => {
+    expect(analyseSamples(createSamples([3600, { powerW: 280 }])).toFix).toMatch(
+      /FTP of 250 W looks too low: .* 1\.12.* 280 W\.$/,
+    );
+  });
+
+  it.each([
+    ['a manual entry', [], { durationSec: 3600, effortRating: 'easy' }],
+    ['a ride of ten seconds', createSamples([10, { powerW: 100 }]), {}],
+    ['a ride at zero watts', createSamples([4000, { powerW: 0, hr: 80 }]), {}],
+  ])('writes three complete texts for %s', (_name, samples, header) => {
+    const { wentWell, toFix, nextStep } = analyseSamples(samples, header);
+    for (const text of [wentWell, toFix, nextStep])
+      expect(text).toMatch(/^(?!.*(null|undefined|NaN))[A-Z].+\.$/);
+  });
+});
