@@ -27,7 +27,7 @@ const LEVELS_LOST_PER_DAY = 0.15;
 /** How far above the starting level completions without a rating can lead. */
 const MAX_UNRATED_GAIN = 2;
 
-export interface Progression {
+interface Progression {
   /** The level that the next workout should have. */
   level: number;
   latest: { workout: BundledWorkout; outcome: WorkoutOutcome; date: LocalDate } | null;

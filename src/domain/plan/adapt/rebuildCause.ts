@@ -13,7 +13,7 @@ import { createSnapshots, type DaySnapshot, type StoredWeek } from './storedWeek
 const MAX_MINOR_TARGET_CHANGE = 0.1;
 const MAX_MINOR_CHANGED_DAY_COUNT = 2;
 
-export interface RebuildCause {
+interface RebuildCause {
   /** Completes "Friday is now zone 2: …". */
   clause: string;
   keepsWorkouts: boolean;

@@ -153,6 +153,14 @@ describe('overrides', () => {
     expect(rider.getWeek().days[1].restReason).toBe('Time off to get well.');
   });
 
+  it('drops an event on a day before the first plan when the rider removes it again', () => {
+    const rider = createRider(3);
+    rider.setAvailability('0 90 G90 90 0 180 120');
+    expect(rider.getWeek().days[2].items).toMatchObject([{ locked: true, canMarkRidden: true }]);
+    rider.setAvailability('0 90 90 90 0 180 120');
+    expect(rider.getWeek().days[2].items).toEqual([]);
+  });
+
   it('keeps a dated race during travel', () => {
     const rider = createRider();
     rider.addOverride({ kind: 'time_off', cause: 'travel', date: getDate(4), endDate: getDate(7) });

@@ -4,7 +4,7 @@ import { PHASE_RULES } from '../week/phase';
 import type { WeekDay } from '../week/week';
 import { isIntenseRole, type Layout, type Role, type SearchSpace, type Slot } from './searchSpace';
 
-export type RidingRole = Exclude<Role, 'rest'>;
+type RidingRole = Exclude<Role, 'rest'>;
 
 /** An open day on which a layout has a ride, and the TSS that the ride can hold. */
 export interface RideSlot {

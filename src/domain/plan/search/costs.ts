@@ -7,6 +7,7 @@ export const COSTS = {
   noHardDay: 140,
   missingHardDay: 90,
   missingSweetSpot: 10,
+  intensityWithoutEndurance: 120,
   intensityWhileFatigued: 150,
   sweetSpotBesideHardDay: 14,
   hardDayAfterLongRide: 15,
@@ -15,7 +16,7 @@ export const COSTS = {
   hardDaysTwoDaysApart: 2,
   intensityAfterRidingDay: 1.5,
   intensityPerMinuteUnderAnHour: 0.25,
-  intensityPerOversizeTss: 0.6,
+  intensityPerOversizeTss: 0.8,
 
   // The long ride
   noLongRide: 65,

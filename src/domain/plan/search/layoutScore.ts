@@ -102,6 +102,9 @@ export function scoreRhythm(space: SearchSpace, layout: Layout): number {
   if ((minutes > 0 || event) && layout[0] !== 'rest' && layout[0] !== 'recovery') {
     cost += isIntenseRole(layout[0]) ? COSTS.intensityAfterWeekend : COSTS.rideAfterWeekend;
   }
+  if (!layout.includes('endurance') && layout.filter(isIntenseRole).length > 1) {
+    cost += COSTS.intensityWithoutEndurance;
+  }
   if (!layout.includes('rest')) {
     cost += layout.includes('recovery') ? COSTS.noRestDay : COSTS.noRestOrRecoveryDay;
   }
@@ -126,8 +129,8 @@ export function scoreBalance(space: SearchSpace, rideSlots: readonly RideSlot[])
   const totalTss = estimateTotalTss(space, rideSlots);
   const tssPerWeight = totalTss / sumBy(rideSlots, ({ weight }) => weight);
   return allocateTss(rideSlots, totalTss).reduce((cost, tss, index) => {
-    const { role, weight, isLong } = rideSlots[index]!;
-    const oversizeTss = isIntenseRole(role) && !isLong ? tss - MAX_INTENSE_RIDE_TSS : 0;
+    const { role, weight } = rideSlots[index]!;
+    const oversizeTss = isIntenseRole(role) ? tss - MAX_INTENSE_RIDE_TSS : 0;
     return (
       cost +
       scoreDeviation(tss, weight * tssPerWeight) * ALLOCATION_DEVIATION_WEIGHT +

@@ -1,4 +1,5 @@
 import { shiftDate, type LocalDate } from '../../calendar';
+import { findMinBy } from '../aggregation';
 import { isPending, type PlanItem } from '../planItem';
 import { calculateSurplusTss, isHardRide, matchRides, type PlanRide } from '../rideMatching';
 import { resolveScheduleDay, type ScheduleDay } from '../schedule';
@@ -146,10 +147,12 @@ export function countHardDays(week: Week): number {
   return week.days.filter(({ index }) => isHardDay(week, index)).length;
 }
 
-/** Returns the item that the rider moved away from `date`, if that left the day empty. */
+/** Returns the latest item that the rider moved away from `date`, if that left the day empty. */
 export function findVacatingItem(week: Week, date: LocalDate): PlanItem | undefined {
   if (findMainItem(week, date)) return undefined;
-  return week.items.find(({ movedFromDate }) => movedFromDate === date);
+  return findMinBy(week.items, (item) =>
+    item.movedFromDate === date ? -Date.parse(item.date) : Infinity,
+  );
 }
 
 export function removeItems(week: Week, removedItems: readonly (PlanItem | undefined)[]): Week {

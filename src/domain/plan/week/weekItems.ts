@@ -64,7 +64,10 @@ export function appendItem(
   return [...items, { ...draft, id: formatId(itemNumber) }];
 }
 
-/** Brings the event items into line with the schedule. Past and done items stay. */
+/**
+ * Brings the event items into line with the schedule. Done items stay, and so do missed ones from
+ * the day on which the week was first planned.
+ */
 export function synchronizeEvents(
   input: WeekInput,
   days: readonly ScheduleDay[],
@@ -73,9 +76,11 @@ export function synchronizeEvents(
   let items = [...existingItems];
   for (const { date, event, isDated } of days) {
     const dayItems = items.filter((item) => item.date === date && !item.isOptional);
-    const pendingItem = dayItems.find(isPending);
-    if (event || pendingItem?.locked) items = items.filter((item) => item !== pendingItem);
-    if (!event || dayItems.some((item) => item.locked && item !== pendingItem)) continue;
+    const replaceableItem = dayItems.find(
+      (item) => isPending(item) || (item.status === 'missed' && date < input.firstPlannedDate),
+    );
+    if (event || replaceableItem?.locked) items = items.filter((item) => item !== replaceableItem);
+    if (!event || dayItems.some((item) => item.locked && item !== replaceableItem)) continue;
 
     // A change to the usual week says nothing about a past day that already had a plan.
     const isKnownToApply =
@@ -85,8 +90,8 @@ export function synchronizeEvents(
       (dayItems.length === 0 && input.rides.some(({ localDate }) => localDate === date));
     if (!isKnownToApply) continue;
     const draft = createEventDraft(date, event);
-    items = pendingItem
-      ? [...items, { ...draft, id: pendingItem.id, reason: pendingItem.reason }]
+    items = replaceableItem
+      ? [...items, { ...draft, id: replaceableItem.id, reason: replaceableItem.reason }]
       : appendItem(input, items, draft);
   }
   return items;
