@@ -1,4 +1,4 @@
-import { countDaysBetween, getLocalDate, shiftDate, type LocalDate } from '@/domain/calendar';
+import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/calendar';
 import type { WeekExport } from '@/domain/contract/exports';
 import type { PlanWeek } from '@/domain/contract/plan';
 import { isPending } from '@/domain/plan/planItem';
@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import type { Rider } from '../db/schema/users';
 import { HttpError } from '../http/httpError';
 import { getPlanWeek } from '../plan/planQueries';
+import { getRiderToday } from '../plan/planStorage';
 import type { CalendarProvider } from '../providers/calendarProvider';
 import { removeObsoleteEntries, saveCalendarEntry, type ExportEntry } from './calendarEntries';
 
@@ -37,14 +38,14 @@ export async function exportWeek(
 ): Promise<WeekExport> {
   const calendar = { userId: rider.id, provider };
   const week = await getPlanWeek(context, rider, weekStartDate);
+  const entries = listPendingEntries(week);
+  for (const entry of entries) await saveCalendarEntry(context, calendar, entry);
   // Past entries stay, because the provider may have attached a ride to them.
   const removedCount = await removeObsoleteEntries(context, calendar, {
     startDate: week.today > week.weekStartDate ? week.today : week.weekStartDate,
     endDate: shiftDate(week.weekStartDate, 6),
     itemIds: listItems(week).map(({ id }) => id),
   });
-  const entries = listPendingEntries(week);
-  for (const entry of entries) await saveCalendarEntry(context, calendar, entry);
   return { sentCount: entries.length, removedCount };
 }
 
@@ -70,7 +71,7 @@ export async function exportWorkout(
   provider: CalendarProvider,
   { workout, date }: { workout: Workout; date: LocalDate },
 ): Promise<void> {
-  const dayOffset = countDaysBetween(getLocalDate(context.getEpochMs(), rider.timeZone), date);
+  const dayOffset = countDaysBetween(getRiderToday(context, rider), date);
   if (dayOffset < MIN_DAY_OFFSET || dayOffset > MAX_DAY_OFFSET) {
     throw new HttpError('refused', 'Choose a day from today to a year from now.');
   }

@@ -1,7 +1,10 @@
-import { buildStepBlocks, type StepBlock } from '@/domain/formats/workout/stepBlocks';
+import {
+  buildStepBlocks,
+  CADENCE_MARGIN_RPM,
+  type StepBlock,
+} from '@/domain/formats/workout/stepBlocks';
 import type { CalendarEntry } from './calendarProvider';
 
-const CADENCE_MARGIN = 5;
 const INTENSITY_CLASSES_BY_ROLE = {
   warm_up: 'WarmUp',
   work: 'Active',
@@ -42,8 +45,8 @@ function convertBlock(block: StepBlock): object {
     ...(cadenceTarget !== null && {
       CadenceTarget: {
         Unit: 'rpm',
-        MinValue: cadenceTarget - CADENCE_MARGIN,
-        MaxValue: cadenceTarget + CADENCE_MARGIN,
+        MinValue: cadenceTarget - CADENCE_MARGIN_RPM,
+        MaxValue: cadenceTarget + CADENCE_MARGIN_RPM,
       },
     }),
   };

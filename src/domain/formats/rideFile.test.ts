@@ -30,6 +30,14 @@ async function parsePowers(messages) {
   return { powersW: samples.map(({ powerW }) => powerW), pauses };
 }
 
+function createFileOfEmptyRecords() {
+  const bytes = Buffer.alloc(20_000_000);
+  const recordDefinition = [0x40, 0, 0, 20, 0, 0];
+  bytes.set([...RIDE_BYTES.subarray(0, 14), ...recordDefinition]);
+  bytes.writeUInt32LE(bytes.length - 16, 4);
+  return bytes;
+}
+
 describe('parseRideFile', () => {
   it('returns one sample per timer second, and the pauses', async () => {
     const ride = await parseRideFile(RIDE_BYTES);
@@ -165,6 +173,7 @@ describe('parseRideFile', () => {
     ['truncated gzip', () => gzipSync(RIDE_BYTES).subarray(0, 100), /damaged/],
     ['a ZIP of two rides', () => zipSync({ 'a.fit': RIDE_BYTES, 'b.fit': RIDE_BYTES }), /several/],
     ['a ZIP without a ride', () => zipSync({ 'a.gpx': RIDE_BYTES }), /no FIT file/],
+    ['20 million one-byte messages', createFileOfEmptyRecords, /500,000/],
     ['an oversized file', () => oversizedBytes, /25 MB/],
     [
       'gzip that inflates to 2.5 GB',

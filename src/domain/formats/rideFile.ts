@@ -10,6 +10,7 @@ import {
   listTimerStops,
   readPlausibleValue,
 } from './ride/fitRecords';
+import { assertMessageCount } from './ride/messageCount';
 import { resampleRecords } from './ride/resampleRecords';
 
 export interface RideFile {
@@ -59,6 +60,7 @@ async function decodeActivity(bytes: Uint8Array): Promise<ParsedFit> {
     if (strFromU8(fitBytes.subarray(8, 12), true) !== '.FIT') {
       throw new FileError('This is not a FIT file. Export the original ride file, not GPX or TCX.');
     }
+    assertMessageCount(fitBytes.buffer);
     return await new FitParser({ force: false }).parseAsync(fitBytes.buffer);
   } catch (cause) {
     if (cause instanceof FileError) throw cause;

@@ -5,11 +5,11 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { getLocalDate, type LocalDate } from '@/domain/calendar';
+import type { LocalDate } from '@/domain/calendar';
 import { EXPORT_PROVIDER_NAMES, exportEndpoints } from '@/domain/contract/exports';
 import { useServices } from '@/services/services';
-import { getDeviceTimeZone } from '@/services/timeZone';
 import { useEndpointQuery } from '@/services/useEndpoint';
+import { useToday } from '@/services/useToday';
 import { DateStepper } from './DateStepper';
 import { sendToCalendar, type ExportSubject } from './exportRequests';
 import { ProviderRow, type ProviderStatus } from './ProviderRow';
@@ -54,8 +54,7 @@ interface CalendarSectionProps {
 }
 
 export function CalendarSection({ subject, plannedDate }: CalendarSectionProps) {
-  const { clock } = useServices();
-  const [today] = useState(() => getLocalDate(clock.getEpochMs(), getDeviceTimeZone()));
+  const today = useToday();
   const [date, setDate] = useState(plannedDate && plannedDate > today ? plannedDate : today);
   const {
     data: providers,

@@ -42,7 +42,7 @@ export function ProviderRow({
   return (
     <MenuRow
       title={name}
-      detail={PROVIDER_DETAILS[providerId]}
+      detail={isConnected ? 'Connected' : PROVIDER_DETAILS[providerId]}
       trailing={isConnected ? children : connectButton}
     />
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { findPeakPct } from '@/components/charts/geometry/blocks';
 import { MiniProfile } from '@/components/charts/MiniProfile';
 import { Figure } from '@/components/ui/Figure';
 import { Column, Row } from '@/components/ui/Flex';
@@ -35,13 +36,12 @@ export function ImportPreviewContent({ workouts, refusals }: ImportPreview) {
 function WorkoutPreview({ workout }: { workout: Workout }) {
   const [width, setWidth] = useState(0);
   const { name, description, category, durationSec, segments } = workout;
-  const peakPct = Math.max(...segments.map(({ startPct, endPct }) => Math.max(startPct, endPct)));
   return (
     <>
       <Column>
         <Text variant="strong">{name}</Text>
         <Text variant="detail">
-          {CATEGORY_LABELS[category]} · up to {Math.round(peakPct)} % of FTP
+          {CATEGORY_LABELS[category]} · up to {Math.round(findPeakPct(segments))} % of FTP
         </Text>
       </Column>
       <View

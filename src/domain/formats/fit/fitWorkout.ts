@@ -2,7 +2,12 @@ import type { FitWriter } from '@markw65/fit-file-writer';
 import type { Step } from '../../workout/steps';
 import type { Workout } from '../../workout/workout';
 import { FileError } from '../fileError';
-import { buildStepBlocks, type BlockOptions, type StepBlock } from '../workout/stepBlocks';
+import {
+  buildStepBlocks,
+  CADENCE_MARGIN_RPM,
+  type BlockOptions,
+  type StepBlock,
+} from '../workout/stepBlocks';
 import { encodeFitString, finishFitFile, startFitFile } from './fitWriter';
 
 /** A repeat is a step of its own that follows the steps that it repeats. */
@@ -17,7 +22,6 @@ const BLOCK_OPTIONS: BlockOptions[] = [
 ];
 /** A unit alerts whenever power is outside the range, so a target needs some width. */
 const POWER_MARGIN_PCT = 3;
-const CADENCE_MARGIN = 5;
 /** Values from 1000 mean watts. */
 const MAX_TARGET_PCT = 999;
 const INTENSITIES_BY_ROLE = {
@@ -94,8 +98,8 @@ function writeTimedStep(writer: FitWriter, step: Step, index: number) {
     ...(step.cadenceTarget !== null && {
       secondary_target_type: 'cadence',
       secondary_target_value: 0,
-      secondary_custom_target_value_low: step.cadenceTarget - CADENCE_MARGIN,
-      secondary_custom_target_value_high: step.cadenceTarget + CADENCE_MARGIN,
+      secondary_custom_target_value_low: step.cadenceTarget - CADENCE_MARGIN_RPM,
+      secondary_custom_target_value_high: step.cadenceTarget + CADENCE_MARGIN_RPM,
     }),
   });
 }

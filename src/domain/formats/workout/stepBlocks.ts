@@ -11,6 +11,8 @@ export interface BlockOptions {
   canNestRepeats: boolean;
 }
 
+/** These platforms take a cadence range, not a single value. */
+export const CADENCE_MARGIN_RPM = 5;
 const MIN_RAMP_STEP_SEC = 60;
 
 export function buildStepBlocks(segments: readonly Segment[], options: BlockOptions): StepBlock[] {
