@@ -36,7 +36,7 @@ export async function explainGroupRide(turn: PlanTurn): Promise<Reply> {
   };
 }
 
-function explainTaperEffect({ load: { current } }: PlanTurn): Reply {
+export function explainTaperEffect({ load: { current } }: PlanTurn): Reply {
   const tapered = Array.from({ length: 7 }, () => current.ctl / 2).reduce(advanceLoadDay, current);
   const describeChange = (field: 'ctl' | 'atl') =>
     `${Math.round(current[field])} to ${Math.round(tapered[field])}`;

@@ -5,7 +5,7 @@ import {
   describeOnDay,
   joinSentences,
 } from '@/domain/analysis/wording';
-import { countDaysBetween, type LocalDate } from '@/domain/calendar';
+import { countDaysBetween, getWeekdayName, type LocalDate } from '@/domain/calendar';
 import type { MoveOption, PlanWeekItem } from '@/domain/contract/plan';
 import { findMinBy } from '@/domain/plan/aggregation';
 import {
