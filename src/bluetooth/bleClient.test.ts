@@ -6,8 +6,10 @@ import { createFakeNativeManager } from '@test/bluetooth/fakeNativeManager';
 import { resetNativeModules } from '@test/bluetooth/fakeNativeModules';
 import { createFakeWebBluetooth } from '@test/bluetooth/fakeWebBluetooth';
 import { createFakeClock } from '@test/fakeClock';
-import { createBleClient as createNativeClient } from './clients/createBleClient';
-import { createBleClient as createWebClient } from './clients/createBleClient.web';
+import {
+  createBleClient as createNativeClient,
+  createBleClient as createWebClient,
+} from './clients/createBleClient';
 import { createDeviceManager } from './devices/createDeviceManager';
 import { CHARACTERISTICS, SERVICE_UUIDS } from './gatt/characteristics';
 import { waitForDelay } from './timers';
@@ -120,7 +122,7 @@ describe.each(Object.keys(CLIENT_FACTORIES))('the %s client', (clientName) => {
       'ATT error FD',
     );
     const onError = vi.fn();
-    trainer.subscriptionFailureCount = 1;
+    trainer.failingSubscriptionUuids.add(indoorBikeData.uuid);
     connection.subscribe(indoorBikeData, expect.unreachable, onError);
     expect(await settlePromise(connection.read(powerRange))).toHaveLength(6);
     expect(onError).toHaveBeenCalledOnce();

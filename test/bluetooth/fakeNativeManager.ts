@@ -100,6 +100,12 @@ export function createFakeNativeManager(clock: Clock, peripherals: readonly Fake
       status.scanListenerCount -= 1;
       return Promise.resolve(stopScan?.());
     },
+    connectedDevices: () =>
+      Promise.resolve(
+        peripherals
+          .filter(({ isConnected }) => isConnected)
+          .map(({ id, name }) => ({ id, name, localName: null, rssi: null, serviceUUIDs: null })),
+      ),
     connectToDevice,
     cancelDeviceConnection(deviceId: string) {
       const link = links.get(deviceId);

@@ -33,8 +33,8 @@ export abstract class FakePeripheral {
   subscriptionDelayMs = 0;
   /** The number of upcoming attempts that fail with GATT status 133. */
   connectionFailureCount = 0;
-  /** The number of upcoming subscriptions that fail. */
-  subscriptionFailureCount = 0;
+  /** The characteristics whose next subscription fails. */
+  readonly failingSubscriptionUuids = new Set<number>();
   attemptCount = 0;
   connectionCount = 0;
   private readonly values = new Map<number, Uint8Array>();
@@ -171,8 +171,7 @@ export abstract class FakePeripheral {
       },
       subscribe: (uuid, listener) => {
         assertConnected();
-        if (this.subscriptionFailureCount > 0) {
-          this.subscriptionFailureCount -= 1;
+        if (this.failingSubscriptionUuids.delete(uuid)) {
           throw new Error(`subscription to 0x${uuid.toString(16)} failed`);
         }
         const addListener = () => this.listeners.set(uuid, listener);

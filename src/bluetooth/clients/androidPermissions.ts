@@ -17,5 +17,7 @@ export async function hasAndroidPermissions(): Promise<boolean> {
 }
 
 export async function requestAndroidPermissions(): Promise<void> {
-  if (!(await hasAndroidPermissions())) await PermissionsAndroid.requestMultiple(listPermissions());
+  if (await hasAndroidPermissions()) return;
+  // It rejects when the app has no activity to show the prompt; the permissions then stay denied.
+  await PermissionsAndroid.requestMultiple(listPermissions()).catch(() => {});
 }

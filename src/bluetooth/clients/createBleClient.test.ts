@@ -80,6 +80,15 @@ describe('on iOS', () => {
     expect(await bleClient.requestAccess()).toBe(expectedState);
   });
 
+  it('lists a device that the system has connected, although it does not advertise', async () => {
+    const { heartRateStrap, clock, deviceManager, getDeviceState } = createPhoneFixture('ios');
+    void heartRateStrap.connect(new AbortController().signal, expect.unreachable);
+    await clock.advance(1000);
+    await deviceManager.discoverDevices();
+    await clock.advance(1000);
+    expect(getDeviceState().scanResults.map(({ id }) => id)).toContain('hr');
+  });
+
   it('reconnects remembered devices after a relaunch with no restored state', async () => {
     const { phone, clock, deviceManager, getDeviceState } = createPhoneFixture('ios', {
       rememberedTypes: ['trainer', 'hr'],

@@ -106,13 +106,21 @@ export function createBleClient(): BleClient {
         adapterStore.setState('location_off');
     }
 
+    function reportDevice(device: Device) {
+      if (isScanning) onAdvertisement(convertAdvertisement(device, serviceUuids));
+    }
+
     const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
     getManager()
       .startDeviceScan(serviceUuids.map(expandUuid), options, (error, device) => {
         if (error) handleError(error);
-        else if (device) onAdvertisement(convertAdvertisement(device, serviceUuids));
+        else if (device) reportDevice(device);
       })
       .catch(handleError);
+    // A device that iOS or another app has connected does not advertise, but can be shared.
+    getManager()
+      .connectedDevices(serviceUuids.map(expandUuid))
+      .then((devices) => devices.forEach(reportDevice), handleError);
     return stopScan;
   };
 

@@ -101,7 +101,10 @@ export async function openWebConnection(
       runOperation(characteristic, (remote) => {
         const handleChange = () => remote.value && onValue(copyBytes(remote.value));
         remote.addEventListener('characteristicvaluechanged', handleChange, listenerOptions);
-        return remote.startNotifications();
+        return remote.startNotifications().catch((error: unknown) => {
+          remote.removeEventListener('characteristicvaluechanged', handleChange);
+          throw error;
+        });
       }).catch(() => {
         if (!lifetime.signal.aborted) onError?.();
       });

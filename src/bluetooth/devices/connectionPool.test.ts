@@ -73,7 +73,7 @@ describe('during a ride', () => {
 
   it('reconnects when the subscription to measurements fails', async () => {
     const { heartRateStrap, clock, pairDevices, getDeviceState } = await createTrainerFixture();
-    heartRateStrap.subscriptionFailureCount = 1;
+    heartRateStrap.failingSubscriptionUuids.add(0x2a37);
     await pairDevices('hr');
     await clock.advance(2000);
     expect(getDeviceState().sources.hr).toBe('hr');

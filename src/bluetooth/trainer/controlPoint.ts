@@ -14,15 +14,24 @@ export type ProcedureResult = ResultCode | 'no_response';
  */
 export function openControlPoint(connection: BleConnection, clock: Clock) {
   let expectedResponse: { opcode?: number; resolve: (resultCode: ResultCode) => void } | undefined;
+  let hasSubscriptionFailed = false;
 
-  connection.subscribe(CHARACTERISTICS.controlPoint, (bytes) => {
+  function handleIndication(bytes: Uint8Array) {
     const response = decodeControlResponse(bytes);
     if (response && response.opcode === expectedResponse?.opcode) {
       expectedResponse?.resolve(response.resultCode);
     }
-  });
+  }
+
+  function enableIndications() {
+    hasSubscriptionFailed = false;
+    connection.subscribe(CHARACTERISTICS.controlPoint, handleIndication, () => {
+      hasSubscriptionFailed = true;
+    });
+  }
 
   async function sendRequest(request: Uint8Array): Promise<ResultCode> {
+    if (hasSubscriptionFailed) enableIndications();
     // The indication can arrive before the write response.
     const indication = new Promise<ResultCode>((resolve) => {
       expectedResponse = { opcode: request[0], resolve };
@@ -31,6 +40,7 @@ export function openControlPoint(connection: BleConnection, clock: Clock) {
     return indication;
   }
 
+  enableIndications();
   return (request: Uint8Array) =>
     new Promise<ProcedureResult>((resolve) => {
       const reportNoResponse = () => resolve('no_response');

@@ -26,6 +26,13 @@ describe('handshake', () => {
     expect(trainer).toMatchObject({ targetPowerW: 225, overlapCount: 0 });
   });
 
+  it('enables indications again when the first subscription fails', async () => {
+    const { trainer, pairDevices, getDeviceState } = createDeviceFixture();
+    trainer.failingSubscriptionUuids.add(0x2ad9);
+    await pairDevices('trainer');
+    expect(getDeviceState().ergStatus).toBe('ready');
+  });
+
   it.each(['HAMMER 4821', 'ICSE Bike'])('resets %s before it sends a target', async (name) => {
     const { trainer, requestTarget } = await createTrainerFixture({ name, requiresReset: true });
     await requestTarget(225);

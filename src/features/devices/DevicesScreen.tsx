@@ -13,33 +13,30 @@ import { PairedDeviceList } from './components/PairedDeviceList';
 import { SupportedDevicesCard } from './components/SupportedDevicesCard';
 import { useDeviceManager, useDeviceState } from './useDeviceManager';
 
+function PairingInvitation() {
+  return (
+    <Column gap="xs">
+      <Text variant="cardTitle" headingLevel={2}>
+        Connect your trainer
+      </Text>
+      <Text tone="secondary">
+        Crankwise sets the resistance for every interval, so all you do is pedal.
+      </Text>
+    </Column>
+  );
+}
+
 function DeviceCards() {
   const hasDevices = useDeviceState(({ devices }) => devices.length > 0);
-  const canDiscover = useDeviceState(({ adapterState }) => adapterState !== 'unsupported');
+  const adapterState = useDeviceState((state) => state.adapterState);
   return (
     <>
       <AdapterNotice />
-      {hasDevices && (
-        <>
-          <LiveReadingsCard />
-          <Card title="Your devices">
-            <PairedDeviceList />
-            <DeviceWarnings />
-          </Card>
-        </>
-      )}
-      {canDiscover && (
-        <Card>
-          {!hasDevices && (
-            <Column gap="xs">
-              <Text variant="cardTitle" headingLevel={2}>
-                Connect your trainer
-              </Text>
-              <Text tone="secondary">
-                Crankwise sets the resistance for every interval, so all you do is pedal.
-              </Text>
-            </Column>
-          )}
+      {hasDevices && adapterState === 'on' && <LiveReadingsCard />}
+      {(hasDevices || adapterState !== 'unsupported') && (
+        <Card title={hasDevices ? 'Your devices' : undefined}>
+          {hasDevices ? <PairedDeviceList /> : <PairingInvitation />}
+          <DeviceWarnings />
           <DeviceDiscovery isMainAction={!hasDevices} />
         </Card>
       )}

@@ -19,7 +19,7 @@ export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
 };
 
 export const CAPABILITY_LABELS: Record<Capability, string> = {
-  erg: 'ERG control',
+  erg: 'ERG',
   powerW: 'Power',
   cadence: 'Cadence',
   speedMs: 'Speed',

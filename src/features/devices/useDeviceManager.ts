@@ -8,10 +8,13 @@ import { rememberedDeviceStore } from './rememberedDeviceStore';
 /** The first call starts connecting the remembered devices. */
 export const getDeviceManager = defineSingleton(({ bleClient, clock }) => {
   const deviceManager = createDeviceManager({ bleClient, clock, rememberedDeviceStore });
-  void rememberedDeviceStore.hydration.then(deviceManager.connectRememberedDevices);
-  AppState.addEventListener('change', (status) =>
-    deviceManager.setAppVisible(status !== 'background'),
-  );
+  const reportVisibility = () =>
+    deviceManager.setAppVisible(AppState.currentState !== 'background');
+  AppState.addEventListener('change', reportVisibility);
+  // iOS state restoration launches the app in the background, with no `change` event.
+  void rememberedDeviceStore.hydration
+    .then(deviceManager.connectRememberedDevices)
+    .then(reportVisibility);
   return deviceManager;
 });
 

@@ -57,7 +57,7 @@ export function DeviceSheet({ device, onClose }: { device: PairedDevice; onClose
       )}
       <SwitchRow
         title="Connect automatically"
-        detail="When Crankwise opens and when a ride starts"
+        detail="At launch and before each ride"
         value={device.autoConnect}
         onChange={(autoConnect) => setAutoConnect(device.id, autoConnect)}
       />

@@ -44,22 +44,22 @@ export function PairedDeviceRow({
           <DeviceBadge type={type} isConnected={connectionState === 'connected'} />
           <Column fill>
             <Text variant="strong">{name}</Text>
-            <Text variant="detail">
-              {!hasConnectButton && `${DEVICE_TYPE_LABELS[type]} · `}
+            <Row wrap>
+              <Text variant="detail">{DEVICE_TYPE_LABELS[type]} · </Text>
               <Text variant="detail" tone={CONNECTION_TONES[connectionState]}>
                 {CONNECTION_LABELS[connectionState]}
               </Text>
-            </Text>
+            </Row>
             {connectionState === 'connecting' && <Text variant="caption">{WAKE_ADVICE[type]}</Text>}
           </Column>
           {!hasConnectButton && (
-            <Column align="flex-end" gap="xs">
-              {rssi !== null && <SignalBars rssi={rssi} />}
-              {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
-              {rssi === null && batteryPct === null && (
-                <Icon icon={ChevronRight} tone="secondary" />
-              )}
-            </Column>
+            <Row gap="xs">
+              <Column align="flex-end" gap="xs">
+                {rssi !== null && <SignalBars rssi={rssi} />}
+                {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
+              </Column>
+              <Icon icon={ChevronRight} tone="secondary" size={16} />
+            </Row>
           )}
         </Row>
       </Touchable>

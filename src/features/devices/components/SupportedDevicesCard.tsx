@@ -5,7 +5,7 @@ import { DEVICE_TYPE_LABELS, WAKE_ADVICE } from '../deviceText';
 import { DeviceBadge } from './DeviceIndicators';
 
 const PURPOSES = [
-  { type: 'trainer', purpose: 'Holds each target for you, over FTMS.' },
+  { type: 'trainer', purpose: 'Holds each target for you.' },
   { type: 'power', purpose: 'Records the same power as outdoors.' },
   { type: 'hr', purpose: 'Shows how hard the effort is for you.' },
   { type: 'cadence', purpose: 'Counts your pedal strokes.' },
@@ -26,8 +26,8 @@ export function SupportedDevicesCard() {
         </Row>
       ))}
       <Text variant="detail">
-        Pair devices here, not in your system’s Bluetooth settings. Devices that only have ANT+
-        can’t connect.
+        Pair devices here, not in your system’s Bluetooth settings. Trainers need Bluetooth FTMS for
+        ERG. Devices that only have ANT+ can’t connect.
       </Text>
     </Card>
   );
