@@ -28,7 +28,7 @@ test('acceptance 9: a purchase replaces the paywall with the score and a plan', 
 
   await page.getByTestId('week-card').click();
   await expect(page.getByTestId('plan-day')).toHaveCount(7);
-  await expect(getPlanDay(page, 'Saturday')).toContainText(/\d+ min · \d+ TSS · Planned/);
+  await expect(getPlanDay(page, 'Saturday')).toContainText(/\d+ min · \d+\sTSS · Planned/);
   await expectAccessiblePage(page);
 });
 
@@ -100,7 +100,7 @@ test('a FIT import reports each file, and retries after the server was unreachab
   await getButton(page, 'Retry unsent files').click();
   await expect(results).toHaveText([
     /notes.fit/,
-    /monday.fitAdded · Mon 1 Mar · 30 min · 50 TSS/,
+    /monday.fitAdded · Mon 1 Mar · 30 min · 50\sTSS/,
     /copy.fit.gzAlready in your account/,
   ]);
   await getButton(page, 'Back').click();

@@ -1,5 +1,14 @@
 import { callApi, setServerFaults } from './support/account';
-import { expect, getButton, getPlanDay, openCoach, setDate, test, TODAY } from './support/coach';
+import {
+  expect,
+  getButton,
+  getPlanDay,
+  openCoach,
+  saveRide,
+  setDate,
+  test,
+  TODAY,
+} from './support/coach';
 
 async function openPlan(page) {
   await openCoach(page);
@@ -98,6 +107,34 @@ test('dated events and time off change the week, and "I rode this" completes an 
   await getButton(page, 'Remove').click();
   await getButton(page, 'Back').click();
   await expect(getPlanDay(page, 'Saturday')).toContainText('Planned');
+});
+
+test('a tired rider can lighten the week, and look back at missed sessions', async ({
+  page,
+  context,
+}) => {
+  await openCoach(page);
+  await setDate(context, '2027-03-08');
+  await saveRide(page, {
+    localDate: '2027-03-07',
+    isManual: true,
+    effortRating: 'hard',
+    durationSec: 7 * 3600,
+  });
+  const { targetTss } = await callApi(page, 'GET', '/plan');
+  const fullTarget = page.getByText(`of ${targetTss} TSS`, { exact: true });
+  await page.goto('/coach/plan');
+
+  await expect(fullTarget).toBeVisible();
+  await getButton(page, 'Make it lighter').click();
+  await expect(fullTarget).toBeHidden();
+  await getButton(page, 'Restore the full week').click();
+  await expect(fullTarget).toBeVisible();
+
+  await getButton(page, 'Previous week').click();
+  await expect(page.getByRole('heading', { name: 'Last week' })).toBeVisible();
+  await expect(getPlanDay(page, 'Tuesday')).toContainText('Missed');
+  await expect(getButton(page, 'Move or swap')).toHaveCount(0);
 });
 
 test('without the server, a restart shows the cached plan, also in the next week', async ({

@@ -18,6 +18,7 @@ it.each([
   ['threshold-2x20-60', '2 × 20:00 at 97 %'],
   ['30-15s-3x13-60', '3 × 13 × 0:30 at 120 %'],
   ['over-unders-3x12-60', '3 × 3 × (3:00 at 92 %, 1:00 at 108 %)'],
+  ['vo2max-ladder-5-5-4-4-3-3-60', '2 × 5:00 at 109 %, 2 × 4:00 at 112 %, 2 × 3:00 at 115 %'],
   ['threshold-ladder-7-5-4-30', '7:00 at 96 %, 5:00 at 99 %, 4:00 at 102 %'],
 ])('groups the main set of %s as %s', (workoutId, expectedSummary) => {
   expect(summarizeMainSet(findBundledWorkout(workoutId)!.segments)).toBe(expectedSummary);

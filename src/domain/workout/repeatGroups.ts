@@ -10,6 +10,9 @@ export interface RepeatGroup {
 }
 export type SegmentGroup = { kind: 'segment'; segment: Segment } | RepeatGroup;
 
+/** The most segments in one repetition. It keeps the search linear in the segment count. */
+const MAX_PERIOD = 120;
+
 interface RepeatMatch {
   period: number;
   repeatCount: number;
@@ -44,8 +47,10 @@ function matchRepeat(
 
 /** Returns the repeat at `startIndex` that covers most segments; a tie takes the shortest period. */
 function findLongestRepeat(segments: readonly Segment[], startIndex: number): RepeatMatch | null {
+  if (segments[startIndex]!.role === 'recovery') return null;
+  const maxPeriod = Math.min(MAX_PERIOD, (segments.length - startIndex + 1) / 2);
   let longestMatch: RepeatMatch | null = null;
-  for (let period = 1; startIndex + 2 * period - 1 <= segments.length; period++) {
+  for (let period = 1; period <= maxPeriod; period++) {
     // A multiple of the period within the matched run would rescan that run and end where it ends.
     if (longestMatch && period % longestMatch.period === 0 && period <= longestMatch.segmentCount) {
       continue;

@@ -20,10 +20,17 @@ export function formatSegmentTarget({
 }
 
 /** Formats as `5 × 3:00 at 116 %` or `3 × (3:00 at 92 %, 1:00 at 108 %)`, without recoveries. */
-export function formatSegmentGroup(group: SegmentGroup): string {
+function formatSegmentGroup(group: SegmentGroup): string {
   if (group.kind === 'segment') return formatSegmentTarget(group.segment);
-  const repetition = group.children.map(formatSegmentGroup).join(', ');
+  const repetition = formatWorkGroups(group.children);
   return `${group.repeatCount} × ${group.children.length > 1 ? `(${repetition})` : repetition}`;
+}
+
+function formatWorkGroups(groups: readonly SegmentGroup[]): string {
+  return groups
+    .filter((group) => group.kind === 'repeat' || group.segment.role === 'work')
+    .map(formatSegmentGroup)
+    .join(', ');
 }
 
 /** Returns the segments from the first work segment to the last. */
@@ -33,8 +40,5 @@ export function sliceMainSet(segments: readonly Segment[]): Segment[] {
 }
 
 export function summarizeMainSet(segments: readonly Segment[]): string {
-  return groupRepeats(sliceMainSet(segments))
-    .filter((group) => group.kind === 'repeat' || group.segment.role === 'work')
-    .map(formatSegmentGroup)
-    .join(', ');
+  return formatWorkGroups(groupRepeats(sliceMainSet(segments)));
 }

@@ -1,5 +1,11 @@
 import { expect, it } from 'vitest';
-import { formatItemStatus, formatRelativeWeek, formatRideLoad, formatShortDate } from './planText';
+import {
+  formatItemName,
+  formatItemStatus,
+  formatRelativeWeek,
+  formatRideLoad,
+  formatDayLabel,
+} from './planText';
 
 const today = '2027-01-07';
 
@@ -13,13 +19,19 @@ it.each([
 });
 
 it('adds the year only to a date of another year', () => {
-  expect(formatShortDate('2027-03-01', today)).toBe('Mon 1 Mar');
-  expect(formatShortDate('2026-12-31', today)).toBe('Thu 31 Dec 2026');
+  expect(formatDayLabel('2027-03-01', today)).toBe('Mon 1 Mar');
+  expect(formatDayLabel('2026-12-31', today)).toBe('Thu 31 Dec 2026');
+});
+
+it('names the zone 2 that is added to a workout', () => {
+  expect(formatItemName({ name: 'Aero Base 120', extraEnduranceSec: 3600 })).toBe(
+    'Aero Base 120 + 60 min zone\u00A02',
+  );
 });
 
 it('labels estimated TSS', () => {
   expect(formatRideLoad({ durationSec: 5400, tss: 82.5, isTssEstimated: true })).toBe(
-    '90 min · 83 TSS (estimated)',
+    '90 min · 83\u00A0TSS (estimated)',
   );
 });
 

@@ -11,7 +11,7 @@ import type { PlanItem } from '@/domain/plan/planItem';
 import { formatMinutes } from '@/domain/units';
 
 /** Formats as `Thu 7 Jan`, with the year if it is not that of `today`. */
-export function formatShortDate(date: LocalDate, today: LocalDate): string {
+export function formatDayLabel(date: LocalDate, today: LocalDate): string {
   return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY');
 }
 
@@ -31,14 +31,22 @@ export function formatRideLoad({
   tss,
   isTssEstimated,
 }: Omit<CountedRide, 'id' | 'name'>): string {
-  return `${formatMinutes(durationSec)} · ${Math.round(tss)} TSS${isTssEstimated ? ' (estimated)' : ''}`;
+  return formatItemLoad({ durationSec, targetTss: tss }) + (isTssEstimated ? ' (estimated)' : '');
 }
 
 export function formatItemLoad({
   durationSec,
   targetTss,
 }: Pick<PlanItem, 'durationSec' | 'targetTss'>): string {
-  return `${formatMinutes(durationSec)} · ${Math.round(targetTss)} TSS`;
+  return `${formatMinutes(durationSec)} · ${Math.round(targetTss)}\u00A0TSS`;
+}
+
+/** Formats as `Aero Base 120 + 60 min zone 2`. */
+export function formatItemName({
+  name,
+  extraEnduranceSec,
+}: Pick<PlanItem, 'name' | 'extraEnduranceSec'>): string {
+  return extraEnduranceSec > 0 ? `${name} + ${formatMinutes(extraEnduranceSec)} zone\u00A02` : name;
 }
 
 export function formatItemStatus(

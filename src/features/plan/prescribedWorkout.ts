@@ -2,6 +2,7 @@ import type { PlanItem } from '@/domain/plan/planItem';
 import { extendWithEndurance } from '@/domain/workout/extendWorkout';
 import { findBundledWorkout } from '@/domain/workout/library';
 import type { Workout } from '@/domain/workout/workout';
+import { formatItemName } from './planText';
 
 /** Returns the workout as it will be ridden, or undefined for an event. */
 export function findPrescribedWorkout({
@@ -9,5 +10,7 @@ export function findPrescribedWorkout({
   extraEnduranceSec,
 }: Pick<PlanItem, 'workoutId' | 'extraEnduranceSec'>): Workout | undefined {
   const workout = workoutId === null ? undefined : findBundledWorkout(workoutId);
-  return workout && extendWithEndurance(workout, extraEnduranceSec);
+  if (!workout) return undefined;
+  const name = formatItemName({ name: workout.name, extraEnduranceSec });
+  return { ...extendWithEndurance(workout, extraEnduranceSec), name };
 }

@@ -190,7 +190,7 @@ export const INTERVAL_FAMILIES = [
     formatName: ({ setCount }) => `Anaerobic Ladders ${setCount} × 4`,
     buildMainSet: ({ setCount }) => {
       const rungs = [60, 45, 30, 15].map((workSec, index) =>
-        createWork('Rung', workSec, 125 + 12 * index, 105),
+        createWork('Rung', workSec, 125 + 10 * index, 105),
       );
       return repeatSet(setCount, joinSets(rungs, 90), 5 * MINUTE);
     },

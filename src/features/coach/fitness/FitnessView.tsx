@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/calendar';
 import type { LoadResponse } from '@/domain/contract/plan';
-import { formatShortDate } from '@/features/plan/planText';
+import { formatDayLabel } from '@/features/plan/planText';
 import { useIsWide } from '@/theme/useIsWide';
 import { LoadFigures } from '../LoadFigures';
 import { BenchmarkCard } from './BenchmarkCard';
@@ -31,7 +31,7 @@ export function FitnessView({
   const dateIndex = days.findIndex(({ date }) => date === selectedDate);
   const selectedIndex = dateIndex >= 0 ? dateIndex : currentIndex;
   const day = days[selectedIndex]!;
-  const dateText = formatShortDate(day.date, load.today);
+  const dateText = formatDayLabel(day.date, load.today);
   // Undefined for a day of the projection.
   const rides = load.days[selectedIndex]?.rides;
   const selectDay = (index: number) => setSelectedDate(days[index]?.date);

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { LoadDay } from '@/domain/load/loadDay';
 import { formatSignedInteger } from '@/domain/units';
-import { formatShortDate } from '@/features/plan/planText';
+import { formatDayLabel } from '@/features/plan/planText';
 import { ZONE_COLORS } from '@/theme/palettes';
 import { SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -65,7 +65,7 @@ function LoadPlot({
       </View>
       <ChartInspector
         label={`Fitness curves: fitness went from ${Math.round(days[0]!.ctl)} to ${Math.round(current.ctl)} in ${currentIndex + 1} days`}
-        valueText={`${formatShortDate(date, current.date)}: fitness ${Math.round(ctl)}, fatigue ${Math.round(atl)}, form ${formatSignedInteger(tsb)}`}
+        valueText={`${formatDayLabel(date, current.date)}: fitness ${Math.round(ctl)}, fatigue ${Math.round(atl)}, form ${formatSignedInteger(tsb)}`}
         width={width}
         value={selectedIndex / lastIndex}
         stepFraction={1 / lastIndex}

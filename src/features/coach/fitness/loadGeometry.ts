@@ -22,10 +22,12 @@ const RECOVERY_TSB = -25;
 const MIN_SPARKLINE_SPAN = 10;
 
 export function buildSparklinePath(days: readonly LoadDay[], { width, height }: Size): string {
-  const values = days.map(({ ctl }) => ctl);
+  // The days before the first ride or the weekly-hours estimate would make it look like a jump.
+  const knownValues = days.map(({ ctl }) => ctl).filter((ctl) => ctl > 0);
+  const values = knownValues.length > 1 ? knownValues : [0, 0];
   const minValue = Math.min(...values);
   const maxValue = Math.max(minValue + MIN_SPARKLINE_SPAN, ...values);
-  const toX = createLinearScale([0, days.length - 1], [STROKE_INSET, width - STROKE_INSET]);
+  const toX = createLinearScale([0, values.length - 1], [STROKE_INSET, width - STROKE_INSET]);
   const toY = createLinearScale([minValue, maxValue], [height - STROKE_INSET, STROKE_INSET]);
   return buildLinePath(values.map((value, index) => ({ x: toX(index), y: toY(value) })));
 }

@@ -13,7 +13,7 @@ import { NumberField, useNumberInput } from '@/components/ui/NumberField';
 import type { LocalDate } from '@/domain/calendar';
 import { ftpSchema } from '@/domain/profile';
 import { formatCount } from '@/domain/units';
-import { formatRideLoad, formatShortDate } from '@/features/plan/planText';
+import { formatRideLoad, formatDayLabel } from '@/features/plan/planText';
 import { useToday } from '@/services/useToday';
 import { editProfile, useProfileStore } from '@/storage/profileStore';
 import type { ImportResult } from './importRideFiles';
@@ -29,7 +29,7 @@ const OUTCOME_ICONS = {
 function describeResult(result: ImportResult, today: LocalDate): string {
   if ('message' in result) return result.message;
   const { ride, outcome } = result;
-  const dateText = formatShortDate(ride.localDate, today);
+  const dateText = formatDayLabel(ride.localDate, today);
   return outcome === 'added'
     ? `Added · ${dateText} · ${formatRideLoad({ ...ride, tss: ride.tss ?? 0 })}`
     : `Already in your account as “${ride.workoutName}” on ${dateText}`;

@@ -46,7 +46,10 @@ export function OverrideSheet({ initialDraft, isStored, today, onClose }: Overri
 
   function submitDraft() {
     setIsSubmitted(true);
-    if (result.success && isDateInRange(draft.date, dateRange)) save.mutate({ body: result.data });
+    const dates = draft.kind === 'time_off' ? [draft.date, draft.endDate] : [draft.date];
+    if (result.success && dates.every((date) => isDateInRange(date, dateRange))) {
+      save.mutate({ body: result.data });
+    }
   }
 
   async function requestClose() {

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/domain/calendar';
 import { EVENT_KIND_LABELS, type AvailabilityOverride } from '@/domain/plan/availability';
 import { formatCount } from '@/domain/units';
-import { formatShortDate } from '../planText';
+import { formatDayLabel } from '../planText';
 import { parseWeekdayDraft, type WeekdayDraft } from './drafts';
 
 const TIME_OFF_TITLES = { illness: 'Off ill', travel: 'Travelling', other: 'Time off' };
@@ -26,7 +26,7 @@ export function describeWeek(drafts: WeekdayDraft[]): string {
 }
 
 export function describeOverride(override: AvailabilityOverride, today: LocalDate) {
-  const dateText = formatShortDate(override.date, today);
+  const dateText = formatDayLabel(override.date, today);
   switch (override.kind) {
     case 'event': {
       const { label, eventKind, isPriority, minutes } = override;
@@ -43,7 +43,7 @@ export function describeOverride(override: AvailabilityOverride, today: LocalDat
         detail:
           override.endDate === override.date
             ? dateText
-            : `${dateText} – ${formatShortDate(override.endDate, today)}`,
+            : `${dateText} – ${formatDayLabel(override.endDate, today)}`,
       };
     case 'duration':
       return {

@@ -18,7 +18,7 @@ import { openWorkoutDetail } from '@/features/library/workoutRoutes';
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
 import { MarkRiddenButton } from '../MarkRiddenButton';
-import { formatItemLoad, formatItemStatus, formatRideLoad } from '../planText';
+import { formatItemLoad, formatItemName, formatItemStatus, formatRideLoad } from '../planText';
 import { findPrescribedWorkout } from '../prescribedWorkout';
 
 const STATUS_TONES = {
@@ -85,7 +85,7 @@ export function PlanItemEntry({ item, ride, today, onEdit }: PlanItemEntryProps)
       <Touchable onPress={() => openItem(item)} onLongPress={handleLongPress} style={styles.body}>
         <View style={isWide ? styles.stackedHeader : styles.header}>
           <Column fill={!isWide}>
-            <Text variant="strong">{item.name}</Text>
+            <Text variant="strong">{formatItemName(item)}</Text>
             <Text variant="detail">
               {ride ? formatRideLoad(ride) : formatItemLoad(item)}
               {isWide ? '\n' : ' · '}
