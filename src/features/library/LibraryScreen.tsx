@@ -18,6 +18,8 @@ import { INITIAL_FILTER, selectWorkouts } from './list/libraryFilter';
 import { ROW_MARGIN, WorkoutRow } from './list/WorkoutRow';
 
 const MIN_COLUMN_WIDTH = 360;
+/** Shared by the columns, because every off-screen row adds to the time that a filter takes. */
+const DRAW_DISTANCE = 270;
 
 export function LibraryScreen() {
   const listWidth = Math.min(useWindowDimensions().width, MAX_WIDTH.wide);
@@ -43,6 +45,7 @@ export function LibraryScreen() {
           ref={listRef}
           data={workouts}
           numColumns={columnCount}
+          drawDistance={DRAW_DISTANCE / columnCount}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <WorkoutRow workout={item} />}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
-import { LoadingView, StatusView } from '@/components/ui/StatusView';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { formatMinutes } from '@/domain/units';
 import { extendWithEndurance } from '@/domain/workout/extendWorkout';
@@ -16,6 +13,7 @@ import { useProfileStore } from '@/storage/profileStore';
 import { ProgressionCard } from './detail/ProgressionCard';
 import { SegmentList } from './detail/SegmentList';
 import { WorkoutOverview } from './detail/WorkoutOverview';
+import { MissingWorkoutView } from './MissingWorkoutView';
 import { useWorkout } from './useWorkout';
 import { openPreRideCheck, useWorkoutParams } from './workoutRoutes';
 
@@ -27,17 +25,7 @@ export function WorkoutDetailScreen() {
   if (!baseWorkout) {
     return (
       <Screen title="Workout" backHref="/">
-        {isLoading ? (
-          <LoadingView label="Loading the workout…" />
-        ) : (
-          <StatusView
-            icon={SearchX}
-            title="Workout not found"
-            message="It may have been deleted, or imported on another device."
-          >
-            <Button label="Open the library" onPress={() => router.dismissTo('/')} />
-          </StatusView>
-        )}
+        <MissingWorkoutView isLoading={isLoading} />
       </Screen>
     );
   }
