@@ -11,7 +11,7 @@ interface Timer {
   callback: () => void;
 }
 
-export interface AcceleratedClock extends Clock {
+interface AcceleratedClock extends Clock {
   setSpeed: (speed: number) => void;
 }
 

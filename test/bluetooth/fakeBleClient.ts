@@ -4,7 +4,7 @@ import type { Clock } from '@/domain/clock';
 import type { FakePeripheral, GattSession } from './fakePeripheral';
 import { createFakeScanner } from './fakeScanner';
 
-export interface FakeBleClient extends BleClient {
+interface FakeBleClient extends BleClient {
   /** Any state but `on` drops every connection. */
   setAdapterState: (adapterState: AdapterState) => void;
   /** The number of calls that could have shown a permission prompt. */

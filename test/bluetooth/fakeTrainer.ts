@@ -26,7 +26,7 @@ export const FTMS_RESULTS = {
   notPermitted: 5,
 };
 
-export interface ControlPointWrite {
+interface ControlPointWrite {
   timestampMs: number;
   /** For example `05 E1 00`. */
   hex: string;

@@ -8,7 +8,7 @@ const FREE_POWERS_W = { flat_road: 150, released: 40 };
 /** Power per cubed speed on a flat road, in W/(m/s)³. */
 const DRAG_FACTOR = 0.25;
 
-export interface RiderSample extends CrankData {
+interface RiderSample extends CrankData {
   powerW: number;
   cadence: number;
   hr: number;
