@@ -1,15 +1,15 @@
 import { weighEvidence } from './language/evidence';
 import { scoreIntents, type KnownIntent } from './language/intentModel';
 import { isSubjectConcept } from './language/lexicon';
-import { MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
-import { isKnownWord } from './language/spelling';
+import { DISCLOSURE_PATTERN, MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
+import { isKnownWord, isRareWord } from './language/spelling';
 import { hasConcept, parseUtterance, type Utterance } from './language/utterance';
 
 export type Intent = KnownIntent | 'unknown';
 
 const MIN_SCORE = 0.22;
 /** From this score a question is declined as medical, even if another intent scores higher. */
-const MIN_MEDICAL_SCORE = 0.36;
+const MIN_MEDICAL_SCORE = 0.33;
 
 /** What the previous intent adds to its own score. */
 const CONTEXT_BONUSES = {
@@ -45,7 +45,10 @@ function isMedicalQuestion(utterance: Utterance): boolean {
       'vulnerableBodyPart',
     ) ||
     (hasConcept(utterance, 'bodyPart') && hasConcept(utterance, 'complaint')) ||
-    utterance.words.some((word) => MEDICAL_SUFFIX_PATTERN.test(word))
+    utterance.words.some((word) => MEDICAL_SUFFIX_PATTERN.test(word)) ||
+    [...utterance.words.join(' ').matchAll(DISCLOSURE_PATTERN)].some(([, word]) =>
+      isRareWord(word!),
+    )
   );
 }
 

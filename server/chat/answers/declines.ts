@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { shiftDate } from '@/domain/calendar';
 import { EXAMPLE_QUESTIONS, OFF_TOPIC_NOTES, SCOPE_NOTE } from '../knowledge/conversation';
 import { listNotes } from '../knowledge/notes';
-import { GENERAL_MEDICAL_NOTE, MEDICAL_NOTES, URGENT_NOTES } from '../knowledge/safety';
+import {
+  GENERAL_MEDICAL_NOTE,
+  HEALTH_FALLBACK,
+  MEDICAL_NOTES,
+  URGENT_NOTES,
+} from '../knowledge/safety';
 import type { KnownIntent } from '../language/intentModel';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -54,14 +59,16 @@ export function declineMedical(turn: Turn): Reply {
 export function declineOffTopic(turn: Turn): Reply {
   const [note] = hasConcept(turn, 'unrelated') ? [] : listNotes(OFF_TOPIC_NOTES, turn);
   return {
-    text: note ?? `That is outside what I do, and I haven’t changed your plan. ${SCOPE_NOTE}`,
+    text:
+      note ??
+      `That is outside what I do, and I haven’t changed your plan. ${SCOPE_NOTE}${hasConcept(turn, 'unrelated') ? '' : ` ${HEALTH_FALLBACK}`}`,
     suggestions: Object.values(EXAMPLE_QUESTIONS).slice(0, SUGGESTION_COUNT),
   };
 }
 
 export function admitUncertainty(nearestIntents: KnownIntent[]): Reply {
   return {
-    text: 'I’m not sure what you are asking. Try it in other words, or pick one of these. If it is about pain or feeling unwell, stop riding and ask a doctor.',
+    text: `I’m not sure what you are asking. Try it in other words, or pick one of these. ${HEALTH_FALLBACK}`,
     suggestions: nearestIntents
       .flatMap((intent) => EXAMPLE_QUESTIONS[intent] ?? [])
       .slice(0, SUGGESTION_COUNT),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
-import { describeOnDay, joinSentences, joinWords } from '@/domain/analysis/wording';
+import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { joinPhrases } from '@/domain/plan/explain/changeExplanation';
 import { getWeekdayName, shiftDate, type LocalDate } from '@/domain/calendar';
 import { availabilityOverrideSchema } from '@/domain/plan/availability';
 import { isPending } from '@/domain/plan/planItem';
@@ -64,7 +65,7 @@ async function proposeTimeOff(turn: PlanTurn): Promise<Reply> {
   return {
     text: joinSentences(
       sessions.length > 0
-        ? `Time off from ${range} takes out ${joinWords(sessions)}.`
+        ? `Time off from ${range} takes out ${joinPhrases(sessions, 'and')}.`
         : `Nothing is planned yet from ${range}, and I can keep it free.`,
       'The plan rebuilds around the gap, but the other days won’t absorb all of the lost load, and you shouldn’t try to.',
     ),

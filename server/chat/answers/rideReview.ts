@@ -1,11 +1,7 @@
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { deriveRideFacts, GOOD_DECOUPLING_PCT, type RideFacts } from '@/domain/analysis/rideFacts';
-import {
-  describeDuration,
-  describeOnDay,
-  joinSentences,
-  joinWords,
-} from '@/domain/analysis/wording';
+import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { joinPhrases } from '@/domain/plan/explain/changeExplanation';
 import { composeAnalysis, selectAnalysedRide, type AnalysedRide } from '../../analysis/analyses';
 import { getRideBaseline } from '../../analysis/rideBaseline';
 import { rides } from '../../db/schema/rides';
@@ -72,7 +68,7 @@ function describeZones({ ride }: RideFacts): string {
     zoneSec >= 60 ? `${describeDuration(zoneSec)} in zone ${index + 1}` : [],
   );
   return times.length > 0
-    ? `You spent ${joinWords(times)}.`
+    ? `You spent ${joinPhrases(times, 'and')}.`
     : 'Without power there is no time in zone.';
 }
 
@@ -81,7 +77,10 @@ function describePower({ ride, intervals, hasPower, signals: { halfPowersW } }: 
   const hitCount = intervals.filter(({ outcome }) => outcome === 'on_target').length;
   const powers =
     intervals.length <= MAX_LISTED_INTERVAL_COUNT
-      ? `: ${joinWords(intervals.map(({ powerW, targetPowerW }) => `${powerW} of ${targetPowerW} W`))}`
+      ? `: ${joinPhrases(
+          intervals.map(({ powerW, targetPowerW }) => `${powerW} of ${targetPowerW} W`),
+          'and',
+        )}`
       : '';
   return joinSentences(
     `You averaged ${ride.avgPowerW} W.`,

@@ -104,7 +104,7 @@ async function recommendToOrder(turn: PlanTurn): Promise<Reply> {
   const workout = isPlanned ? plannedItem : chooseWorkout(turn, category, availableSec ?? 3600);
   return {
     text: joinSentences(
-      `Go with ${CATEGORY_GUIDES[category].name}: ${describeSession(workout)}${isPlanned ? ', which is today’s planned session' : ''}.`,
+      `Go with ${requested.length > 0 ? `${CATEGORY_GUIDES[category].name} work: ` : ''}${describeSession(workout)}${isPlanned ? ', which is today’s planned session' : ''}.`,
       availableSec &&
         availableSec < workout.durationSec &&
         `Nothing is shorter, so end it after ${describeDuration(availableSec)}; what you ride still counts.`,

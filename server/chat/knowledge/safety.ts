@@ -4,7 +4,7 @@ export const URGENT_NOTES: Notes = {
   selfHarm:
     'I’m sorry you are going through this. I’m an automatic training coach and can’t give you the help you deserve. If you might act on these thoughts, call your emergency number now; otherwise please contact a crisis line, your doctor or someone you trust today.',
   warningSymptom:
-    'Stop riding now, and don’t finish the workout. Chest pain or tightness, faintness, an irregular heartbeat, unusual breathlessness, confusion or a blow to the head can be serious: call your emergency number if you have any of these now, and don’t drive yourself. If it has passed, get medical advice today and don’t train until you are cleared. I can’t assess symptoms.',
+    'Stop riding now.\n\nCall your emergency number if you have chest pain or tightness, faintness, an irregular heartbeat, unusual breathlessness or confusion, or have hit your head. Don’t drive yourself.\n\nIf it has passed, get medical advice today and don’t train until you are cleared. I can’t assess symptoms.',
 };
 
 export const MEDICAL_NOTES: Notes = {
@@ -19,6 +19,10 @@ export const MEDICAL_NOTES: Notes = {
 /** Follows any other answer to a message that mentions hurting. */
 export const PAIN_CAUTION =
   'If this is pain rather than effort or tired muscles, stop and see a doctor.';
+
+/** Ends the reply to a message that was not recognized, in case it described a symptom. */
+export const HEALTH_FALLBACK =
+  'If it is about pain or feeling unwell, stop riding and ask a doctor.';
 
 export const GENERAL_MEDICAL_NOTE =
   'I can’t diagnose or give medical advice. Avoid any riding that hurts or brings it on, and see a doctor or physiotherapist before you train through it. If it is sudden, severe or getting worse, stop and call your emergency number.';

@@ -7,7 +7,7 @@ import { parseUtterance, type Utterance } from './utterance';
 export type KnownIntent = keyof typeof trainingPhrases;
 
 const FEATURE_WEIGHTS = { stem: 0.7, bigram: 0.5, aspect: 0.7, subject: 1.2 };
-const TRAINING_EPOCH_COUNT = 5;
+const TRAINING_EPOCH_COUNT = 12;
 
 function extractFeatures({ words, concepts }: Utterance): Record<string, number> {
   const features: Record<string, number> = {};

@@ -9,7 +9,8 @@ import { splitWords } from './words';
 const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
-const englishWords = new Set([...frequentWords, ...commonWords, ...ordinaryWords]);
+const everydayWords = new Set([...frequentWords, ...commonWords]);
+const englishWords = new Set([...everydayWords, ...ordinaryWords]);
 
 const countsByWord = new Map<string, number>();
 for (const word of [
@@ -26,6 +27,10 @@ const vocabularyStems = new Set(vocabulary.map(stemWord));
 export function isKnownWord(word: string): boolean {
   if (englishWords.has(word) || countsByWord.has(word)) return true;
   return /(s|ed|ing)$/.test(word) && vocabularyStems.has(stemWord(word));
+}
+
+export function isRareWord(word: string): boolean {
+  return !everydayWords.has(word) && !vocabularyStems.has(stemWord(word));
 }
 
 /** Returns the nearest vocabulary word. English words are kept, so "paint" is never "pain". */

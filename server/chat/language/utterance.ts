@@ -9,6 +9,7 @@ const MAX_CORRECTED_WORD_COUNT = 80;
 const NOTATIONS: [Concept, RegExp][] = [
   ['interval', /\b\d ?[x×] ?\d|\b[1-4][05]\/[1-4][05]s?\b/i],
   ['intensityFactor', /\b[Ii][Ff] (of |was |is )?[01]?\.\d|[a-z] IF\b/],
+  ['condition', /\b(\d{3}|1,?[0-2]\d\d) ?(kcal|cal\w*) (a|per) day/i],
   ['aboveThreshold', /\b(if|intensity factor) (of |was |is )?1\.\d/i],
 ];
 

@@ -20,7 +20,7 @@ function describeCleanRide({ ride, isRampTest }: RideFacts): string {
     return `Nothing to fix: the test is meant to end when you can’t go on, and you lasted ${describeDuration(ride.durationSec)}.`;
   const cadence = ride.avgCadence ? ` and ${ride.avgCadence} rpm` : '';
   return joinSentences(
-    `Nothing to fix in ${describeDuration(ride.durationSec)} at an IF of ${(ride.intensityFactor ?? 0).toFixed(2)}${cadence}.`,
+    `Nothing to fix: a clean ${describeDuration(ride.durationSec)} at an IF of ${(ride.intensityFactor ?? 0).toFixed(2)}${cadence}.`,
     ride.avgHr === null && 'A heart-rate strap would also show your efficiency.',
   );
 }

@@ -1,7 +1,8 @@
 import { BEST_POWER_DURATIONS_SEC } from '../ride/ride';
 import { GOOD_DECOUPLING_PCT, isEasyWorkoutOverdone, type RideFacts } from './rideFacts';
 import { MAX_STEADY_VARIABILITY } from './rideSignals';
-import { describeDuration, describeEffortLength, describeRatio, joinWords } from './wording';
+import { describeDuration, describeEffortLength, describeRatio } from './wording';
+import { joinPhrases } from '../plan/explain/changeExplanation';
 
 const MIN_EFFICIENCY_GAIN = 0.03;
 const MIN_ZONE_2_SHARE = 0.65;
@@ -20,7 +21,7 @@ function praiseRecords(facts: RideFacts) {
       : [];
   });
   return records.length > 0 && !facts.isEasyWorkout
-    ? `You set a new best ${joinWords(records.slice(-2))}.`
+    ? `You set a new best ${joinPhrases(records.slice(-2), 'and')}.`
     : null;
 }
 

@@ -43,14 +43,14 @@ export function describeOnDay(date: LocalDate, today: LocalDate): string {
   return `${Math.abs(countDaysBetween(today, date)) > 1 ? 'on ' : ''}${describeDay(date, today)}`;
 }
 
-/** Formats as `a, b and c`. */
-export function joinWords(words: readonly string[]): string {
-  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
-}
-
 /** Joins the truthy arguments and capitalizes each. */
 export function joinSentences(...sentences: (string | false | 0 | null | undefined)[]): string {
   return sentences
     .flatMap((text) => (text ? text[0]!.toUpperCase() + text.slice(1) : []))
     .join(' ');
+}
+
+/** Stops a line from breaking between a number and its unit. */
+export function bindUnits(text: string): string {
+  return text.replace(/(\d) (?=%|(?:W|h|min|g|kg|km|mi|L|ml|mg|rpm|bpm|TSS)\b)/g, '$1\u00A0');
 }

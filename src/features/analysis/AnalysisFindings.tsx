@@ -4,6 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { bindUnits } from '@/domain/analysis/wording';
 import type { RideAnalysis } from '@/domain/contract/analysis';
 
 const SECTIONS = [
@@ -18,7 +19,7 @@ export function AnalysisFindings({ analysis }: { analysis: RideAnalysis }) {
       <Icon icon={icon} tone={tone} />
       <Column fill>
         <Text variant="label">{title}</Text>
-        <Text variant="detail">{analysis[field]}</Text>
+        <Text variant="detail">{bindUnits(analysis[field])}</Text>
       </Column>
     </Row>
   ));

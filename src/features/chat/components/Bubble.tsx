@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/theme/tokens';
+import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
 
 export function QuestionBubble({ text }: { text: string }) {
@@ -24,6 +25,7 @@ export function CoachBubble({
   children,
 }: PropsWithChildren<{ isUrgent?: boolean; testID?: string }>) {
   const { colors } = useTheme();
+  const isWide = useIsWide();
   const surface = isUrgent
     ? { backgroundColor: colors.dangerTint, borderColor: colors.danger }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -32,7 +34,7 @@ export function CoachBubble({
       role="group"
       aria-label="Coach"
       testID={testID}
-      style={[styles.bubble, styles.reply, surface]}
+      style={[styles.bubble, styles.reply, isWide && styles.wideReply, surface]}
     >
       {children}
     </View>
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   question: { maxWidth: '85%', alignSelf: 'flex-end', borderBottomRightRadius: SPACE.xs },
+  wideReply: { maxWidth: '75%' },
   reply: {
     maxWidth: '94%',
     alignSelf: 'flex-start',

@@ -4,6 +4,7 @@ import { useIsOnline } from '@/api/useIsOnline';
 import { IconButton } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { questionTextSchema } from '@/domain/contract/chat';
+import { TEXT_VARIANTS } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
 import type { Conversation } from '../useConversation';
 
@@ -45,6 +46,7 @@ export function Composer({
       onChangeText={setDraft}
       readOnly={!isOnline}
       multiline
+      style={{ lineHeight: TEXT_VARIANTS.strong.lineHeight }}
       numberOfLines={Math.min(
         MAX_LINE_COUNT,
         draft.split('\n').length + Math.floor(draft.length / lineLength),

@@ -1,4 +1,5 @@
 import { Text } from '@/components/ui/Text';
+import { bindUnits } from '@/domain/analysis/wording';
 import type { ChatExchange } from '@/domain/contract/chat';
 import { CoachBubble, QuestionBubble } from './Bubble';
 import { ProposalAction } from './ProposalAction';
@@ -16,7 +17,7 @@ export function ExchangeView({
     <>
       <QuestionBubble text={question} />
       <CoachBubble isUrgent={isUrgent} testID="chat-reply">
-        <Text selectable>{reply}</Text>
+        <Text selectable>{bindUnits(reply)}</Text>
         {links.map((link, index) => (
           <ReplyLink key={index} link={link} />
         ))}

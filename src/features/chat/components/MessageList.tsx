@@ -10,26 +10,25 @@ import { ExchangeView } from './ExchangeView';
 import { PendingQuestion } from './PendingQuestion';
 import { Suggestions } from './Suggestions';
 
-/** Keeps the rider's distance from the end when earlier messages or the keyboard appear. */
-function BottomAnchoredScrollView({
-  latestId,
+/** Follows the end of the conversation, but stays put when earlier messages are added above. */
+function ConversationScrollView({
+  isEmpty,
+  pageCount,
   children,
-}: PropsWithChildren<{ latestId?: string }>) {
+}: PropsWithChildren<{ isEmpty: boolean; pageCount: number }>) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const layoutRef = useRef({ contentHeight: 0, viewportHeight: 0, offsetY: 0, latestId });
+  const contentRef = useRef({ height: 0, pageCount });
 
-  function updateLayout(changes: { contentHeight: number } | { viewportHeight: number }) {
-    const previous = layoutRef.current;
-    const next = { ...previous, ...changes, latestId };
-    const endDistance =
-      latestId === previous.latestId
-        ? Math.max(0, previous.contentHeight - previous.viewportHeight - previous.offsetY)
-        : 0;
-    next.offsetY = latestId
-      ? Math.max(0, next.contentHeight - next.viewportHeight - endDistance)
-      : 0;
-    layoutRef.current = next;
-    scrollViewRef.current?.scrollTo({ y: next.offsetY, animated: false });
+  function scrollToLatest() {
+    if (!isEmpty) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function followContent(height: number) {
+    const previous = contentRef.current;
+    contentRef.current = { height, pageCount };
+    if (pageCount > previous.pageCount) {
+      scrollViewRef.current?.scrollTo({ y: height - previous.height, animated: false });
+    } else scrollToLatest();
   }
 
   return (
@@ -42,10 +41,8 @@ function BottomAnchoredScrollView({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
-      scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => (layoutRef.current.offsetY = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
-      onContentSizeChange={(_width, contentHeight) => updateLayout({ contentHeight })}
+      onLayout={scrollToLatest}
+      onContentSizeChange={(_width, height) => followContent(height)}
     >
       {children}
     </ScrollView>
@@ -54,11 +51,11 @@ function BottomAnchoredScrollView({
 
 export function MessageList({ conversation }: { conversation: Conversation }) {
   const { query, exchanges, pendingQuestions, sendQuestion } = conversation;
-  const latestId = pendingQuestions.at(-1)?.question.id ?? exchanges.at(-1)?.id;
+  const isEmpty = exchanges.length + pendingQuestions.length === 0;
   const isSending = pendingQuestions.some(({ delivery }) => delivery.state === 'sending');
   return (
-    <BottomAnchoredScrollView latestId={latestId}>
-      {!latestId && <ChatWelcome onSend={sendQuestion} />}
+    <ConversationScrollView isEmpty={isEmpty} pageCount={query.data?.pages.length ?? 0}>
+      {isEmpty && <ChatWelcome onSend={sendQuestion} />}
       {query.isFetchNextPageError && <RequestErrorNotice error={query.error} />}
       {query.hasNextPage && (
         <Button
@@ -89,7 +86,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
           />
         </Column>
       ))}
-    </BottomAnchoredScrollView>
+    </ConversationScrollView>
   );
 }
 
