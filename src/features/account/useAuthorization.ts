@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { parse as parseUrl } from 'expo-linking';
-import { useUnstableGlobalHref } from 'expo-router';
+import { useRoutePath } from 'expo-router';
 import { describeRequestError } from '@/api/requestError';
 import { showExplanation } from '@/components/ui/dialog';
 import { authEndpoints } from '@/domain/contract/auth';
@@ -15,7 +15,7 @@ export function showAuthorizationFailure(message: string) {
 /** A mutation that takes the rider through a provider's consent page and back to this screen. */
 export function useAuthorization(requestAuthorizationUrl: RequestAuthorizationUrl) {
   const services = useServices();
-  const returnPath = useUnstableGlobalHref();
+  const returnPath = useRoutePath() ?? '/';
   return useMutation({
     mutationFn: async () => {
       const redirectUrl = await openConsentPage(requestAuthorizationUrl, returnPath);
