@@ -45,7 +45,7 @@ export function createApiRouter(context: ServerContext, features: ServerFeature[
     createBodyBudget(getUserId),
   ];
 
-  const router = Router();
+  const router = Router({ strict: true });
   router.use(compression(), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -1,4 +1,4 @@
-import { and, between, eq, gt } from 'drizzle-orm';
+import { and, between, eq, gt, isNull, sql } from 'drizzle-orm';
 import { MS_PER_DAY } from '@/domain/calendar';
 import { MAX_RIDE_DURATION_SEC, type RideHeader } from '@/domain/ride/ride';
 import type { ServerContext } from '../context';
@@ -8,6 +8,8 @@ import { selectListItems } from './rideQueries';
 /** The schema allows pauses whose total is beyond the range of a date. */
 const MAX_PAUSED_MS = MS_PER_DAY;
 const MAX_ELAPSED_MS = MAX_RIDE_DURATION_SEC * 1000 + MAX_PAUSED_MS;
+
+const MAX_MANUAL_DURATION_RATIO = 1.5;
 
 interface RecordedPeriod {
   startedAt: string;
@@ -56,4 +58,32 @@ export async function findDuplicates(context: ServerContext, userId: string, hea
       .filter((ride) => isRedundant(ride, newRide))
       .map(({ id }) => id),
   };
+}
+
+/**
+ * Returns the id of the manual entry that stood in for an imported file: the one on the same date
+ * with the nearest duration, if that is within `MAX_MANUAL_DURATION_RATIO` of the file's.
+ */
+export async function findMatchingManualEntry(
+  { db }: ServerContext,
+  userId: string,
+  { source, localDate, durationSec }: RideHeader,
+): Promise<string | undefined> {
+  if (source !== 'imported') return undefined;
+  const minDurationSec = Math.ceil(durationSec / MAX_MANUAL_DURATION_RATIO);
+  const maxDurationSec = Math.floor(durationSec * MAX_MANUAL_DURATION_RATIO);
+  const [entry] = await db
+    .select({ id: rides.id })
+    .from(rides)
+    .where(
+      and(
+        eq(rides.userId, userId),
+        eq(rides.localDate, localDate),
+        isNull(rides.endedAt),
+        between(rides.durationSec, minDurationSec, maxDurationSec),
+      ),
+    )
+    .orderBy(sql`abs(${rides.durationSec} - ${durationSec})`)
+    .limit(1);
+  return entry?.id;
 }

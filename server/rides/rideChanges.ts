@@ -15,7 +15,7 @@ import { rides, rideSamples } from '../db/schema/rides';
 import type { Rider } from '../db/schema/users';
 import { runWithRiderLock } from '../db/transaction';
 import { HttpError } from '../http/httpError';
-import { calculateEndedAt, findDuplicates } from './duplicates';
+import { calculateEndedAt, findDuplicates, findMatchingManualEntry } from './duplicates';
 import { getRideWithSamples, matchRide, selectListItems } from './rideQueries';
 
 /** A head unit that has lost its clock dates rides from the FIT epoch, 1989-12-31. */
@@ -70,14 +70,21 @@ export function saveRide(
     const [savedRide] = await selectListItems(transaction).where(matchRide(rider.id, header.id));
     if (savedRide) return { outcome: 'already_saved', ride: savedRide };
 
+    let manualEntryId: string | undefined;
     if (samples.powerW.length > 0) {
       const { original, supersededIds } = await findDuplicates(transaction, rider.id, header);
       if (original) return { outcome: 'duplicate', ride: original };
-      for (const id of supersededIds) await transaction.db.delete(rides).where(eq(rides.id, id));
+      if (supersededIds.length === 0) {
+        manualEntryId = await findMatchingManualEntry(transaction, rider.id, header);
+      }
+      for (const id of manualEntryId ? [manualEntryId] : supersededIds) {
+        await transaction.db.delete(rides).where(eq(rides.id, id));
+      }
     }
     await insertRides(transaction, rider.id, [{ summary, samples }]);
     return {
       outcome: 'created',
+      replacedManualEntryId: manualEntryId,
       ride: { ...summary, uploadState: 'none', externalActivityId: null },
     };
   });

@@ -136,6 +136,27 @@ describe('duplicate detection', () => {
     expect(outcome).toBe(expectedRides === 'first' ? 'duplicate' : 'created');
     expect((await listRideIds()).sort()).toEqual(expectedIds.sort());
   });
+
+  it('replaces only the manual entry of the same date and nearest duration with a file', async () => {
+    const enterRide = async (localDate, minutes) =>
+      (await postRide({ isManual: true, localDate, durationSec: minutes * 60 })).ride.id;
+    const expectedId = await enterRide('2027-01-05', 30);
+    await enterRide('2027-01-05', 45);
+    await enterRide('2027-01-04', 33);
+
+    expect(await postRide(describeRide('app', '07:00', 30))).not.toHaveProperty(
+      'replacedManualEntryId',
+    );
+    expect(await postRide(describeRide('imported', '08:00', 15))).not.toHaveProperty(
+      'replacedManualEntryId',
+    );
+    expect(await postRide(describeRide('imported', '09:00', 33))).toHaveProperty(
+      'replacedManualEntryId',
+      expectedId,
+    );
+    expect(await listRideIds()).toHaveLength(5);
+    expect(await listRideIds()).not.toContain(expectedId);
+  });
 });
 
 describe('GET /rides', () => {

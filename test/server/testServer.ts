@@ -8,6 +8,7 @@ import { signInTestRider, type RiderOptions } from './testRider';
 
 /** A Wednesday. */
 const DEFAULT_TIME = '2027-01-06T12:00:00Z';
+const IS_APP_JOB = `name not like '%pgboss%'`;
 const ERROR_LOG_PREFIX = '{"level":50';
 
 export function waitUntilPassing<T>(assertion: () => T | Promise<T>): Promise<T> {
@@ -59,20 +60,23 @@ export function useTestServer({
     return (await server.getContext().pgClient.query(text, values)).rows;
   }
 
-  /** Returns every row of the app's tables and of the job queue, as `table: JSON`. */
+  /** Returns every row of the app's tables, and every job that has data, as `table: JSON`. */
   async function dumpRows(): Promise<string[]> {
     const tables = await queryRows(`select tablename from pg_tables where schemaname = 'public'`);
-    const selects = [...tables.map(({ tablename }) => tablename), 'pgboss.job'].map(
-      (name) => `select '${name}: ' || row_to_json(row) as line from ${name} row`,
-    );
-    return (await queryRows(selects.join(' union all '))).map(({ line }) => line);
+    const selects = [
+      `select 'job: ' || data::text as line from pgboss.job where data <> '{}' and ${IS_APP_JOB}`,
+      ...tables.map(
+        ({ tablename: name }) => `select '${name}: ' || to_json(${name})::text from ${name}`,
+      ),
+    ];
+    return (await queryRows(selects.join(' union all '))).map(({ line }) => line).sort();
   }
 
   /** Runs the jobs that exist now, without their delays, and returns how many there were. */
   async function runQueuedJobs(): Promise<number> {
     const jobs = await queryRows(
       `update pgboss.job set start_after = now()
-       where state <= 'active' and name not like '%pgboss%' returning id`,
+       where state <= 'active' and ${IS_APP_JOB} returning id`,
     );
     await waitUntilPassing(async () => {
       const jobIds = jobs.map(({ id }) => id);

@@ -43,6 +43,8 @@ export const rideEndpoints = {
       /** `duplicate`: an imported file covers the same time as `ride`, and was not stored. */
       outcome: z.enum(['created', 'already_saved', 'duplicate']),
       ride: accountRideListItemSchema,
+      /** Set if an imported file replaced a manual entry of the same date and similar duration. */
+      replacedManualEntryId: z.uuid().optional(),
     }),
   },
   /** Newest first. */
