@@ -86,6 +86,20 @@ for (const [faultName, injectFault] of Object.entries(SKIA_FAULTS)) {
   });
 }
 
+test('an error in the chart does not interrupt the ride', async ({ page }) => {
+  await startSimulatedRide(page);
+  await expect(page.getByTestId('main-plot')).toBeVisible();
+  await page.evaluate(() => {
+    SVGPathElement.prototype.setAttribute = () => {
+      delete SVGPathElement.prototype.setAttribute;
+      throw new Error('injected chart fault');
+    };
+  });
+  await advanceSimulation(page, 30);
+  await expect(page.getByTestId('profile-chart')).toHaveText('The chart could not be drawn.');
+  expect(await readClockValue(page, 'elapsed-time-value')).toBeGreaterThanOrEqual(30);
+});
+
 test('the workout chart is inspected by hover and arrow key, also after WebGL is lost', async ({
   page,
 }) => {

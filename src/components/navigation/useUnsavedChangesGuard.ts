@@ -1,6 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { requestConfirmation } from '../ui/dialog';
+import { useLeaveGuard } from './useLeaveGuard';
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -14,8 +13,7 @@ export function confirmDiscard(): Promise<boolean> {
 
 /** Asks before a back button or gesture closes a form that has unsaved changes. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  useLeaveGuard(hasUnsavedChanges, (leaveScreen) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && leaveScreen());
   });
 }

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { showToast } from '@/components/ui/toast';
 import { useDeviceState } from '@/features/devices/useDeviceManager';
 import { ProfileChart } from './chart/ProfileChart';
@@ -14,7 +15,6 @@ import { useRideController, useRideState } from './controller/useRideController'
 import { useCountdownCues } from './countdown/useCountdownCues';
 import { changeIntensity, toggleErg, togglePause } from './input/rideCommands';
 import { useKeyboardShortcuts } from './input/useKeyboardShortcuts';
-import { useLeaveGuard } from './input/useLeaveGuard';
 import { PlayerArrangement } from './layout/PlayerArrangement';
 import { PlayerFrame } from './layout/PlayerFrame';
 import { getPlayerSettings, updatePlayerSettings } from './playerSettingsStore';
@@ -44,7 +44,7 @@ function ActivePlayer() {
   useScreenWakeLock();
   useCountdownCues();
   useRideToasts();
-  useLeaveGuard(confirmEnd);
+  useLeaveGuard(true, confirmEnd);
   useKeyboardShortcuts({
     togglePause: () => togglePause(controller),
     increaseIntensity: () => changeIntensity(controller, 1),

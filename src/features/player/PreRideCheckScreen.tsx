@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { Button } from '@/components/ui/Button';
 import { useNumberInput } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
-import { LoadingView, StatusView } from '@/components/ui/StatusView';
 import { showToast } from '@/components/ui/toast';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { RideProgram } from '@/domain/player/rideProgram';
 import { ftpSchema } from '@/domain/profile';
+import { MissingWorkoutView } from '@/features/library/MissingWorkoutView';
 import { editProfile, useProfileStore } from '@/storage/profileStore';
 import { InterruptedRideBanner } from './controller/InterruptedRideBanner';
 import { useRideController } from './controller/useRideController';
@@ -70,17 +69,7 @@ export function PreRideCheckScreen() {
   if (program) return <PreRideForm program={program} extraEnduranceSec={extraEnduranceSec} />;
   return (
     <Screen title={TITLE} backHref="/">
-      {isLoading ? (
-        <LoadingView label="Loading the workout…" />
-      ) : (
-        <StatusView
-          icon={SearchX}
-          title="Workout not found"
-          message="It is not on this device. Choose another one to ride."
-        >
-          <Button label="Open the Library" onPress={() => router.dismissTo('/')} />
-        </StatusView>
-      )}
+      <MissingWorkoutView isLoading={isLoading} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import type { Sample } from '@/domain/ride/ride';
 import type { ZoneIndex } from '@/domain/workout/zones';
 import { buildBlocksPath, buildZoneShapes } from './blockShapes';
 import type { ChartProfile } from './chartProfile';
@@ -41,7 +40,7 @@ export function buildSegmentShapes(
   const highlightPath = buildHighlightPath(highlightRange, viewport);
   const freeRidePath = buildBlocksPath(blocks.freeRide ?? [], viewport);
   const skippedPath = buildBlocksPath(blocks.skipped ?? [], viewport);
-  const shapes: Shape[] = [
+  return [
     { key: 'highlight', path: highlightPath, color: foreground, opacity: 0.1 },
     { key: 'free-ride', path: freeRidePath, color: muted, opacity: 0.2 },
     { key: 'skipped', path: skippedPath, color: muted, strokeWidth: 1, dashLengths: [2, 3] },
@@ -53,33 +52,27 @@ export function buildSegmentShapes(
       }),
     ),
   ];
-  return shapes.filter(({ path }) => path !== '');
 }
 
-/** Returns the lines of ridden heart rate and power. */
-export function buildTraceShapes(
-  getSample: (timeSec: number) => Sample | undefined,
+export interface RiddenLine {
+  metric: 'hr' | 'powerW';
+  toY: (value: number) => number;
+  color: string;
+  strokeWidth: number;
+}
+
+export function listRiddenLines(
   ftpW: number,
   viewport: Viewport,
   colors: ChartColors,
-): Shape[] {
+): RiddenLine[] {
   // A downsampled line fills the band between its extremes, so it needs less weight.
   const strokeWidth = viewport.toX(4) - viewport.toX(0) < 1 ? 1.1 : 1.75;
-  const heartRatePath = buildTracePath(
-    { getValue: (timeSec) => getSample(timeSec)?.hr ?? null, toY: createHeartRateScale(viewport) },
-    viewport,
-  );
-  const powerPath = buildTracePath(
-    {
-      getValue: (timeSec) => getSample(timeSec)?.powerW ?? null,
-      toY: (powerW) => viewport.toY((powerW * 100) / ftpW),
-    },
-    viewport,
-  );
+  const toPowerY = (powerW: number) => viewport.toY((powerW * 100) / ftpW);
   return [
-    { key: 'heart-rate', path: heartRatePath, color: colors.heartRate, strokeWidth },
-    { key: 'power', path: powerPath, color: colors.foreground, strokeWidth },
-  ].filter(({ path }) => path !== '');
+    { metric: 'hr', toY: createHeartRateScale(viewport), color: colors.heartRate, strokeWidth },
+    { metric: 'powerW', toY: toPowerY, color: colors.foreground, strokeWidth },
+  ];
 }
 
 /** Locates the line that gives the plot its scale: FTP, or a heart rate in a ride without power. */
@@ -100,6 +93,9 @@ export function buildDetailedShapes(
   return [
     ...buildSegmentShapes(profile, viewport, colors),
     { key: 'reference', path, color: colors.muted, strokeWidth: 1, dashLengths: [2, 4] },
-    ...buildTraceShapes((timeSec) => profile.timeline[timeSec], profile.ftpW, viewport, colors),
+    ...listRiddenLines(profile.ftpW, viewport, colors).map(({ metric, toY, ...style }) => {
+      const getValue = (timeSec: number) => profile.timeline[timeSec]?.[metric] ?? null;
+      return { key: metric, path: buildTracePath({ getValue, toY }, viewport), ...style };
+    }),
   ];
 }

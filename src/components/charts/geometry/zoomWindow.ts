@@ -1,9 +1,11 @@
 import type { Sample } from '@/domain/ride/ride';
 import type { Segment } from '@/domain/workout/workout';
 import { findCeilingPct, type ChartProfile } from './chartProfile';
+import type { RiddenLine } from './profileShapes';
 import { clampToRange, type Range } from './scale';
 import type { Size } from './shapes';
-import { createViewport } from './viewport';
+import { buildTracePath } from './trace';
+import { createViewport, type Viewport } from './viewport';
 
 /** The owner of a live plot builds a new profile before `recentSamples` exceeds this length. */
 export const MAX_RECENT_SAMPLE_COUNT = 60;
@@ -44,4 +46,21 @@ export function createCanvasViewport(
   const timeRange: Range = [startSec, startSec + canvasSec];
   const canvasSize = { width: Math.round((width * canvasSec) / windowSec), height };
   return createViewport(timeRange, findCeilingPct(profile, timeRange), canvasSize);
+}
+
+export function getCursorSec({ profile, recentSamples }: LiveProgress): number {
+  return profile.timeline.length + recentSamples.length;
+}
+
+/** Returns the path that continues the profile's line from its last sample to the cursor. */
+export function buildRecentPath(
+  progress: LiveProgress,
+  { metric, toY }: RiddenLine,
+  viewport: Viewport,
+) {
+  const { timeline } = progress.profile;
+  const getValue = (timeSec: number) =>
+    (timeline[timeSec] ?? progress.recentSamples[timeSec - timeline.length])?.[metric] ?? null;
+  const timeRange: Range = [timeline.length - 1, getCursorSec(progress)];
+  return buildTracePath({ getValue, toY }, { ...viewport, timeRange });
 }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import type { Size } from '@/components/charts/geometry/shapes';
 import { calculateZoomDuration } from '@/components/charts/geometry/zoomWindow';
@@ -8,26 +8,25 @@ import { Column } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRideState } from '../controller/useRideController';
 import { usePlayerLayout } from '../layout/playerLayout';
-import { createLiveProgressSelector } from './liveProgress';
+import { useLiveProgressStore } from './useLiveProgressStore';
 
 function LivePlots({ isZoomed, width, height }: Size & { isZoomed: boolean }) {
   const { gap, stripHeight } = usePlayerLayout();
-  const [selectProgress] = useState(createLiveProgressSelector);
-  const progress = useRideState(selectProgress);
+  const store = useLiveProgressStore();
   const segments = useRideState((state) => state.segments);
-  const totalSec = progress.profile.durationSec;
+  const totalSec = useStore(store, ({ profile }) => profile.durationSec);
   const zoomSec = Math.min(calculateZoomDuration(segments, width), totalSec);
   return (
     <Column style={{ gap }}>
       <LivePlot
-        {...progress}
+        store={store}
         isDetailed
         windowSec={isZoomed ? zoomSec : totalSec}
         width={width}
         height={height - gap - stripHeight}
       />
       <LivePlot
-        {...progress}
+        store={store}
         isDetailed={false}
         windowSec={isZoomed ? totalSec : zoomSec}
         width={width}

@@ -1,11 +1,12 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { LiveText } from '@/components/live/liveElements';
 import { MISSING_VALUE } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/palettes';
 import { TEXT_VARIANTS } from '@/theme/tokens';
 import type { RideState } from '../controller/rideController';
-import { useRideState } from '../controller/useRideController';
+import { useRideController, useRideState } from '../controller/useRideController';
 import { fitFontSize, usePlayerLayout } from '../layout/playerLayout';
 
 /** The player cannot scroll, so its text is one line and follows the system size only this far. */
@@ -39,20 +40,29 @@ interface LiveDigitsProps {
   testID: string;
 }
 
-/** One large number. It is the only component that renders when that number changes. */
+export function LiveValue({ selectValue }: { selectValue: ValueSelector }) {
+  const { store } = useRideController();
+  return (
+    <LiveText store={store} selectValue={(state) => String(selectValue(state) ?? MISSING_VALUE)} />
+  );
+}
+
+/** One large number, which shrinks where it would not fit `maxWidth`. */
 export function LiveDigits({ selectValue, maxFontSize, maxWidth, tone, testID }: LiveDigitsProps) {
-  const value = useRideState(selectValue);
-  const text = String(value ?? MISSING_VALUE);
-  const fontSize = fitFontSize(text, maxFontSize, maxWidth);
+  const fittedFontSize = useRideState((state) => {
+    const value = selectValue(state);
+    return value === null ? null : fitFontSize(String(value), maxFontSize, maxWidth);
+  });
+  const fontSize = fittedFontSize ?? maxFontSize;
   return (
     <Text
       testID={testID}
       variant="metric"
-      tone={value === null ? 'secondary' : tone}
+      tone={fittedFontSize === null ? 'secondary' : tone}
       allowFontScaling={false}
       style={[styles.digits, { fontSize, lineHeight: Math.round(maxFontSize * 1.08) }]}
     >
-      {text}
+      <LiveValue selectValue={selectValue} />
     </Text>
   );
 }

@@ -1,31 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { useRideState } from '../controller/useRideController';
+import type { RideState } from '../controller/rideController';
 import { usePlayerLayout } from '../layout/playerLayout';
 import { MetricLabel } from './MetricLabel';
-import { LiveDigits, PlayerText } from './PlayerText';
+import { LiveDigits, LiveValue, PlayerText } from './PlayerText';
 import { PowerGauge } from './PowerGauge';
 
 const TARGET_SIZE_RATIO = 0.56;
 /** Both unit symbols, and the least space between the two numbers. */
 const RESERVED_WIDTH = 52;
 
-function SegmentAverage() {
-  const averageW = useRideState((state) => state.segmentAvgPowerW);
-  const isFreeRide = useRideState(({ mode }) => mode === 'free_ride');
-  return (
-    averageW !== null && (
-      <PlayerText
-        variant="caption"
-
-        isTabular
-        style={styles.average}
-      >
-        {`${isFreeRide ? 'Average' : 'Segment avg'} ${averageW} W`}
-      </PlayerText>
-    )
-  );
+function describeAverage({ mode, segmentAvgPowerW }: RideState): string {
+  if (segmentAvgPowerW === null) return '';
+  return `${mode === 'free_ride' ? 'Average' : 'Segment avg'} ${segmentAvgPowerW} W`;
 }
 
 export function PowerCard() {
@@ -36,7 +24,9 @@ export function PowerCard() {
     <Card style={[styles.card, cardPadding, isLandscape && styles.growing]}>
       <Row>
         <MetricLabel label="Power · 3 s" metric="powerW" />
-        <SegmentAverage />
+        <PlayerText variant="caption" align="right" isTabular style={styles.average}>
+          <LiveValue selectValue={describeAverage} />
+        </PlayerText>
       </Row>
       <Row align="flex-end" justify="space-between">
         <Row align="baseline" gap="xs">
@@ -70,5 +60,5 @@ export function PowerCard() {
 const styles = StyleSheet.create({
   card: { gap: 0, justifyContent: 'space-evenly' },
   growing: { flexGrow: 1.5 },
-  average: { position: 'absolute', right: 0 },
+  average: { flex: 1 },
 });

@@ -1,15 +1,25 @@
 import { StyleSheet, View } from 'react-native';
+import { LiveTranslation } from '@/components/live/liveElements';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import { useRideState } from '../controller/useRideController';
+import { useRideController, useRideState } from '../controller/useRideController';
 import { usePlayerLayout } from '../layout/playerLayout';
 import { BAND_WIDTH_PCT, calculateNeedlePct, classifyNeedle } from '../powerGauge';
 
 const NEEDLE_WIDTH = 6;
 
 function Needle({ color }: { color: string }) {
-  const needlePct = useRideState(calculateNeedlePct);
-  return <View style={[styles.needle, { backgroundColor: color, left: `${needlePct ?? 0}%` }]} />;
+  const { store } = useRideController();
+  const { metricsWidth, cardPadding } = usePlayerLayout();
+  const trackWidth = metricsWidth - 2 * (cardPadding.paddingHorizontal + StyleSheet.hairlineWidth);
+  return (
+    <LiveTranslation
+      store={store}
+      selectValue={(state) => ((calculateNeedlePct(state) ?? 0) * trackWidth) / 100}
+    >
+      <View style={[styles.needle, { backgroundColor: color }]} />
+    </LiveTranslation>
+  );
 }
 
 export function PowerGauge() {

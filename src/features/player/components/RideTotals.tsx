@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { showExplanation } from '@/components/ui/dialog';
-import { MISSING_VALUE } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
 import { GLOSSARY } from '@/components/ui/glossary';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,13 +7,14 @@ import { formatDistance } from '@/domain/units';
 import { useProfileStore } from '@/storage/profileStore';
 import { MIN_HEIGHT } from '@/theme/tokens';
 import { useRideState } from '../controller/useRideController';
-import { PlayerText, type ValueSelector } from './PlayerText';
+import { LiveValue, PlayerText, type ValueSelector } from './PlayerText';
 
 function Total({ unit, selectValue }: { unit: string; selectValue: ValueSelector }) {
-  const value = useRideState(selectValue);
   return (
     <Row fill align="baseline" justify="center" gap="xs">
-      <PlayerText variant="smallMetric">{value ?? MISSING_VALUE}</PlayerText>
+      <PlayerText variant="smallMetric">
+        <LiveValue selectValue={selectValue} />
+      </PlayerText>
       <PlayerText variant="detail">{unit}</PlayerText>
     </Row>
   );

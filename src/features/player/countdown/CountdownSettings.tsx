@@ -11,7 +11,7 @@ export function CountdownSwitches() {
       <SwitchRow
         icon={Volume2}
         title="Countdown sound"
-        detail="Beeps over your music before each step."
+        detail="Beeps before each step, over your music."
         value={isSoundEnabled}
         onChange={(value) => updatePlayerSettings({ isSoundEnabled: value })}
       />

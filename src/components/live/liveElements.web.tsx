@@ -1,0 +1,76 @@
+// A React update walks the tree from its root, which costs more than all other script of a ride
+// second. These elements write to the DOM from a transient store subscription instead.
+import { useLayoutEffect, useRef, type CSSProperties } from 'react';
+import { SvgSurface } from '../charts/surface/SvgSurface';
+import type { LiveLineProps, LiveProps, LiveTranslationProps } from './liveElements';
+
+const COVER_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'grid',
+  alignContent: 'start',
+};
+
+function useLiveElement<State, Value>(
+  { store, selectValue }: LiveProps<State, Value>,
+  applyValue: (element: HTMLElement, value: Value) => void,
+) {
+  const elementRef = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    let appliedValue: Value;
+    function updateElement(state: State) {
+      const value = selectValue(state);
+      if (value !== appliedValue) applyValue(elementRef.current!, value);
+      appliedValue = value;
+    }
+    updateElement(store.getState());
+    return store.subscribe(updateElement);
+  }, [store, selectValue, applyValue]);
+  return elementRef;
+}
+
+function applyText(element: HTMLElement, text: string) {
+  // Unlike `textContent`, this keeps the text node and its layout object.
+  (element.firstChild ?? element.appendChild(new Text())).nodeValue = text;
+}
+
+function applyTranslation(element: HTMLElement, translateX: number) {
+  element.style.transform = `translateX(${translateX}px)`;
+}
+
+function applyPath(element: HTMLElement, path: string) {
+  element.querySelector('path')!.setAttribute('d', path);
+}
+
+export function LiveText<State>(props: LiveProps<State, string>) {
+  const elementRef = useLiveElement(props, applyText);
+  return <span ref={elementRef} />;
+}
+
+export function LiveTranslation<State>({ children, ...props }: LiveTranslationProps<State>) {
+  const elementRef = useLiveElement(props, applyTranslation);
+  return (
+    <div ref={elementRef} style={COVER_STYLE}>
+      {children}
+    </div>
+  );
+}
+
+export function LiveLine<State>({
+  color,
+  strokeWidth,
+  width,
+  height,
+  ...props
+}: LiveLineProps<State>) {
+  const elementRef = useLiveElement(props, applyPath);
+  return (
+    <div ref={elementRef} style={COVER_STYLE}>
+      <SvgSurface
+        shapes={[{ key: 'line', path: '', color, strokeWidth }]}
+        width={width}
+        height={height}
+      />
+    </div>
+  );
+}
