@@ -21,6 +21,7 @@ import { useRideImport } from './useRideImport';
 
 const OUTCOME_ICONS = {
   added: { icon: CircleCheck, tone: 'success' },
+  replaced: { icon: CircleCheck, tone: 'success' },
   duplicate: { icon: Copy, tone: 'secondary' },
   refused: { icon: CircleAlert, tone: 'danger' },
   retryable: { icon: CloudOff, tone: 'warning' },
@@ -30,9 +31,11 @@ function describeResult(result: ImportResult, today: LocalDate): string {
   if ('message' in result) return result.message;
   const { ride, outcome } = result;
   const dateText = formatDayLabel(ride.localDate, today);
-  return outcome === 'added'
-    ? `Added · ${dateText} · ${formatRideLoad({ ...ride, tss: ride.tss ?? 0 })}`
-    : `Already in your account as “${ride.workoutName}” on ${dateText}`;
+  if (outcome === 'duplicate') {
+    return `Already in your account as “${ride.workoutName}” on ${dateText}`;
+  }
+  const actionText = outcome === 'added' ? 'Added' : 'Replaced the ride you entered by hand';
+  return `${actionText} · ${dateText} · ${formatRideLoad({ ...ride, tss: ride.tss ?? 0 })}`;
 }
 
 function ResultRow({ result }: { result: ImportResult }) {

@@ -7,7 +7,7 @@ import { convertToColumns } from '@/domain/ride/sampleColumns';
 import type { PickedFile } from '@/services/files/pickFiles';
 
 export type ImportResult = { file: PickedFile } & (
-  | { outcome: 'added' | 'duplicate'; ride: AccountRideListItem }
+  | { outcome: 'added' | 'replaced' | 'duplicate'; ride: AccountRideListItem }
   | { outcome: 'refused' | 'retryable'; message: string }
 );
 
@@ -40,9 +40,10 @@ async function importRideFile(
   });
   const rideFile = await parseRideFile(await file.readBytes());
   const { header, samples } = createImportedRide(rideFile, { id: generateId(), ftpW, timeZone });
-  const { outcome, ride } = await callEndpoint(rideEndpoints.saveRide, {
+  const { outcome, ride, replacedManualEntryId } = await callEndpoint(rideEndpoints.saveRide, {
     body: { header, samples: convertToColumns(samples) },
   });
+  if (replacedManualEntryId) return { file, outcome: 'replaced', ride };
   return { file, outcome: outcome === 'created' ? 'added' : 'duplicate', ride };
 }
 

@@ -42,7 +42,9 @@ export function useRideImport() {
       setProgress({ results: [...allResults], fileCount: totalCount });
     });
     await queryClient.invalidateQueries();
-    const addedCount = allResults.filter(({ outcome }) => outcome === 'added').length;
+    const addedCount = allResults.filter(({ outcome }) =>
+      ['added', 'replaced'].includes(outcome),
+    ).length;
     showToast(
       `Added ${addedCount} of ${formatCount(totalCount, 'ride')}`,
       addedCount < totalCount ? 'warning' : 'info',
