@@ -2,11 +2,13 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { MS_PER_DAY } from '@/domain/calendar';
 import type { Endpoint } from '@/domain/contract/endpoint';
+import { matchConnection } from '../connections/connections';
 import { getTimestamp, type ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { connections } from '../db/schema/connections';
 import { sessions } from '../db/schema/sessions';
 import { users, type Rider } from '../db/schema/users';
-import { matchSubscribers } from '../entitlement/entitlements';
+import { matchSubscribersAt } from '../entitlement/entitlements';
 import { HttpError } from '../http/httpError';
 import { generateToken, hashToken } from '../secrets';
 
@@ -29,23 +31,26 @@ export async function createSessionToken(context: ServerContext, userId: string)
   return token;
 }
 
-async function findSession(context: ServerContext, tokenHash: string) {
-  const [session] = await context.db
+const getSessionQuery = definePreparedQuery((db) => {
+  const [tokenHash, now] = [sql.placeholder('tokenHash'), sql.placeholder('now')];
+  return db
     .select({
       rider: users,
-      tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
       isConnected: sql<boolean>`${connections.userId} is not null`,
-      isSubscriber: sql<boolean>`${matchSubscribers(context)}`,
+      isSubscriber: sql<boolean>`${matchSubscribersAt(now)}`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
-      connections,
-      and(eq(connections.userId, users.id), eq(connections.provider, context.rideService.id)),
-    )
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, getTimestamp(context))));
-  return session;
+    .leftJoin(connections, matchConnection(users.id, sql.placeholder('providerId')))
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)))
+    .prepare('find_session');
+});
+
+async function findSession(context: ServerContext, tokenHash: string) {
+  const values = { tokenHash, now: getTimestamp(context), providerId: context.rideService.id };
+  const [session] = await getSessionQuery(context.db).execute(values);
+  return session && { ...session, tokenHash };
 }
 
 /** Returns the session of the bearer token in `headers`, or throws the 401 or 403 for `access`. */

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { ProviderId } from '@/domain/contract/auth';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { connections } from '../db/schema/connections';
 import { runInTransaction } from '../db/transaction';
 import type { OAuthProvider, ProviderGrant, ProviderTokens } from '../providers/oauthProvider';
@@ -12,7 +13,7 @@ const EXPIRY_MARGIN_MS = 60_000;
 
 type Connection = typeof connections.$inferSelect;
 
-export function matchConnection(userId: string, providerId: ProviderId) {
+export function matchConnection(userId: string | SQLWrapper, providerId: ProviderId | SQLWrapper) {
   return and(eq(connections.userId, userId), eq(connections.provider, providerId));
 }
 
@@ -25,15 +26,20 @@ function decryptTokens({ settings }: ServerContext, connection: Connection): Pro
   }
 }
 
+const getConnectionQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(connections)
+    .where(matchConnection(sql.placeholder('userId'), sql.placeholder('providerId')))
+    .prepare('find_connection'),
+);
+
 export async function findConnection(
   { db }: ServerContext,
   userId: string,
   providerId: ProviderId,
 ): Promise<Connection | undefined> {
-  const [connection] = await db
-    .select()
-    .from(connections)
-    .where(matchConnection(userId, providerId));
+  const [connection] = await getConnectionQuery(db).execute({ userId, providerId });
   return connection;
 }
 

@@ -1,4 +1,17 @@
-import { and, eq, exists, isNull, lt, lte, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  isNull,
+  lt,
+  lte,
+  not,
+  notExists,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import { MS_PER_DAY } from '@/domain/calendar';
 import {
@@ -7,6 +20,7 @@ import {
   type Entitlement,
 } from '@/domain/contract/entitlement';
 import { getTimestamp, type ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { entitlements } from '../db/schema/entitlements';
 import { users, type Rider } from '../db/schema/users';
 import { HttpError } from '../http/httpError';
@@ -31,29 +45,37 @@ export type PurchaseEvent = z.infer<typeof purchaseEventSchema>;
 
 const isOwnedByUser = eq(entitlements.externalAthleteId, users.externalAthleteId);
 
-function matchActiveEntitlements(context: ServerContext): SQL<boolean> {
-  return sql`(${entitlements.active} and ${entitlements.expiresAt} > ${getTimestamp(context)})`;
+function matchActiveEntitlements(timestamp: string | Placeholder): SQL<boolean> {
+  return sql`(${entitlements.active} and ${entitlements.expiresAt} > ${timestamp})`;
 }
 
-/** A condition on `users`: the rider's entitlement is active now. */
-export function matchSubscribers(context: ServerContext): SQL {
+/** A condition on `users`: the rider's entitlement is active at `timestamp`. */
+export function matchSubscribersAt(timestamp: string | Placeholder): SQL {
   return exists(
-    sql`(select from ${entitlements} where ${isOwnedByUser} and ${matchActiveEntitlements(context)})`,
+    sql`(select from ${entitlements} where ${isOwnedByUser} and ${matchActiveEntitlements(timestamp)})`,
   );
 }
 
-export async function getEntitlement(context: ServerContext, rider: Rider): Promise<Entitlement> {
+export function matchSubscribers(context: ServerContext): SQL {
+  return matchSubscribersAt(getTimestamp(context));
+}
+
+const getEntitlementQuery = definePreparedQuery((db) => {
   const { customerReference, plan, expiresAt, source } = entitlements;
-  const [entitlement] = await context.db
-    .select({
-      customerReference,
-      plan,
-      expiresAt,
-      source,
-      active: matchActiveEntitlements(context),
-    })
+  const active = matchActiveEntitlements(sql.placeholder('now'));
+  return db
+    .select({ customerReference, plan, expiresAt, source, active })
     .from(entitlements)
-    .where(eq(entitlements.externalAthleteId, rider.externalAthleteId));
+    .where(eq(entitlements.externalAthleteId, sql.placeholder('externalAthleteId')))
+    .prepare('get_entitlement');
+});
+
+export async function getEntitlement(
+  context: ServerContext,
+  { externalAthleteId }: Rider,
+): Promise<Entitlement> {
+  const now = getTimestamp(context);
+  const [entitlement] = await getEntitlementQuery(context.db).execute({ externalAthleteId, now });
   if (!entitlement) throw new HttpError('unauthenticated', 'This account has been deleted.');
   return entitlement;
 }
@@ -84,7 +106,7 @@ export async function deleteUnpaidEntitlement(context: ServerContext, rider: Rid
     .where(
       and(
         eq(entitlements.externalAthleteId, rider.externalAthleteId),
-        not(matchActiveEntitlements(context)),
+        not(matchActiveEntitlements(getTimestamp(context))),
       ),
     );
 }

@@ -5,6 +5,7 @@ import { DEFAULT_AVAILABILITY } from '@/domain/plan/availability';
 import type { PlanRide } from '@/domain/plan/rideMatching';
 import { RIDE_HISTORY_DAYS, type RiderData } from '@/domain/plan/rider/riderPlan';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { planSettings, planWeeks } from '../db/schema/plan';
 import { rides } from '../db/schema/rides';
 import type { Rider } from '../db/schema/users';
@@ -20,11 +21,19 @@ export function getRiderToday(context: ServerContext, rider: Pick<Rider, 'timeZo
   return getLocalDate(context.getEpochMs(), rider.timeZone);
 }
 
+const getSettingsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(planSettings)
+    .where(eq(planSettings.userId, sql.placeholder('userId')))
+    .prepare('get_plan_settings'),
+);
+
 export async function getPlanSettings(
   { db }: ServerContext,
   userId: string,
 ): Promise<PlanSettings> {
-  const [settings] = await db.select().from(planSettings).where(eq(planSettings.userId, userId));
+  const [settings] = await getSettingsQuery(db).execute({ userId });
   return settings ?? { availability: null, overrides: [], fitnessEstimate: null };
 }
 
@@ -39,18 +48,13 @@ export async function updatePlanSettings(
     .onConflictDoUpdate({ target: planSettings.userId, set: changes });
 }
 
-function matchRidesBetween(userId: string, startDate: LocalDate, endDate: LocalDate) {
-  return and(eq(rides.userId, userId), between(rides.localDate, startDate, endDate));
-}
+const isRideInRange = and(
+  eq(rides.userId, sql.placeholder('userId')),
+  between(rides.localDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
+);
 
-/** Both dates are inclusive. */
-export function listPlanRides(
-  { db }: ServerContext,
-  userId: string,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<PlanRide[]> {
-  return db
+const getPlanRidesQuery = definePreparedQuery((db) =>
+  db
     .select({
       id: rides.id,
       localDate: rides.localDate,
@@ -67,9 +71,30 @@ export function listPlanRides(
       highIntensitySec: rides.highIntensitySec,
     })
     .from(rides)
-    .where(matchRidesBetween(userId, startDate, endDate))
-    .orderBy(rides.localDate, rides.startedAt, rides.id);
+    .where(isRideInRange)
+    .orderBy(rides.localDate, rides.startedAt, rides.id)
+    .prepare('list_plan_rides'),
+);
+
+/** Both dates are inclusive. */
+export function listPlanRides(
+  { db }: ServerContext,
+  userId: string,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<PlanRide[]> {
+  return getPlanRidesQuery(db).execute({ userId, startDate, endDate });
 }
+
+const getDailyTssQuery = definePreparedQuery((db) =>
+  db
+    .select({ date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` })
+    .from(rides)
+    .where(isRideInRange)
+    .groupBy(rides.localDate)
+    .orderBy(rides.localDate)
+    .prepare('list_daily_tss'),
+);
 
 function listDailyTss(
   { db }: ServerContext,
@@ -77,13 +102,23 @@ function listDailyTss(
   startDate: LocalDate,
   endDate: LocalDate,
 ) {
-  return db
-    .select({ date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` })
-    .from(rides)
-    .where(matchRidesBetween(userId, startDate, endDate))
-    .groupBy(rides.localDate)
-    .orderBy(rides.localDate);
+  return getDailyTssQuery(db).execute({ userId, startDate, endDate });
 }
+
+const getStoredWeeksQuery = definePreparedQuery((db) =>
+  db
+    .select({ plan: planWeeks.plan })
+    .from(planWeeks)
+    .where(
+      and(
+        eq(planWeeks.userId, sql.placeholder('userId')),
+        lte(planWeeks.weekStartDate, sql.placeholder('date')),
+      ),
+    )
+    .orderBy(desc(planWeeks.weekStartDate))
+    .limit(sql.placeholder('weekCount'))
+    .prepare('list_stored_weeks'),
+);
 
 /** Returns the latest `weekCount` stored weeks that start on or before `date`, newest first. */
 export async function listStoredWeeks(
@@ -92,12 +127,7 @@ export async function listStoredWeeks(
   date: LocalDate,
   weekCount: number,
 ): Promise<StoredWeek[]> {
-  const rows = await db
-    .select({ plan: planWeeks.plan })
-    .from(planWeeks)
-    .where(and(eq(planWeeks.userId, userId), lte(planWeeks.weekStartDate, date)))
-    .orderBy(desc(planWeeks.weekStartDate))
-    .limit(weekCount);
+  const rows = await getStoredWeeksQuery(db).execute({ userId, date, weekCount });
   return rows.map(({ plan }) => plan);
 }
 

@@ -3,12 +3,14 @@ import { z } from 'zod';
 import type { AccountRideListItem } from '@/domain/contract/rides';
 import type { UploadState } from '@/domain/ride/ride';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { rides, rideSamples } from '../db/schema/rides';
 import { uploads } from '../db/schema/uploads';
 import { HttpError } from '../http/httpError';
 import { validateInput } from '../http/validation';
 
 const CURSOR_SEPARATOR = '_';
+const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 const cursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[^0]/), z.uuid()]);
 
 /** For a query of `rides` left-joined with `uploads`. */
@@ -27,7 +29,7 @@ export function requireRide<Row>([row]: Row[]): Row {
   return row;
 }
 
-export function selectListItems({ db }: ServerContext) {
+export function selectListItems({ db }: Pick<ServerContext, 'db'>) {
   return db
     .select({
       id: rides.id,
@@ -50,24 +52,34 @@ export function selectListItems({ db }: ServerContext) {
     .leftJoin(uploads, eq(uploads.rideId, rides.id));
 }
 
-function matchRidesAfterCursor(cursor: string) {
-  const [startedAt, id] = validateInput(
-    cursorSchema,
-    cursor.split(CURSOR_SEPARATOR),
-    'query.cursor',
-  );
-  return sql`(${rides.startedAt}, ${rides.id}) < (${startedAt}, ${id})`;
-}
+const getPageQuery = definePreparedQuery((db) => {
+  const cursor = sql`(${sql.placeholder('startedAt')}, ${sql.placeholder('id')})`;
+  return selectListItems({ db })
+    .where(
+      and(
+        eq(rides.userId, sql.placeholder('userId')),
+        sql`(${rides.startedAt}, ${rides.id}) < ${cursor}`,
+      ),
+    )
+    .orderBy(desc(rides.startedAt), desc(rides.id))
+    .limit(sql.placeholder('rowCount'))
+    .prepare('list_rides');
+});
 
 export async function listRides(
   context: ServerContext,
   userId: string,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<{ rides: AccountRideListItem[]; nextCursor: string | null }> {
-  const rows = await selectListItems(context)
-    .where(and(eq(rides.userId, userId), cursor ? matchRidesAfterCursor(cursor) : undefined))
-    .orderBy(desc(rides.startedAt), desc(rides.id))
-    .limit(limit + 1);
+  const [startedAt, id] = cursor
+    ? validateInput(cursorSchema, cursor.split(CURSOR_SEPARATOR), 'query.cursor')
+    : FIRST_PAGE_CURSOR;
+  const rows = await getPageQuery(context.db).execute({
+    userId,
+    startedAt,
+    id,
+    rowCount: limit + 1,
+  });
   const lastRide = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     rides: rows.slice(0, limit),
