@@ -63,10 +63,13 @@ const planWeekSchema = z.object({
   /** Null when there is no such week to show. */
   previousWeekStartDate: localDateSchema.nullable(),
   nextWeekStartDate: localDateSchema.nullable(),
-  /** The three totals are integers. `scheduledTss` excludes missed and optional items. */
+  /** The totals are integers. `scheduledTss` excludes missed and optional items. */
   targetTss: z.number(),
   scheduledTss: z.number(),
+  /** Every ride of the week, planned or not. */
   doneTss: z.number(),
+  /** The part of `scheduledTss` that is still to be ridden. */
+  remainingTss: z.number(),
   /** One sentence on how the target was set. */
   targetReason: z.string(),
   /** Monday first. */
@@ -120,8 +123,8 @@ const trainNowSchema = z.object({
   plannedItem: planItemSchema.nullable(),
   /** `workout` is the workout of `plannedItem`: show it once. */
   isPlanned: z.boolean(),
-  /** Which of `plannedItem` and `workout` gets the main button. */
-  primary: z.enum(['planned', 'train_now']),
+  /** Which of `plannedItem` and `workout` gets the main button; null when today needs no more riding. */
+  primary: z.enum(['planned', 'train_now']).nullable(),
 });
 export type TrainNow = z.infer<typeof trainNowSchema>;
 

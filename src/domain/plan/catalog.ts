@@ -23,6 +23,14 @@ export function isEasyCategory(category: WorkoutCategory | null): boolean {
   return category === 'recovery' || category === 'z2';
 }
 
+/** Workouts of one family and level differ only in the zone 2 around their main set. */
+export function isSameMainSet(
+  first: Candidate,
+  second: Pick<Candidate, 'familyId' | 'level'>,
+): boolean {
+  return first.level === second.level && first.familyId === second.familyId;
+}
+
 function createCandidate(workout: BundledWorkout, extraEnduranceSec: number): Candidate {
   const durationSec = workout.durationSec + extraEnduranceSec;
   // Normalized power is a fourth-power mean, so the two parts combine without being resampled.

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import type { RideSummary } from '../ride/ride';
 import { findMinBy, sumBy, sumTargetTss } from './aggregation';
 import { isHardCategory } from './catalog';
-import type { PlanItem } from './planItem';
+import { isPending, type PlanItem } from './planItem';
 
 const DONE_FRACTION = 0.7;
 const HARD_RIDE_TSS = 150;
@@ -109,6 +109,29 @@ export function matchRides(
   });
 }
 
+/** Rides that completed none of `items` have most of the load of `item`, but not its intensity. */
+export function isSubstituted(
+  item: PlanItem,
+  items: readonly PlanItem[],
+  rides: readonly PlanRide[],
+): boolean {
+  if (item.status === 'done' || item.isOptional) return false;
+  const unplannedRides = rides.filter(
+    ({ id, localDate }) => localDate === item.date && items.every(({ rideId }) => rideId !== id),
+  );
+  return sumRideTss(unplannedRides) >= item.targetTss * DONE_FRACTION;
+}
+
+/** Returns the required items that the rider is still expected to ride. */
+export function listRemainingItems(
+  items: readonly PlanItem[],
+  rides: readonly PlanRide[],
+): PlanItem[] {
+  return items.filter(
+    (item) => isPending(item) && !item.isOptional && !isSubstituted(item, items, rides),
+  );
+}
+
 /** Returns the TSS by which one day's rides exceed its items, or 0 within the tolerance. */
 export function calculateSurplusTss(
   items: readonly PlanItem[],
@@ -116,7 +139,10 @@ export function calculateSurplusTss(
 ): number {
   const plannedTss = sumTargetTss(
     items.filter(
-      (item) => item.status === 'done' || (!item.isOptional && isAttempted(item, rides)),
+      (item) =>
+        item.status === 'done' ||
+        (!item.isOptional && isAttempted(item, rides)) ||
+        isSubstituted(item, items, rides),
     ),
   );
   const tss = sumRideTss(rides);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createSimulatedRider } from '@test/plan/simulatedRider';
+import { createSimulatedRider, getDate } from '@test/plan/simulatedRider';
 import { chooseTrainNow } from './trainNow';
 
 const chooseAtForm = (rider, form) => chooseTrainNow({ ...rider.plan.week, form });
@@ -20,7 +20,7 @@ describe('chooseTrainNow', () => {
     );
     expect(categories).toContain(workout.category);
     expect(workout.durationSec).toBeLessThanOrEqual(3600);
-    expect({ warning, primary }).toEqual({ warning: null, primary: 'train_now' });
+    expect({ warning, primary }).toEqual({ warning: null, primary: null });
   });
 
   it('picks the planned workout in its band, and otherwise stands beside it within the day’s time', () => {
@@ -43,12 +43,21 @@ describe('chooseTrainNow', () => {
     ['Yesterday was a hard day.', '0 60 0 60 0 120 0', (rider) => rider.followPlanUntil(4)],
     ['Yesterday was a race day.', '0 60 0 60 0 60 R120', () => {}],
     ['You have already ridden today.', '0 0 0 60 0 120 0', (rider) => rider.addRide({ tss: 30 })],
+    ['This is a reduced week.', '0 0 0 60 0 120 0', (rider) => rider.answerReducedWeek('accepted')],
+    [
+      'You are tapering for your priority race.',
+      '0 0 0 60 0 120 0',
+      (rider) =>
+        rider.addOverride({ kind: 'event', eventKind: 'race', date: getDate(2), isPriority: true }),
+    ],
   ])('picks the band’s easiest workout and warns: %s', (warning, availability, prepareRider) => {
     const rider = createSimulatedRider(availability, 40);
     prepareRider(rider);
     expect(chooseAtForm(rider, 0)).toMatchObject({
       workout: { category: 'sweet_spot', durationSec: 1800 },
-      warning: expect.stringContaining(warning),
+      reason:
+        'Your form is 0, which calls for sweet spot or threshold. This is the easiest such workout.',
+      warning,
       alternative: { category: 'recovery' },
     });
   });

@@ -9,16 +9,28 @@ import {
   type Candidate,
   findItemCandidate,
 } from './catalog';
+import { formatCategory, joinPhrases } from './explain/changeExplanation';
 import { isPending } from './planItem';
+import { isSubstituted, listRemainingItems } from './rideMatching';
 import { COSTS, scoreDeviation } from './search/costs';
 import { createLevelScorer } from './search/workoutOptions';
 import { MAX_HARD_DAY_COUNT } from './week/dayRules';
 import { RECOVERY_FORM } from './week/fatigue';
-import { PHASE_RULES } from './week/phase';
+import type { Phase } from './week/phase';
 import { collectRecentWorkoutIds } from './week/recentWorkouts';
 import { countHardDays, isHardDay, type Week, type WeekDay } from './week/week';
 
 const DEFAULT_MINUTES = 60;
+
+const TAPER_WARNING = 'You are tapering for your priority race.';
+const PHASE_WARNINGS: Record<Exclude<Phase, 'build'>, string> = {
+  reduced: 'This is a reduced week.',
+  taper: TAPER_WARNING,
+  race_week: TAPER_WARNING,
+  after_priority_race: 'You are recovering from your priority race.',
+  after_illness: 'You are coming back from illness.',
+  after_break: 'You are coming back from a break.',
+};
 
 interface FormBand {
   categories: readonly [WorkoutCategory, ...WorkoutCategory[]];
@@ -56,11 +68,9 @@ function findWarning(week: Week, day: WeekDay): string | null {
   if (day.timeOffCause === 'illness') return 'You are off ill: rest is the best training today.';
   if (day.rides.some(({ tss }) => tss !== null)) return 'You have already ridden today.';
   if (day.isAfterRace) return 'Yesterday was a race day.';
-  if (day.phase === 'after_break') return 'You are coming back from a break.';
-  if (day.phase === 'after_illness') return 'You are coming back from illness.';
-  if (day.phase === 'after_priority_race') return 'You are recovering from your priority race.';
   if (day.event) return `${day.event.name} is today.`;
   if (day.isBeforeRace) return 'You race tomorrow.';
+  if (day.phase !== 'build') return PHASE_WARNINGS[day.phase];
   if (isHardDay(week, day.index - 1)) return 'Yesterday was a hard day.';
   return isHardDay(week, day.index + 1) ? 'Tomorrow is a hard day.' : null;
 }
@@ -70,11 +80,9 @@ function findEasiestWorkout(categories: readonly WorkoutCategory[], minutes: num
   return findMinBy(candidates, ({ targetTss, level }) => targetTss + level)!;
 }
 
-function chooseCategory(week: Week, day: WeekDay, { categories }: FormBand): WorkoutCategory {
-  if (categories.includes('threshold')) {
-    const hasHardDayLeft =
-      countHardDays(week) < MAX_HARD_DAY_COUNT && PHASE_RULES[day.phase].maxIntensity === 'hard';
-    if (!hasHardDayLeft) return 'sweet_spot';
+function chooseCategory(week: Week, { categories }: FormBand): WorkoutCategory {
+  if (categories.includes('sweet_spot') && countHardDays(week) >= MAX_HARD_DAY_COUNT) {
+    return 'sweet_spot';
   }
   // The category that was ridden longest ago.
   return findMinBy(categories, (category) =>
@@ -83,7 +91,7 @@ function chooseCategory(week: Week, day: WeekDay, { categories }: FormBand): Wor
 }
 
 function findBestWorkout(week: Week, day: WeekDay, band: FormBand, minutes: number): Candidate {
-  const category = chooseCategory(week, day, band);
+  const category = chooseCategory(week, band);
   const scoreLevel = isEasyCategory(category) ? () => 0 : createLevelScorer(week, day, category);
   const recentWorkoutIds = collectRecentWorkoutIds(week);
   const candidates = listCandidates(category, minutes).filter(
@@ -108,7 +116,13 @@ export function chooseTrainNow(week: Week): TrainNow {
   const day = week.days.find(({ date }) => date === today)!;
   const band = getFormBand(form);
   const minutes = day.minutes || DEFAULT_MINUTES;
-  const plannedItem = week.items.find((item) => item.date === today && isPending(item)) ?? null;
+  const plannedItem =
+    week.items.find(
+      (item) =>
+        item.date === today &&
+        isPending(item) &&
+        (item.locked || !isSubstituted(item, week.items, day.rides)),
+    ) ?? null;
   const planned = plannedItem ? findItemCandidate(plannedItem) : undefined;
   // The planned workout already allows for the days around it, so it needs no warning.
   const isPlanned = planned !== undefined && band.categories.includes(planned.category);
@@ -123,19 +137,22 @@ export function chooseTrainNow(week: Week): TrainNow {
 
   const workout = convertToPrescription(chooseWorkout());
   const needsAlternative = warning !== null && workout.category !== 'recovery';
+  const conclusion = needsAlternative
+    ? `which calls for ${joinPhrases(band.categories.map(formatCategory), 'or')}. This is the easiest such workout`
+    : band.conclusion;
+  const isRideDue = listRemainingItems(week.items, day.rides).some(({ date }) => date === today);
+  const primary = isPlanned ? 'train_now' : 'planned';
   return {
     date: today,
     form,
     workout,
-    reason: `Your form is ${formatSignedInteger(form)}, ${band.conclusion}.`,
-    warning: needsAlternative
-      ? `${warning} This is the easiest workout of its kind; a recovery spin is safer.`
-      : warning,
+    reason: `Your form is ${formatSignedInteger(form)}, ${conclusion}.`,
+    warning,
     alternative: needsAlternative
       ? convertToPrescription(findEasiestWorkout(['recovery'], minutes))
       : null,
     plannedItem,
     isPlanned,
-    primary: plannedItem && !isPlanned ? 'planned' : 'train_now',
+    primary: isRideDue ? primary : null,
   };
 }

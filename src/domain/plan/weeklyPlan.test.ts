@@ -83,7 +83,7 @@ describe('buildWeeklyPlan', () => {
     expect(notices).toMatchObject([
       {
         action: 'edit_availability',
-        text: expect.stringContaining(`${294 - scheduledTss} TSS below`),
+        text: expect.stringContaining(`${scheduledTss} TSS, ${294 - scheduledTss} below`),
       },
     ]);
   });
@@ -123,6 +123,17 @@ describe('buildWeeklyPlan', () => {
     expect(countHardWorkouts('0 60 60 60 0 E120 90')).toBe(2);
   });
 
+  it('does not make both Monday and Sunday hard, which would be consecutive next week', () => {
+    const { days } = buildPlan('60 0 0 0 90 0 60', 40);
+    expect(days.filter((item) => item?.isHard)).toHaveLength(2);
+    expect([days[0].isHard, days[6].isHard]).toContain(false);
+  });
+
+  it('gives a weekly racer two easy days before the hard workout', () => {
+    const { days } = buildPlan('45 90 90 90 60 60 R120', 60);
+    expect(days.findIndex((item) => item?.isHard)).toBe(2);
+  });
+
   it('delays intensity for a fatigued rider', () => {
     const { days } = buildPlan('90 90 90 90 90 180 120', 50, 85);
     expect(days.findIndex((item) => item?.isHard)).toBeGreaterThanOrEqual(2);
@@ -144,6 +155,6 @@ describe('buildWeeklyPlan', () => {
     const { items, notices, restReasons } = buildPlan('0 0 0 0 0 0 0', 40);
     expect(items).toEqual([]);
     expect(notices).toMatchObject([{ action: 'edit_availability' }]);
-    expect(restReasons).toEqual(Array(7).fill('One of your days off.'));
+    expect(restReasons).toEqual(Array(7).fill('Not one of your riding days.'));
   });
 });

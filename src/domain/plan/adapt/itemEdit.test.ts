@@ -58,6 +58,18 @@ describe('moveItem', () => {
     expect(rider.getItem(6)).toMatchObject({ id, durationSec: 5400 });
   });
 
+  it('removes the zone 2 around a main set to fit a shorter day', () => {
+    const rider = createRider();
+    const { familyId, level, durationSec } = findItemCandidate(rider.getItem(1));
+    expect(durationSec).toBeGreaterThan(3600);
+    expect(rider.moveItem(rider.getItem(1), getDate(0)).reason).toMatch(/^Shortened to 60 min\./);
+    expect(findItemCandidate(rider.getItem(0))).toMatchObject({
+      familyId,
+      level,
+      durationSec: 3600,
+    });
+  });
+
   it('refuses to move an event', () => {
     const rider = createSimulatedRider('60 60 G90 60 60 120 0', 40);
     expect(rider.moveItem(rider.getItem(2), getDate(3)).reason).toBe(

@@ -2,7 +2,7 @@ import { getWeekdayName, type LocalDate } from '../../calendar';
 import type { MoveOption } from '../../contract/plan';
 import { formatMinutes } from '../../units';
 import { findMinBy } from '../aggregation';
-import { isEasyCategory, listCandidates } from '../catalog';
+import { findItemCandidate, isEasyCategory, isSameMainSet, listCandidates } from '../catalog';
 import { formatCategory, joinPhrases } from '../explain/changeExplanation';
 import type { PlanItem } from '../planItem';
 import { findViolation, getDayName, getMaxMinutes } from '../week/dayRules';
@@ -33,15 +33,29 @@ function findShortenedWorkout(week: Week, day: WeekDay, item: PlanItem) {
   );
 }
 
-/** Shortens a zone 2 ride that nearly fits `day`. Any other item is returned unchanged. */
+/** Returns the longest workout that `day` allows with the main set of `item`. */
+function findSameMainSetWorkout(day: WeekDay, item: PlanItem) {
+  const current = findItemCandidate(item);
+  if (!current) return undefined;
+  return findMinBy(listCandidates(current.category, day.minutes), (candidate) =>
+    isSameMainSet(candidate, current) && candidate.targetTss <= item.targetTss
+      ? Number(candidate.extraEnduranceSec > 0) - candidate.durationSec
+      : Infinity,
+  );
+}
+
+/**
+ * Shortens a zone 2 ride that nearly fits `day`, or the zone 2 around an intense workout's main
+ * set. Any other item is returned unchanged.
+ */
 function fitItemToDay(week: Week, day: WeekDay, item: PlanItem): PlanItem {
   const fraction = (getMaxMinutes(day) * 60) / item.durationSec;
-  const canShorten =
-    item.category === 'z2' &&
-    !day.isAfterRace &&
-    fraction >= MIN_SHORTENED_FRACTION &&
-    fraction < 1;
-  const workout = canShorten ? findShortenedWorkout(week, day, item) : undefined;
+  const isEasy = isEasyCategory(item.category);
+  if (fraction >= 1 || day.isAfterRace || (isEasy && fraction < MIN_SHORTENED_FRACTION))
+    return item;
+  const workout = isEasy
+    ? findShortenedWorkout(week, day, item)
+    : findSameMainSetWorkout(day, item);
   return workout ? { ...item, ...createWorkoutFields(workout) } : item;
 }
 

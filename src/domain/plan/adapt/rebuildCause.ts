@@ -1,3 +1,4 @@
+import { getWeekdayName } from '../../calendar';
 import { PHASE_CLAUSES } from '../explain/weekNotices';
 import { calculateBudget } from '../week/budget';
 import {
@@ -7,11 +8,19 @@ import {
   MAX_HARD_DAY_COUNT,
 } from '../week/dayRules';
 import { countHardDays, getItemDay, isPendingWorkout, type Week } from '../week/week';
-import { createSnapshots, type DaySnapshot, type StoredWeek } from './storedWeek';
+import { calculateToleranceTss } from '../week/weekInput';
+import {
+  createSnapshots,
+  listNewlyMissedWorkouts,
+  type DaySnapshot,
+  type StoredWeek,
+} from './storedWeek';
 
 /** Beyond either limit the previous workouts no longer suit the week. */
 const MAX_MINOR_TARGET_CHANGE = 0.1;
 const MAX_MINOR_CHANGED_DAY_COUNT = 2;
+/** Below this surplus, a hard ride's intensity explains a change better than its load does. */
+const MIN_MAJOR_SURPLUS_TSS = 50;
 
 interface RebuildCause {
   /** Completes "Friday is now zone 2: …". */
@@ -45,11 +54,10 @@ function findScheduleCause(days: readonly DayComparison[]): RebuildCause | null 
   if (changedDays.length === 0) return null;
   const newPhase = changedDays.find(({ before, after }) => before.phase !== after.phase)?.after
     .phase;
-  const keepsWorkouts = !newPhase && changedDays.length <= MAX_MINOR_CHANGED_DAY_COUNT;
+  if (newPhase) return { clause: PHASE_CLAUSES[newPhase], keepsWorkouts: false };
   if (changedDays.some(({ before, after }) => after.timeOffCause && !before.timeOffCause)) {
-    return { clause: 'you are taking time off', keepsWorkouts: !newPhase };
+    return { clause: 'you are taking time off', keepsWorkouts: true };
   }
-  if (newPhase) return { clause: PHASE_CLAUSES[newPhase], keepsWorkouts };
   const [eventDay, secondEventDay] = changedDays.filter(
     ({ before, after }) => after.eventName && !before.eventName,
   );
@@ -57,17 +65,30 @@ function findScheduleCause(days: readonly DayComparison[]): RebuildCause | null 
     eventDay && !secondEventDay
       ? `you added ${eventDay.after.eventName} on ${getDayName(eventDay.index)}`
       : 'your availability changed';
-  return { clause, keepsWorkouts };
+  return { clause, keepsWorkouts: changedDays.length <= MAX_MINOR_CHANGED_DAY_COUNT };
 }
 
-/** The workouts that a removed ride had cut down are not worth keeping. */
+/** Workouts that were shortened for the removed ride's surplus are not kept. */
 function findRemovedRideCause(days: readonly DayComparison[]): RebuildCause | null {
-  const day = days.find(({ before, after }) => after.surplusTss < before.surplusTss);
+  const day = days.find(
+    ({ before, after }) =>
+      after.rideCount < before.rideCount && (before.surplusTss > 0 || before.hasHardEffort),
+  );
   if (!day) return null;
-  const removedTss = day.before.surplusTss - day.after.surplusTss;
   return {
-    clause: `${getDayName(day.index)}’s extra riding is down by ${removedTss} TSS`,
-    keepsWorkouts: false,
+    clause: `you removed ${getDayName(day.index)}’s ride`,
+    keepsWorkouts: day.before.surplusTss === 0,
+  };
+}
+
+/** A missed workout offsets earlier extra riding, which releases the load that was cut for it. */
+function findReleasedLoadCause(stored: StoredWeek, week: Week): RebuildCause | null {
+  const [missedItem] = listNewlyMissedWorkouts(stored, week);
+  if (!missedItem || week.days.every(({ surplusTss }) => surplusTss === 0)) return null;
+  if (calculateBudget(week).freeTss <= calculateToleranceTss(week.targetTss)) return null;
+  return {
+    clause: `your extra riding made up for ${getWeekdayName(missedItem.date)}’s missed workout`,
+    keepsWorkouts: true,
   };
 }
 
@@ -81,19 +102,22 @@ function findViolationClause(week: Week, days: readonly DayComparison[]): string
   const isOverBudget = workouts.length > 0 && calculateBudget(week).freeTss < 0;
   if (!invalidItem && !hasExtraHardDay && !isOverBudget) return null;
 
-  const heavierDay = days.find(({ before, after }) => after.surplusTss > before.surplusTss);
-  if (heavierDay) {
-    return `${getDayName(heavierDay.index)}’s ride was ${heavierDay.after.surplusTss} TSS above plan`;
+  const hardIndex = invalidItem?.isHard
+    ? findAdjacentHardIndex(week, getItemDay(week, invalidItem))
+    : undefined;
+  const surplusDay = days.find(({ before, after }) => after.surplusTss > before.surplusTss);
+  const isSurplusMainCause =
+    (surplusDay?.after.surplusTss ?? 0) >= MIN_MAJOR_SURPLUS_TSS ||
+    (!invalidItem && !hasExtraHardDay);
+  if (surplusDay && isSurplusMainCause) {
+    const { rideCount, surplusTss } = surplusDay.after;
+    return `${getDayName(surplusDay.index)}’s ${rideCount > 1 ? 'rides were' : 'ride was'} ${surplusTss} TSS above plan`;
   }
-  if (!invalidItem) {
-    return hasExtraHardDay
-      ? 'the week already has two hard days'
-      : 'the week has to stay within its target';
-  }
-  const hardIndex = findAdjacentHardIndex(week, getItemDay(week, invalidItem));
-  return hardIndex === undefined
-    ? 'your availability changed'
-    : `${getDayName(hardIndex)} turned into a hard day`;
+  if (hardIndex !== undefined) return `${getDayName(hardIndex)} turned into a hard day`;
+  if (invalidItem) return 'your availability changed';
+  return hasExtraHardDay
+    ? 'the week already has two hard days'
+    : 'the week has to stay within its target';
 }
 
 /** Returns why the remaining days must be planned again, or null if the stored plan still holds. */
@@ -105,7 +129,10 @@ export function findRebuildCause(stored: StoredWeek, week: Week): RebuildCause |
   }));
   const remainingDays = days.filter(({ index }) => week.days[index]!.date >= week.today);
   const cause =
-    findTargetCause(stored, week) ?? findScheduleCause(remainingDays) ?? findRemovedRideCause(days);
+    findTargetCause(stored, week) ??
+    findScheduleCause(remainingDays) ??
+    findRemovedRideCause(days) ??
+    findReleasedLoadCause(stored, week);
   if (cause) return cause;
   const clause = findViolationClause(week, days);
   return clause ? { clause, keepsWorkouts: true } : null;

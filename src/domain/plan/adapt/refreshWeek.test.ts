@@ -124,6 +124,19 @@ describe('missed days', () => {
     });
     expect(scheduledTss / targetTss).toBeCloseTo(300 / 570, 1);
   });
+
+  it('plans one hard day for a rider who starts on Thursday', () => {
+    expect(listItemsFrom(createRider(3), 0).map(({ isHard }) => isHard)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  it('does not report an event before the first plan as missed training', () => {
+    const { notices } = createSimulatedRider('60 60 G90 60 60 120 R120', 50, 3).getWeek();
+    expect(notices[0].text).toContain('your plan began on Thursday');
+  });
 });
 
 describe('overrides', () => {
@@ -150,6 +163,7 @@ describe('overrides', () => {
       [getDate(6), 'z2'],
     ]);
     expect(sumTargetTss(items)).toBeLessThan(weekendTss * 0.7);
+    expect(items.filter(({ durationSec }) => durationSec > 3600)).toEqual([]);
     expect(rider.getWeek().days[1].restReason).toBe('Time off to get well.');
   });
 
@@ -203,7 +217,7 @@ describe('a break', () => {
     ).toEqual([]);
     expect(rider.getWeek().notices.at(-1).action).toBe('ramp_test');
     expect(rider.getTrainNow()).toMatchObject({
-      primary: 'train_now',
+      warning: 'You are coming back from a break.',
       alternative: { category: 'recovery' },
     });
 

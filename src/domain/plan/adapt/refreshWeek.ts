@@ -7,19 +7,9 @@ import type { WeekInput } from '../week/weekInput';
 import { planNewWeek } from '../weeklyPlan';
 import { revertMakeUps, scheduleMakeUp } from './makeUp';
 import { findRebuildCause } from './rebuildCause';
-import { createStoredWeek, type StoredWeek } from './storedWeek';
+import { createStoredWeek, listNewlyMissedWorkouts, type StoredWeek } from './storedWeek';
 
 const MAX_CHANGE_COUNT = 10;
-
-function listNewlyMissedHardWorkouts(stored: StoredWeek, { items }: Week) {
-  return items.filter(
-    ({ id, status, isHard, locked }) =>
-      status === 'missed' &&
-      isHard &&
-      !locked &&
-      stored.items.some((item) => item.id === id && item.status !== 'missed'),
-  );
-}
 
 /**
  * Brings `stored` up to date with `input`, or plans the week if there is none. It changes only what
@@ -32,7 +22,7 @@ export function refreshWeek(input: WeekInput, stored: StoredWeek | undefined): S
   const cause = findRebuildCause(stored, week);
   if (cause) week = rebuildWeek(week, cause);
   let clause = cause?.clause;
-  for (const missedItem of listNewlyMissedHardWorkouts(stored, week)) {
+  for (const missedItem of listNewlyMissedWorkouts(stored, week).filter(({ isHard }) => isHard)) {
     const changedWeek = scheduleMakeUp(week, missedItem);
     if (changedWeek !== week)
       clause ??= `you missed ${getWeekdayName(missedItem.date)}’s hard workout`;
@@ -41,7 +31,7 @@ export function refreshWeek(input: WeekInput, stored: StoredWeek | undefined): S
   week = updateOptionalRides(week);
 
   const text =
-    explainChange(stored, week, clause ?? 'the hard workout was not missed after all') ??
+    explainChange(stored, week, clause ?? 'you rode the hard workout after all') ??
     explainOptionalRideChange(stored, week);
   const changes = text ? [{ date: input.today, text }, ...stored.changes] : stored.changes;
   return createStoredWeek(week, { ...stored, changes: changes.slice(0, MAX_CHANGE_COUNT) });

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import type { TimeOffCause } from '../availability';
+import type { PlanItem } from '../planItem';
 import type { Phase } from '../week/phase';
 import type { MakeUp, Week } from '../week/week';
 import { describeWeek, type WeeklyPlan } from '../weeklyPlan';
@@ -13,6 +14,8 @@ export interface DaySnapshot {
   timeOffCause: TimeOffCause | null;
   phase: Phase;
   isRaceAdjacent: boolean;
+  rideCount: number;
+  hasHardEffort: boolean;
   surplusTss: number;
 }
 
@@ -36,8 +39,20 @@ export function createSnapshots({ days }: Week): DaySnapshot[] {
     timeOffCause,
     phase,
     isRaceAdjacent: day.isAfterRace || day.isBeforeRace,
+    rideCount: day.rides.length,
+    hasHardEffort: day.hasHardEffort,
     surplusTss,
   }));
+}
+
+/** Returns the workouts that have become missed since `stored` was refreshed. */
+export function listNewlyMissedWorkouts(stored: StoredWeek, { items }: Week): PlanItem[] {
+  return items.filter(
+    ({ id, status, locked }) =>
+      status === 'missed' &&
+      !locked &&
+      stored.items.some((item) => item.id === id && item.status !== 'missed'),
+  );
 }
 
 export function createStoredWeek(week: Week, previous?: StoredWeek): StoredWeek {
@@ -47,11 +62,11 @@ export function createStoredWeek(week: Week, previous?: StoredWeek): StoredWeek 
     // The schedule describes the present, so a past day keeps the reason that it had.
     restReasons: plan.restReasons.map((reason, index) => {
       const { date, rides, timeOffCause } = week.days[index]!;
-      const isSettled = date < week.today && rides.length === 0 && !timeOffCause;
-      const hadRide = (previous?.snapshots[index]!.surplusTss ?? 0) > 0;
-      return reason !== null && isSettled && !hadRide
-        ? (previous?.restReasons[index] ?? reason)
-        : reason;
+      const isUnchanged =
+        date < week.today &&
+        !timeOffCause &&
+        rides.length === previous?.snapshots[index]!.rideCount;
+      return reason !== null && isUnchanged ? (previous.restReasons[index] ?? reason) : reason;
     }),
     ctl: week.ctl,
     firstPlannedDate: week.firstPlannedDate,

@@ -128,7 +128,11 @@ export function swapItem(week: Week, item: PlanItem, direction: SwapDirection): 
   if (addedTss > Math.max(0, freeTss + sumTargetTss(adjustableItems))) {
     return refuseEdit('A harder workout would take the week over its target.');
   }
-  const description = `${formatMinutes(workout.durationSec)} of ${formatCategory(workout.category)}, ${Math.abs(addedTss)} TSS ${addedTss > 0 ? 'more' : 'less'}.`;
+  const loadChange =
+    addedTss === 0
+      ? 'the same load'
+      : `${Math.abs(addedTss)} TSS ${addedTss > 0 ? 'more' : 'less'}`;
+  const description = `${formatMinutes(workout.durationSec)} of ${formatCategory(workout.category)}, ${loadChange}.`;
   return {
     week: upsertItem(week, { ...item, ...createWorkoutFields(workout), isPinned: true }),
     reason:

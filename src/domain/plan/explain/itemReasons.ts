@@ -1,8 +1,9 @@
 import { getWeekdayName } from '../../calendar';
 import type { WorkoutCategory } from '../../workout/workout';
-import { findItemCandidate } from '../catalog';
+import { findItemCandidate, isEasyCategory } from '../catalog';
 import type { PlanItem } from '../planItem';
 import { calculateProgression, getLevelStep, type WorkoutOutcome } from '../progression';
+import { isSubstituted } from '../rideMatching';
 import { MIN_LONG_DAY_MINUTES } from '../search/searchSpace';
 import { getDayName, getMaxMinutes } from '../week/dayRules';
 import { isFatiguedDay } from '../week/fatigue';
@@ -114,12 +115,15 @@ export function explainItem(week: Week, item: PlanItem): string {
   const { category } = item;
   if (category === null) return explainEvent(item, day);
   if (item.isOptional) return explainOptionalRide(week, item);
+  if (isSubstituted(item, week.items, day.rides)) {
+    return 'Your own ride covers this day’s load, so leave this one out.';
+  }
   if (item.isPinned) {
     return item.movedFromDate
       ? `You moved this from ${getWeekdayName(item.movedFromDate)}.`
       : `Your choice. ${CATEGORY_PURPOSES[category]}`;
   }
-  if (category === 'recovery' || category === 'z2') return explainEasyWorkout(week, item, day);
+  if (isEasyCategory(category)) return explainEasyWorkout(week, item, day);
 
   const makeUp = week.makeUps.find(({ displacedItem }) => displacedItem.id === item.id);
   const missedItem = week.items.find(({ id }) => id === makeUp?.missedItemId);

@@ -27,7 +27,7 @@ export function explainRestDay(week: Week, day: WeekDay, budget: Budget): string
   if (day.timeOffCause) return TIME_OFF_REASONS[day.timeOffCause];
   if (day.isAfterRace) return `Recovery after ${getDayName(day.index - 1)}’s race.`;
   if (day.minutes === 0 && !day.event) {
-    return day.isDated ? 'You took this day off.' : 'One of your days off.';
+    return day.isDated ? 'You took this day off.' : 'Not one of your riding days.';
   }
   if (day.date < week.firstPlannedDate) {
     return `This week’s plan starts on ${getWeekdayName(week.firstPlannedDate)}.`;

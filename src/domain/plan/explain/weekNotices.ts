@@ -1,7 +1,8 @@
 import { getWeekdayName } from '../../calendar';
 import type { PlanNotice } from '../../contract/plan';
-import { findMinBy } from '../aggregation';
-import { calculateScheduledTss, type Budget } from '../week/budget';
+import { findMinBy, sumTargetTss } from '../aggregation';
+import { listRemainingItems, sumRideTss } from '../rideMatching';
+import type { Budget } from '../week/budget';
 import { getDayName } from '../week/dayRules';
 import type { Phase } from '../week/phase';
 import type { Week } from '../week/week';
@@ -18,13 +19,13 @@ export const PHASE_CLAUSES: Record<Phase, string> = {
   after_break: 'you are easing back in after two weeks or more without a ride',
 };
 
-function warnOfEventLoad({ targetTss }: Week, { eventTss }: Budget): PlanNotice[] {
+function listEventLoadWarnings({ targetTss }: Week, { eventTss }: Budget): PlanNotice[] {
   if (eventTss <= Math.round(targetTss)) return [];
   const text = `Your events alone come to ${eventTss} TSS, above your target of ${Math.round(targetTss)}. The other days are for rest or a gentle spin.`;
   return [{ severity: 'warning', text, action: null }];
 }
 
-function warnOfConsecutiveEvents({ days, today }: Week): PlanNotice[] {
+function listConsecutiveEventWarnings({ days, today }: Week): PlanNotice[] {
   const secondDay = days.find(
     ({ date, index, event }) => date >= today && event?.isHard && days[index - 1]?.event?.isHard,
   );
@@ -33,23 +34,24 @@ function warnOfConsecutiveEvents({ days, today }: Week): PlanNotice[] {
   return [{ severity: 'warning', text, action: null }];
 }
 
-/** Names the largest of the causes that keep the scheduled TSS below the target. */
+/** Names the largest of the causes that keep the ridden and remaining TSS below the target. */
 function explainShortfall(week: Week, budget: Budget): PlanNotice[] {
-  const scheduledTss = calculateScheduledTss(week.items);
-  if (week.targetTss - scheduledTss <= calculateToleranceTss(week.targetTss)) return [];
+  const rides = week.days.flatMap((day) => day.rides);
+  const projectedTss =
+    Math.round(sumRideTss(rides)) + sumTargetTss(listRemainingItems(week.items, rides));
+  if (week.targetTss - projectedTss <= calculateToleranceTss(week.targetTss)) return [];
 
   const easyDay = week.days.find(({ phase }) => phase !== 'build');
   const isEdited = week.items.some(({ isPinned }) => isPinned);
   const causes = [
-    { tss: budget.phaseCutTss, clause: `${PHASE_CLAUSES[easyDay?.phase ?? 'build']}.` },
+    { tss: budget.phaseReductionTss, clause: `${PHASE_CLAUSES[easyDay?.phase ?? 'build']}.` },
     {
       tss: budget.absentTss,
       clause: week.days.some(({ timeOffCause }) => timeOffCause)
         ? 'you have time off, and its training is not squeezed into the other days.'
-        : `this week’s plan only starts on ${getWeekdayName(week.firstPlannedDate)}.`,
+        : `your plan began on ${getWeekdayName(week.firstPlannedDate)}, so next week is the first full one.`,
     },
-    { tss: budget.missedTss, clause: 'missed training is not piled onto the days that are left.' },
-    { tss: budget.surplusTss, clause: 'your extra riding counts towards the week instead.' },
+    { tss: budget.deficitTss, clause: 'missed training is not piled onto the days that are left.' },
     isEdited
       ? { tss: budget.freeTss, clause: 'that is what fits around your time and your changes.' }
       : {
@@ -60,14 +62,14 @@ function explainShortfall(week: Week, budget: Budget): PlanNotice[] {
         },
   ];
   const { clause, action = null } = findMinBy(causes, ({ tss }) => -tss)!;
-  const text = `The plan is ${Math.round(week.targetTss) - scheduledTss} TSS below the target: ${clause}`;
+  const text = `The week adds up to ${projectedTss} TSS, ${Math.round(week.targetTss) - projectedTss} below the target: ${clause}`;
   return [{ severity: 'info', text, action }];
 }
 
 export function listWeekNotices(week: Week, budget: Budget): PlanNotice[] {
   return [
-    ...warnOfEventLoad(week, budget),
-    ...warnOfConsecutiveEvents(week),
+    ...listEventLoadWarnings(week, budget),
+    ...listConsecutiveEventWarnings(week),
     ...explainShortfall(week, budget),
   ];
 }

@@ -9,13 +9,14 @@ import { calculateFitnessScore, getBenchmarkBand } from '../../load/fitnessScore
 import type { LoadDay } from '../../load/loadDay';
 import { advanceLoadDay } from '../../load/trainingLoad';
 import { sumTargetTss } from '../aggregation';
-import { listRemainingItems, previewNextWeek, type RiderPlan } from './riderPlan';
+import { listRemainingItems } from '../rideMatching';
+import { previewNextWeek, type RiderPlan } from './riderPlan';
 import { convertToCountedRide, type ListedRide } from './weekView';
 
 function projectLoad(plan: RiderPlan): LoadDay[] {
   const { loadHistory, data } = plan;
   const nextWeek = previewNextWeek(plan);
-  const items = [plan.storedWeek, nextWeek].flatMap(listRemainingItems);
+  const items = listRemainingItems([...plan.storedWeek.items, ...nextWeek.items], data.rides);
   const endDate = shiftDate(nextWeek.weekStartDate, 6);
   const days = [loadHistory.getLoadDay(shiftDate(data.today, -1))];
   for (let date = data.today; date <= endDate; date = shiftDate(date, 1)) {

@@ -7,8 +7,8 @@ import {
 } from '../../load/trainingLoad';
 import { refreshWeek } from '../adapt/refreshWeek';
 import type { StoredWeek } from '../adapt/storedWeek';
-import { isPending, type PlanItem } from '../planItem';
-import type { PlanRide } from '../rideMatching';
+import type { PlanItem } from '../planItem';
+import { listRemainingItems, type PlanRide } from '../rideMatching';
 import type { Schedule } from '../schedule';
 import { REPEAT_WINDOW_DAYS } from '../week/recentWorkouts';
 import { createWeek, type Week } from '../week/week';
@@ -117,14 +117,10 @@ export function createPlannedRide(item: PlanItem, ftpW: number): PlanRide {
   };
 }
 
-export function listRemainingItems({ items }: StoredWeek): PlanItem[] {
-  return items.filter((item) => isPending(item) && !item.isOptional);
-}
-
 /** Plans next week as if the rest of this one were ridden as planned. */
 export function previewNextWeek(plan: RiderPlan): StoredWeek {
   const { data, storedWeek } = plan;
-  const items = listRemainingItems(storedWeek);
+  const items = listRemainingItems(storedWeek.items, data.rides);
   const tssByDate = new Map(data.dailyTss.map(({ date, tss }) => [date, tss]));
   for (const { date, targetTss } of items)
     tssByDate.set(date, (tssByDate.get(date) ?? 0) + targetTss);

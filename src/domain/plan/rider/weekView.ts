@@ -2,8 +2,9 @@ import { countDaysBetween, shiftDate, type LocalDate } from '../../calendar';
 import type { CountedRide, PlanDay, PlanWeek } from '../../contract/plan';
 import { findEditRefusal } from '../adapt/itemEdit';
 import type { StoredWeek } from '../adapt/storedWeek';
+import { sumTargetTss } from '../aggregation';
 import { isPending, type PlanItem } from '../planItem';
-import { matchRides, sumRideTss, type PlanRide } from '../rideMatching';
+import { listRemainingItems, matchRides, sumRideTss, type PlanRide } from '../rideMatching';
 import { calculateScheduledTss } from '../week/budget';
 import { calculateTargetTss, MIN_TARGET_CTL } from '../week/weekInput';
 import { describeReducedWeek, listFtpNotices, needsWeeklyHours } from './advice';
@@ -31,8 +32,9 @@ function explainTarget({ ctl, reducedWeekAnswer }: StoredWeek, period: PlanWeek[
     return `Your target is reduced from the usual ${Math.round(calculateTargetTss(ctl))} TSS.`;
   }
   if (ctl < MIN_TARGET_CTL) return 'This is a starting target. It grows as your fitness does.';
-  const fitness = `${period === 'next' ? 'expected ' : ''}fitness of ${Math.round(ctl)}`;
-  return `The target is 5 % more than it takes to hold your ${fitness} from the start of the week.`;
+  const holdingTss = Math.round(ctl * 7);
+  const fitness = `${period === 'next' ? 'expected' : 'Monday'} fitness of ${Math.round(ctl)}`;
+  return `Holding your ${fitness} takes ${holdingTss} TSS a week. The target adds 5 % to build on it.`;
 }
 
 function createPlanDays(
@@ -77,13 +79,15 @@ export function createPlanWeek(
   const isCurrent = stored === plan.storedWeek;
   const period = isCurrent ? 'current' : weekStartDate > plan.data.today ? 'next' : 'past';
   const days = createPlanDays(stored, rides, plan);
+  const items = days.flatMap((day) => day.items);
   return {
     weekStartDate,
     today: plan.data.today,
     period,
     ...adjacentWeeks,
     targetTss: Math.round(stored.targetTss),
-    scheduledTss: calculateScheduledTss(days.flatMap(({ items }) => items)),
+    scheduledTss: calculateScheduledTss(items),
+    remainingTss: sumTargetTss(listRemainingItems(items, rides)),
     doneTss: Math.round(sumRideTss(days.flatMap((day) => day.rides))),
     targetReason: explainTarget(stored, period),
     days,

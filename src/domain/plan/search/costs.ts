@@ -1,7 +1,7 @@
 import { calculateToleranceTss } from '../week/weekInput';
 import type { SearchSpace } from './searchSpace';
 
-/** How much a coach would object to each flaw. The week with the lowest sum is chosen. */
+/** The penalty for each undesirable property of a week. The search minimizes their sum. */
 export const COSTS = {
   // The week's intensity
   noHardDay: 140,
@@ -12,7 +12,7 @@ export const COSTS = {
   sweetSpotBesideHardDay: 14,
   hardDayAfterLongRide: 15,
   intensityAfterWeekend: 20,
-  hardDayTwoDaysFromRace: 6,
+  hardDayTwoDaysFromRace: 14,
   hardDaysTwoDaysApart: 2,
   intensityAfterRidingDay: 1.5,
   intensityPerMinuteUnderAnHour: 0.25,
@@ -24,7 +24,7 @@ export const COSTS = {
   rideLongerThanLongRide: 30,
   longRideAfterHardDay: 11,
 
-  // Rhythm
+  // The sequence of riding and rest days
   noRestOrRecoveryDay: 35,
   noRestDay: 20,
   rideCountDeviation: 8,
@@ -56,6 +56,8 @@ export const COSTS = {
   // A rebuild
   changedRole: 6,
   changedWorkout: 5,
+  changedLongRide: 20,
+  increaseWhileOverBudget: 30,
 };
 
 /** Grows with the square of the distance from the ride's share of the week. */

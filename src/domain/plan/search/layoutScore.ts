@@ -27,7 +27,9 @@ function scoreIntenseDay(space: SearchSpace, layout: Layout, { day }: Slot): num
     Number(isHardIndex(space, layout, index - distance)) +
     Number(isHardIndex(space, layout, index + distance));
   const isHard = layout[index] === 'hard';
-  if (isHard && countHardDaysAt(1) > 0) return Infinity;
+  // The same availability gives next Monday the same role, so Monday and Sunday are adjacent.
+  const isSundayHard = index === 0 && layout[6] === 'hard' && space.slots[6]!.isOpen;
+  if (isHard && (countHardDaysAt(1) > 0 || isSundayHard)) return Infinity;
 
   const isBesideIntensity =
     countHardDaysAt(1) > 0 ||
@@ -72,7 +74,7 @@ function scoreLongRide(space: SearchSpace, layout: Layout): number {
 }
 
 /** Scores how rides and rest alternate, and how much a rebuild changes. */
-export function scoreRhythm(space: SearchSpace, layout: Layout): number {
+export function scoreDaySequence(space: SearchSpace, layout: Layout): number {
   let cost = scoreLongRide(space, layout);
   let rideCount = 0;
   let ridingRunLength = 0;
@@ -90,9 +92,11 @@ export function scoreRhythm(space: SearchSpace, layout: Layout): number {
     if (!isOpen) continue;
     if (preferredItem !== undefined && getItemRole(preferredItem) !== role)
       cost += COSTS.changedRole;
+    if (space.isOverBudget && !preferredItem && role !== 'rest')
+      cost += COSTS.increaseWhileOverBudget;
     if (role === 'endurance' && isFatiguedDay(space.week, day)) cost += COSTS.rideWhileFatigued;
     if (day.isBeforeRace && role === 'rest') cost += COSTS.restBeforeRace;
-    // A short spin next to a race is routine, so it is neither a flaw nor one of the week's rides.
+    // A short spin next to a race is routine, so it is neither penalized nor counted as one of the week's rides.
     if (day.isAfterRace || day.isBeforeRace) continue;
     if (role === 'recovery') cost += COSTS.recoveryRide;
     if (role !== 'rest') rideCount += role === 'recovery' ? 0.5 : 1;

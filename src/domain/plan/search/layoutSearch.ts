@@ -1,9 +1,9 @@
 import { estimateMaxTss, listRideSlots } from './allocation';
 import { scoreTotalTss } from './costs';
-import { estimateTargetCost, scoreBalance, scoreIntensity, scoreRhythm } from './layoutScore';
+import { estimateTargetCost, scoreBalance, scoreIntensity, scoreDaySequence } from './layoutScore';
 import { isIntenseRole, type Layout, type Role, type SearchSpace } from './searchSpace';
 
-const SHORTLIST_LENGTH = 4;
+const MAX_RESTING_LAYOUT_COUNT = 4;
 
 interface RankedLayout {
   layout: Layout;
@@ -77,7 +77,8 @@ export function findBestLayouts(space: SearchSpace): RankedLayout[] {
   const restingLayouts: RankedLayout[] = [];
   const fullLayouts: RankedLayout[] = [];
   const minTargetCost = scoreTotalTss(space, Math.min(space.budgetTss, estimateMaxTss(space)));
-  const getRestingBound = () => restingLayouts[SHORTLIST_LENGTH - 1]?.estimatedCost ?? Infinity;
+  const getRestingBound = () =>
+    restingLayouts[MAX_RESTING_LAYOUT_COUNT - 1]?.estimatedCost ?? Infinity;
   const intensityLayouts = listIntensityLayouts(space)
     .map((layout) => ({ layout, intensityCost: scoreIntensity(space, layout) }))
     .filter(({ intensityCost }) => intensityCost < Infinity)
@@ -88,17 +89,17 @@ export function findBestLayouts(space: SearchSpace): RankedLayout[] {
     forEachCompletion(space, intensityLayout, (layout, restDayCount) => {
       const hasRestDay = restDayCount > 0;
       const bound = hasRestDay ? getRestingBound() : (fullLayouts[0]?.estimatedCost ?? Infinity);
-      const structureCost = intensityCost + scoreRhythm(space, layout);
+      const structureCost = intensityCost + scoreDaySequence(space, layout);
       if (structureCost + minTargetCost >= bound) return;
       const rideSlots = listRideSlots(space, layout);
       const targetCost = estimateTargetCost(space, rideSlots);
       if (structureCost + targetCost >= bound) return;
       const cost = structureCost + scoreBalance(space, rideSlots);
       if (cost + targetCost >= bound) return;
-      const shortlist = hasRestDay ? restingLayouts : fullLayouts;
-      shortlist.push({ layout: [...layout], cost, estimatedCost: cost + targetCost });
-      shortlist.sort((a, b) => a.estimatedCost - b.estimatedCost);
-      shortlist.splice(hasRestDay ? SHORTLIST_LENGTH : 1);
+      const bestLayouts = hasRestDay ? restingLayouts : fullLayouts;
+      bestLayouts.push({ layout: [...layout], cost, estimatedCost: cost + targetCost });
+      bestLayouts.sort((a, b) => a.estimatedCost - b.estimatedCost);
+      bestLayouts.splice(hasRestDay ? MAX_RESTING_LAYOUT_COUNT : 1);
     });
   }
   return [...restingLayouts, ...fullLayouts];

@@ -1,5 +1,5 @@
 import type { WorkoutCategory } from '../../workout/workout';
-import { findMinBy } from '../aggregation';
+import { findMinBy, sumTargetTss } from '../aggregation';
 import { isHardCategory } from '../catalog';
 import type { PlanItem } from '../planItem';
 import { calculateBudget } from '../week/budget';
@@ -32,6 +32,8 @@ export interface SearchSpace {
   week: Week;
   slots: Slot[];
   budgetTss: number;
+  /** The preferred items exceed `budgetTss`, so no day should get a larger ride than it has. */
+  isOverBudget: boolean;
   /** These two limits include the closed days. */
   maxHardCount: number;
   maxIntenseCount: number;
@@ -44,6 +46,8 @@ export interface SearchSpace {
 export const MIN_LONG_DAY_MINUTES = 75;
 /** Below this CTL the target has room for only one intense day beside a long ride. */
 export const NOVICE_MAX_CTL = 17;
+/** A first plan from Thursday or later has one hard day: the rider's earlier days are unknown. */
+const LAST_FULL_INTENSITY_START_INDEX = 2;
 /** Saturday, Sunday, then the latest weekday. */
 const LONG_RIDE_DAY_ORDER = [5, 6, 4, 3, 2, 1, 0];
 
@@ -115,7 +119,8 @@ function calculateIntensityLimits(week: Week, slots: readonly Slot[]) {
   }
   // A rider with two days or more always has one that is not intense.
   const ridingDayCount = slots.filter(({ roles }) => roles[0] !== 'rest').length;
-  const maxCount = Math.min(MAX_HARD_DAY_COUNT, Math.max(1, ridingDayCount - 1));
+  const isLateStart = week.firstPlannedDate > week.days[LAST_FULL_INTENSITY_START_INDEX]!.date;
+  const maxCount = isLateStart || ridingDayCount <= MAX_HARD_DAY_COUNT ? 1 : MAX_HARD_DAY_COUNT;
   return { maxHardCount: maxCount, maxIntenseCount: maxCount };
 }
 
@@ -149,6 +154,7 @@ export function createSearchSpace(
     week,
     slots,
     budgetTss,
+    isOverBudget: sumTargetTss(preferredItems ?? []) > budgetTss,
     ...calculateIntensityLimits(week, slots),
     idealRideCount: budgetTss && (budgetTss / (fullTargetTss * workoutScale)) * weeklyRideCount,
     longRideIndexes: listLongRideIndexes(week, slots),

@@ -2,7 +2,13 @@ import { countDaysBetween } from '../../calendar';
 import { findBundledWorkout } from '../../workout/library';
 import type { BundledWorkout, WorkoutCategory } from '../../workout/workout';
 import { MIN_DAY_MINUTES } from '../availability';
-import { findItemCandidate, isHardCategory, listCandidates, type Candidate } from '../catalog';
+import {
+  findItemCandidate,
+  isHardCategory,
+  isSameMainSet,
+  listCandidates,
+  type Candidate,
+} from '../catalog';
 import { calculateProgression, getLevelStep } from '../progression';
 import { findAdjacentHardIndex } from '../week/dayRules';
 import { PHASE_RULES } from '../week/phase';
@@ -85,13 +91,8 @@ export function createLevelScorer(week: Week, day: WeekDay, category: WorkoutCat
   };
 }
 
-/** Workouts of one family and level differ only in the zone 2 around their main set. */
-function isSameMainSet(first: Candidate, second: BundledWorkout): boolean {
-  return first.level === second.level && first.familyId === second.familyId;
-}
-
-/** Returns how strongly an easy ride on `day` should be gentle. */
-function getGentlenessFactor(week: Week, day: WeekDay): number {
+/** Returns the multiplier for the cost of a zone 2 ride's intensity on `day`. */
+function getIntensityCostFactor(week: Week, day: WeekDay): number {
   if (day.isBeforeRace || PHASE_RULES[day.phase].maxIntensity === 'endurance') return 10;
   return day.phase !== 'build' || findAdjacentHardIndex(week, day) !== undefined ? 3 : 1;
 }
@@ -106,7 +107,7 @@ function createCategoryScorer(
     return ({ durationSec }) => (durationSec / 60 - MIN_DAY_MINUTES) * COSTS.recoveryPerMinute;
   }
   if (category === 'z2') {
-    const weight = COSTS.easyRideIntensityFactor * getGentlenessFactor(week, day);
+    const weight = COSTS.easyRideIntensityFactor * getIntensityCostFactor(week, day);
     return ({ intensityFactor }) =>
       Math.max(0, intensityFactor - MIN_EASY_INTENSITY_FACTOR) * weight;
   }
@@ -117,16 +118,34 @@ function createCategoryScorer(
     Number(workouts.some((workout) => isSameMainSet(candidate, workout))) * COSTS.repeatedMainSet;
 }
 
+/** Returns the cost of replacing the slot's preferred workout with `candidate`. */
+function scoreChange(
+  { isOverBudget }: SearchSpace,
+  { slot: { preferredItem }, isLong }: RideSlot,
+  candidate: Candidate,
+): number {
+  if (preferredItem?.category !== candidate.category) return 0;
+  const isIncrease =
+    candidate.targetTss > preferredItem.targetTss ||
+    candidate.durationSec > preferredItem.durationSec;
+  return (
+    (isLong ? COSTS.changedLongRide : COSTS.changedWorkout) +
+    Number(isOverBudget && isIncrease) * COSTS.increaseWhileOverBudget
+  );
+}
+
 export type OptionLister = (rideSlot: RideSlot, category: WorkoutCategory) => WorkoutOption[];
 
 /** The result caches its lists, which similar days and the layouts of one search share. */
-export function createOptionLister({ week, budgetTss }: SearchSpace): OptionLister {
+export function createOptionLister(space: SearchSpace): OptionLister {
+  const { week, budgetTss } = space;
   const recentWorkoutIds = collectRecentWorkoutIds(week);
   const recentWorkouts = [...recentWorkoutIds].flatMap((id) => findBundledWorkout(id ?? '') ?? []);
   const optionsByKey = new Map<string, WorkoutOption[]>();
 
-  const listOptions: OptionLister = ({ slot: { day, preferredItem }, role }, category) => {
-    const minutes = getRoleMinutes(day, role);
+  const listOptions: OptionLister = (rideSlot, category) => {
+    const { day, preferredItem } = rideSlot.slot;
+    const minutes = getRoleMinutes(day, rideSlot.role);
     const scoreForCategory = createCategoryScorer(week, day, category, recentWorkouts);
     const preferred = preferredItem ? findItemCandidate(preferredItem) : undefined;
     const canKeep = preferred?.category === category && preferred.durationSec <= minutes * 60;
@@ -137,7 +156,7 @@ export function createOptionLister({ week, budgetTss }: SearchSpace): OptionList
       const extraMinutes = candidate.extraEnduranceSec / 60;
       const cost =
         categoryCost +
-        (canKeep ? COSTS.changedWorkout : 0) +
+        scoreChange(space, rideSlot, candidate) +
         (recentWorkoutIds.has(candidate.workoutId) ? COSTS.repeatedWorkout : 0) +
         (extraMinutes > 0 ? COSTS.extension + extraMinutes * COSTS.extensionPerMinute : 0);
       options.push({ candidate, cost });
@@ -152,8 +171,8 @@ export function createOptionLister({ week, budgetTss }: SearchSpace): OptionList
       category,
       minutes,
       day.phase,
-      getGentlenessFactor(week, day),
-      preferredItem?.id,
+      getIntensityCostFactor(week, day),
+      preferredItem && [preferredItem.id, rideSlot.isLong],
     ].join();
     const options = optionsByKey.get(key) ?? listOptions(rideSlot, category);
     optionsByKey.set(key, options);

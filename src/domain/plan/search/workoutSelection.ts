@@ -59,11 +59,16 @@ function findBestOption(
   return bestOption;
 }
 
-/** Chooses the intense workouts first and the long ride last, which absorbs the rounding. */
+/**
+ * Chooses the intense workouts first. The last ride absorbs the remainder: normally the long ride,
+ * but another easy ride when a rebuild has to remove load.
+ */
 function selectInitialWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionLister) {
   const rideSlots = listRideSlots(space, layout);
   const categories = assignCategories(space, rideSlots);
-  const getRank = ({ role, isLong }: RideSlot) => (isLong ? 2 : isIntenseRole(role) ? 0 : 1);
+  const longRideRank = space.isOverBudget ? 1 : 3;
+  const getRank = ({ role, isLong }: RideSlot) =>
+    isLong ? longRideRank : isIntenseRole(role) ? 0 : 2;
   const orderedSlots = [...rideSlots].sort(
     (a, b) => getRank(a) - getRank(b) || a.maxTss - b.maxTss,
   );

@@ -1,21 +1,23 @@
 import { sumBy, sumTargetTss } from '../aggregation';
-import type { PlanItem } from '../planItem';
+import { isPending, type PlanItem } from '../planItem';
+import { sumRideTss } from '../rideMatching';
 import { PHASE_RULES } from './phase';
 import { getItemDay, type Week, type WeekDay } from './week';
 import { calculateTargetTss } from './weekInput';
 
-/** What a minute holds in a week of two hard days and zone 2. */
+/** The average over a week of two hard days and zone 2. */
 const TYPICAL_TSS_PER_MINUTE = 0.9;
 
-/** Where the target goes. Load that is lost is never moved to other days. */
+/** A breakdown of the target. Load that is not ridden is never moved to other days. */
 export interface Budget {
   eventTss: number;
   /** Removed by a taper, a reduced week or an easy return. */
-  phaseCutTss: number;
-  /** The share of the days off, and of the days before the week was first planned. */
+  phaseReductionTss: number;
+  /** The share of time off, and of the days before the week was first planned. */
   absentTss: number;
-  missedTss: number;
-  /** Ridden beyond the plan, less what makes up for absent and missed days. */
+  /** Planned for the other days and not ridden, less what make-ups restore. */
+  deficitTss: number;
+  /** Ridden beyond the plan, less `absentTss` and `deficitTss`. */
   surplusTss: number;
   /** What further workouts may add to the week's items; negative when they are over budget. */
   freeTss: number;
@@ -27,50 +29,74 @@ export function calculateScheduledTss(items: readonly PlanItem[]): number {
   return sumTargetTss(items.filter(({ isOptional, status }) => !isOptional && status !== 'missed'));
 }
 
-export function calculateBudget(week: Week): Budget {
-  const { days, items, targetTss } = week;
-  const isAbsent = (day: WeekDay) => day.timeOffCause !== null || day.date < week.firstPlannedDate;
-  const getMinutes = (day: WeekDay) => day.minutes + day.cancelledMinutes;
-  const getWeight = (day: WeekDay) => getMinutes(day) * PHASE_RULES[day.phase].loadFactor;
-  const totalMinutes = sumBy(days, getMinutes);
-  const totalWeight = sumBy(days, getWeight);
-  const loadFactor = totalMinutes > 0 ? totalWeight / totalMinutes : 1;
-  const absentShare = totalMinutes > 0 ? sumBy(days.filter(isAbsent), getWeight) / totalWeight : 0;
+function getUsualMinutes({ minutes, cancelledMinutes }: WeekDay): number {
+  return minutes + cancelledMinutes;
+}
 
-  const events = items.filter(({ locked }) => locked);
-  const eventTss = sumTargetTss(events);
-  const remainderTss = Math.max(0, targetTss - eventTss);
-  // An easy phase is a share of what the rider normally rides, which time may hold below the
-  // target. The priority race comes on top of its taper.
-  const ordinaryEventTss =
-    eventTss - sumBy(days, ({ event }) => (event?.isPriority ? event.tss : 0));
+function sumLoadWeights(days: readonly WeekDay[]): number {
+  return sumBy(days, (day) => getUsualMinutes(day) * PHASE_RULES[day.phase].loadFactor);
+}
+
+/**
+ * Returns the workout TSS that the week's easy phases allow. It is a share of what the rider
+ * normally rides, which time may keep below the target. A priority race does not count against it.
+ */
+function calculatePhaseLimitTss({ days, ctl }: Week, eventTss: number): number {
+  const totalMinutes = sumBy(days, getUsualMinutes);
+  const totalWeight = sumLoadWeights(days);
+  if (totalWeight === totalMinutes) return Infinity;
+  const priorityRaceTss = sumBy(days, ({ event }) => (event?.isPriority ? event.tss : 0));
   const normalTss = Math.min(
-    calculateTargetTss(week.ctl),
+    calculateTargetTss(ctl),
     eventTss + totalMinutes * TYPICAL_TSS_PER_MINUTE,
   );
-  const phaseTss =
-    loadFactor < 1 ? Math.max(0, normalTss * loadFactor - ordinaryEventTss) : Infinity;
-  const workoutTss = Math.min(remainderTss, phaseTss);
+  return Math.max(0, (normalTss * totalWeight) / totalMinutes - eventTss + priorityRaceTss);
+}
 
-  const workouts = items.filter(({ locked }) => !locked);
-  const absentTss = workoutTss * absentShare;
-  const missedWorkoutTss = Math.max(
-    0,
-    sumTargetTss(
-      workouts.filter((item) => item.status === 'missed' && !isAbsent(getItemDay(week, item))),
-    ) - sumBy(week.makeUps, ({ addedTss }) => addedTss),
+/** Returns the TSS by which the rides of `days` fall short of their done and missed items. */
+function sumUnriddenTss({ items }: Week, days: readonly WeekDay[]): number {
+  return sumBy(days, ({ date, rides, surplusTss }) => {
+    const dueItems = items.filter(
+      (item) => item.date === date && !item.isOptional && !isPending(item),
+    );
+    return Math.max(0, sumTargetTss(dueItems) - Math.round(sumRideTss(rides) - surplusTss));
+  });
+}
+
+export function calculateBudget(week: Week): Budget {
+  const { days, items, targetTss } = week;
+  const eventTss = sumTargetTss(items.filter(({ locked }) => locked));
+  const remainderTss = Math.max(0, targetTss - eventTss);
+  const workoutTss = Math.min(remainderTss, calculatePhaseLimitTss(week, eventTss));
+
+  const absentDays = days.filter((day) => day.timeOffCause || day.date < week.firstPlannedDate);
+  const presentDays = days.filter((day) => !absentDays.includes(day));
+  const absentWorkoutTss = (workoutTss * sumLoadWeights(absentDays)) / (sumLoadWeights(days) || 1);
+  const missedItems = items.filter(({ status }) => status === 'missed');
+  const isOnAbsentDay = (item: PlanItem) => absentDays.includes(getItemDay(week, item));
+  const absentTss =
+    absentWorkoutTss +
+    sumTargetTss(missedItems.filter((item) => item.locked && isOnAbsentDay(item)));
+
+  const unriddenTss = sumUnriddenTss(week, presentDays);
+  const makeUpTss = Math.min(
+    unriddenTss,
+    sumBy(week.makeUps, ({ addedTss }) => addedTss),
   );
-  const missedTss = missedWorkoutTss + eventTss - calculateScheduledTss(events);
-  const surplusTss = Math.max(0, sumBy(days, (day) => day.surplusTss) - absentTss - missedTss);
-  const usedTss = calculateScheduledTss(workouts) + absentTss + missedWorkoutTss + surplusTss;
+  const deficitTss = unriddenTss - makeUpTss;
+  const surplusTss = Math.max(0, sumBy(days, (day) => day.surplusTss) - absentTss - deficitTss);
+  const allocatedTss =
+    calculateScheduledTss(items.filter(({ locked }) => !locked)) +
+    sumTargetTss(missedItems.filter((item) => !item.locked && !isOnAbsentDay(item))) -
+    makeUpTss;
 
   return {
     eventTss,
-    phaseCutTss: remainderTss - workoutTss,
+    phaseReductionTss: remainderTss - workoutTss,
     absentTss,
-    missedTss,
+    deficitTss,
     surplusTss,
-    freeTss: Math.floor(workoutTss - usedTss),
+    freeTss: Math.floor(workoutTss - allocatedTss - absentWorkoutTss - surplusTss),
     workoutScale: workoutTss && workoutTss / (calculateTargetTss(week.ctl) - eventTss),
   };
 }

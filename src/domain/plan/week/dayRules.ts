@@ -20,8 +20,9 @@ export function getDayName(dayIndex: number): string {
   return WEEKDAY_NAMES[(dayIndex + 7) % 7]!;
 }
 
-export function getMaxMinutes({ minutes, isBeforeRace, isAfterRace }: WeekDay): number {
-  return isBeforeRace || isAfterRace ? Math.min(minutes, MAX_RACE_ADJACENT_MINUTES) : minutes;
+export function getMaxMinutes({ minutes, phase, isBeforeRace, isAfterRace }: WeekDay): number {
+  const raceLimitMinutes = isBeforeRace || isAfterRace ? MAX_RACE_ADJACENT_MINUTES : Infinity;
+  return Math.min(minutes, raceLimitMinutes, PHASE_RULES[phase].maxMinutes ?? Infinity);
 }
 
 /** Returns the index of a hard day next to `day`, the earlier one first. */
@@ -41,7 +42,7 @@ export function findViolation(
   const dayName = getDayName(day.index);
   const isHard = isHardCategory(category);
   const isEasy = isEasyCategory(category);
-  const { maxIntensity } = PHASE_RULES[day.phase];
+  const { maxIntensity, maxMinutes = Infinity } = PHASE_RULES[day.phase];
 
   if (day.event) return `${dayName} is taken by ${day.event.name}.`;
   if (day.timeOffCause) return `${dayName} is part of your time off.`;
@@ -56,6 +57,9 @@ export function findViolation(
   }
   if (durationSec > day.minutes * 60) {
     return `${dayName} has ${day.minutes} min, and this takes ${formatMinutes(durationSec)}.`;
+  }
+  if (durationSec > maxMinutes * 60) {
+    return `${dayName} stays short ${EASY_PHASE_PHRASES[day.phase]}.`;
   }
   if ((day.isBeforeRace && !isEasy) || durationSec > getMaxMinutes(day) * 60) {
     return `${dayName} is next to a race, so it stays short and easy.`;

@@ -16,6 +16,7 @@ interface PhaseRules {
   maxIntensity: 'endurance' | 'sweet_spot' | 'hard';
   /** Added to the rider's progression level: less work time at the same intensity. */
   levelOffset: number;
+  maxMinutes?: number;
 }
 
 export const PHASE_RULES: Record<Phase, PhaseRules> = {
@@ -24,7 +25,7 @@ export const PHASE_RULES: Record<Phase, PhaseRules> = {
   taper: { loadFactor: 0.57, maxIntensity: 'hard', levelOffset: -1.5 },
   race_week: { loadFactor: 0.36, maxIntensity: 'hard', levelOffset: -2.5 },
   after_priority_race: { loadFactor: 0.5, maxIntensity: 'endurance', levelOffset: 0 },
-  after_illness: { loadFactor: 0.5, maxIntensity: 'endurance', levelOffset: 0 },
+  after_illness: { loadFactor: 0.5, maxIntensity: 'endurance', levelOffset: 0, maxMinutes: 60 },
   after_break: { loadFactor: 0.7, maxIntensity: 'endurance', levelOffset: 0 },
 };
 
