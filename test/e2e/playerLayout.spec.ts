@@ -6,6 +6,11 @@ import { VIEWPORTS } from './support/viewports';
 
 const MIN_CONTROL_SIZE = 56;
 const MIN_CHART_HEIGHT = 100;
+const EXTRA_VIEWPORTS = {
+  'low-phone-landscape': { width: 800, height: 350 },
+  laptop: { width: 1280, height: 600 },
+  'tablet-portrait': { width: 820, height: 1180 },
+};
 
 /** Lists text and controls that leave the player or their card, are truncated or are too small. */
 function listLayoutFaults(page) {
@@ -42,7 +47,7 @@ function listLayoutFaults(page) {
   }, MIN_CONTROL_SIZE);
 }
 
-test('four-digit power and an hour on the clock fit at every size', async ({ page }) => {
+test('four-digit power and a segment of two hours fit at every size', async ({ page }) => {
   await startSimulatedRide(page, {
     workoutId: 'over-unders-3x12-60',
     extraEnduranceSec: 7200,
@@ -56,7 +61,7 @@ test('four-digit power and an hour on the clock fit at every size', async ({ pag
   await advanceSimulation(page, 40);
   await expect(page.getByTestId('power-value')).toHaveText('1888');
 
-  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+  for (const [viewportName, viewport] of Object.entries({ ...VIEWPORTS, ...EXTRA_VIEWPORTS })) {
     await page.setViewportSize(viewport);
     await expect.poll(() => listLayoutFaults(page), viewportName).toEqual([]);
     await expect

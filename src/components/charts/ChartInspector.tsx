@@ -51,7 +51,7 @@ export function ChartInspector({
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { SPACE, TEXT_VARIANTS } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
 import { MAX_LABEL_FONT_SCALE } from './AxisLabels';
 
@@ -12,25 +11,18 @@ interface ReferenceLabelProps {
 
 /** Names the reference line at `y`, from just above one of its ends. */
 export function ReferenceLabel({ y, text, side = 'left' }: ReferenceLabelProps) {
-  const { colors } = useTheme();
   const top = Math.max(0, y - TEXT_VARIANTS.caption.lineHeight - 1);
   return (
     <Text
       aria-hidden
       variant="caption"
+      tone="text"
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-      style={[styles.label, { top, [side]: -SPACE.xs, backgroundColor: colors.card }]}
+      style={[styles.label, { top, [side]: SPACE.xs }]}
     >
       {text}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    paddingHorizontal: SPACE.xs,
-    borderRadius: SPACE.xs,
-    userSelect: 'none',
-  },
-});
+const styles = StyleSheet.create({ label: { position: 'absolute', userSelect: 'none' } });

@@ -17,21 +17,21 @@ export function LiveText<State>({ store, selectValue }: LiveProps<State, string>
 
 export type LiveTranslationProps<State> = LiveProps<State, number> & { children: ReactNode };
 
-/** Covers its parent, and moves `children` right by the value, in points. */
+/** A layer of its parent's height, at the value in points from the parent's left edge. */
 export function LiveTranslation<State>({
   store,
   selectValue,
   children,
 }: LiveTranslationProps<State>) {
   const translateX = useStore(store, selectValue);
-  return <View style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}>{children}</View>;
+  return <View style={[styles.layer, { transform: [{ translateX }] }]}>{children}</View>;
 }
 
 export type LiveLineProps<State> = LiveProps<State, string> &
   Size &
   Pick<Shape, 'color' | 'strokeWidth'>;
 
-/** Covers its parent with a line whose path data is the value. */
+/** A layer with one line whose path data is the value. */
 export function LiveLine<State>({
   store,
   selectValue,
@@ -41,8 +41,10 @@ export function LiveLine<State>({
 }: LiveLineProps<State>) {
   const path = useStore(store, selectValue);
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.layer}>
       <SvgSurface shapes={[{ key: 'line', path, color, strokeWidth }]} {...size} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, bottom: 0, left: 0 } });

@@ -4,9 +4,11 @@ import { useLayoutEffect, useRef, type CSSProperties } from 'react';
 import { SvgSurface } from '../charts/surface/SvgSurface';
 import type { LiveLineProps, LiveProps, LiveTranslationProps } from './liveElements';
 
-const COVER_STYLE: CSSProperties = {
+const LAYER_STYLE: CSSProperties = {
   position: 'absolute',
-  inset: 0,
+  top: 0,
+  bottom: 0,
+  left: 0,
   display: 'grid',
   alignContent: 'start',
 };
@@ -50,7 +52,7 @@ export function LiveText<State>(props: LiveProps<State, string>) {
 export function LiveTranslation<State>({ children, ...props }: LiveTranslationProps<State>) {
   const elementRef = useLiveElement(props, applyTranslation);
   return (
-    <div ref={elementRef} style={COVER_STYLE}>
+    <div ref={elementRef} style={LAYER_STYLE}>
       {children}
     </div>
   );
@@ -65,7 +67,7 @@ export function LiveLine<State>({
 }: LiveLineProps<State>) {
   const elementRef = useLiveElement(props, applyPath);
   return (
-    <div ref={elementRef} style={COVER_STYLE}>
+    <div ref={elementRef} style={LAYER_STYLE}>
       <SvgSurface
         shapes={[{ key: 'line', path: '', color, strokeWidth }]}
         width={width}

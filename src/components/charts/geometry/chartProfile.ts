@@ -26,6 +26,10 @@ const HEADROOM_RATIO = 1.08;
 /** Three difficulty steps fit without a change of scale, which would hide the change. */
 const DIFFICULTY_HEADROOM_RATIO = 1.15;
 const AVERAGE_BLOCK_COUNT = 60;
+/** The axis of a free ride grows in steps of this length, and stays at least half a step ahead. */
+const FREE_RIDE_AXIS_STEP_SEC = 1200;
+/** The height of the strip that stands for the future of a free ride without a target. */
+const BASELINE_PCT = 6;
 
 function calculateCeilingPct(peakPct: number): number {
   return Math.max(MIN_CEILING_PCT, peakPct * HEADROOM_RATIO);
@@ -63,8 +67,9 @@ export function buildRideProfile(
   const targetBlocks = laps.flatMap(({ startT, durationSec }) =>
     buildTargetBlocks(samples, [startT, startT + durationSec], ftpW),
   );
+  const averageBlockSec = Math.ceil(samples.length / AVERAGE_BLOCK_COUNT);
   const finished =
-    targetBlocks.length > 0 ? targetBlocks : buildAverageBlocks(samples, AVERAGE_BLOCK_COUNT, ftpW);
+    targetBlocks.length > 0 ? targetBlocks : buildAverageBlocks(samples, averageBlockSec, ftpW);
   return {
     durationSec: samples.length,
     ftpW,
@@ -116,6 +121,43 @@ export function buildLiveProfile(ride: WorkoutProgress): ChartProfile {
     hasPower: true,
     highlightRange: [startSec, endSec],
     ceilingPct: calculateCeilingPct(peakPct),
+  };
+}
+
+/** Shows average power where there was no target, and `targetPct` from the cursor on. */
+export function buildFreeRideProfile(
+  timeline: Timeline,
+  targetPct: number | null,
+  ftpW: number,
+): ChartProfile {
+  const cursorSec = timeline.length;
+  const durationSec =
+    Math.ceil(cursorSec / FREE_RIDE_AXIS_STEP_SEC + 0.5) * FREE_RIDE_AXIS_STEP_SEC;
+  const ftpPct = targetPct ?? BASELINE_PCT;
+  const future = [
+    {
+      startSec: cursorSec,
+      endSec: durationSec,
+      startPct: ftpPct,
+      endPct: ftpPct,
+      isSegmentEnd: true,
+    },
+  ];
+  const past = [
+    ...buildAverageBlocks(timeline, durationSec / AVERAGE_BLOCK_COUNT, ftpW),
+    ...buildTargetBlocks(timeline, [0, cursorSec], ftpW),
+  ];
+  return {
+    durationSec,
+    ftpW,
+    blocks:
+      targetPct === null
+        ? { upcoming: past, freeRide: future }
+        : { upcoming: [...past, ...future] },
+    timeline,
+    hasPower: true,
+    highlightRange: null,
+    ceilingPct: calculateCeilingPct(findPeakPct([...past, ...future])),
   };
 }
 

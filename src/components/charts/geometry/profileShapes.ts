@@ -16,8 +16,8 @@ export interface ChartColors {
 }
 
 const ZONE_OPACITIES = { finished: 0.32, upcoming: 0.6, solid: 1 } as const;
-/** Heart rate has a fixed axis of its own, so that its line looks the same in every ride. */
-const HEART_RATE_RANGE: Range = [50, 230];
+/** Heart rate has a fixed axis of its own, on which its line usually runs below that of power. */
+const HEART_RATE_RANGE: Range = [50, 260];
 const REFERENCE_HR = 150;
 
 function createHeartRateScale({ height }: Viewport) {

@@ -31,13 +31,14 @@ export function buildTargetBlocks(timeline: Timeline, [minSec, maxSec]: Range, f
   return blocks;
 }
 
-/** Divides a ride without targets into at most `maxBlockCount` blocks of average power. */
-export function buildAverageBlocks(timeline: Timeline, maxBlockCount: number, ftpW: number) {
-  const blockSec = Math.ceil(timeline.length / maxBlockCount);
+/** Returns the average power of every `blockSec` seconds that were ridden without a target. */
+export function buildAverageBlocks(timeline: Timeline, blockSec: number, ftpW: number) {
   const blocks: Block[] = [];
   for (let startSec = 0; startSec < timeline.length; startSec += blockSec) {
     const endSec = Math.min(startSec + blockSec, timeline.length);
-    const powersW = timeline.slice(startSec, endSec).flatMap((sample) => sample?.powerW ?? []);
+    const powersW = timeline
+      .slice(startSec, endSec)
+      .flatMap((sample) => (sample?.targetPowerW === null ? (sample.powerW ?? []) : []));
     if (powersW.length === 0) continue;
     const totalW = powersW.reduce((sum, powerW) => sum + powerW, 0);
     const ftpPct = (totalW * 100) / powersW.length / ftpW;

@@ -51,7 +51,7 @@ describe('createLiveProgressSelector', () => {
     const applyInput = createRideFixture(FREE_RIDE_PROGRAM);
     expect(applyInput({ type: 'tick' }).profile.durationSec).toBe(1200);
     const { profile } = applyInput({ type: 'set_manual_target', targetPowerW: 150 }, 700);
-    expect(profile.blocks.solid).toMatchObject([{ startSec: 700, endSec: 2400, startPct: 75 }]);
+    expect(profile.blocks.upcoming).toMatchObject([{ startSec: 700, endSec: 2400, startPct: 75 }]);
   });
 
   it('keeps the cursor at the remaining time of the highlighted segment after any commands', () => {

@@ -1,16 +1,16 @@
 import { layOutSegments } from '@/components/charts/geometry/blocks';
-import { buildLiveProfile, type ChartProfile } from '@/components/charts/geometry/chartProfile';
+import {
+  buildFreeRideProfile,
+  buildLiveProfile,
+  type ChartProfile,
+} from '@/components/charts/geometry/chartProfile';
 import type { Timeline } from '@/components/charts/geometry/trace';
 import {
   MAX_RECENT_SAMPLE_COUNT,
   type LiveProgress,
 } from '@/components/charts/geometry/zoomWindow';
 import type { Sample } from '@/domain/ride/ride';
-import type { Segment } from '@/domain/workout/workout';
 import type { LiveRide } from '../controller/rideController';
-
-/** The axis of a free ride grows in steps of this length, and stays at least half a step ahead. */
-const FREE_RIDE_AXIS_STEP_SEC = 1200;
 
 /** Arranges the samples by workout second. Where a second was ridden twice, the later visit counts. */
 function buildWorkoutTimeline({
@@ -37,30 +37,12 @@ function buildWorkoutTimeline({
   return timeline;
 }
 
-/** The segment of a free ride lasts 24 hours; the chart shows its start, at the manual target. */
-function createFreeRideSegment({ segment, elapsedSec, manualTargetW, ftpW }: LiveRide): Segment {
-  const stepCount = Math.ceil(elapsedSec / FREE_RIDE_AXIS_STEP_SEC + 0.5);
-  const ftpPct = ((manualTargetW ?? 0) * 100) / ftpW;
-  return {
-    ...segment,
-    durationSec: stepCount * FREE_RIDE_AXIS_STEP_SEC,
-    startPct: ftpPct,
-    endPct: ftpPct,
-    isFreeRide: false,
-  };
-}
-
 function buildProfile(ride: LiveRide): ChartProfile {
-  const progress = {
-    ...ride,
-    segmentIndex: ride.segment.index,
-    timeline: buildWorkoutTimeline(ride),
-  };
-  if (ride.mode !== 'free_ride') return buildLiveProfile(progress);
-  return {
-    ...buildLiveProfile({ ...progress, segments: [createFreeRideSegment(ride)] }),
-    highlightRange: null,
-  };
+  const { mode, segment, manualTargetW, ftpW } = ride;
+  const timeline = buildWorkoutTimeline(ride);
+  return mode === 'free_ride'
+    ? buildFreeRideProfile(timeline, manualTargetW && (manualTargetW * 100) / ftpW, ftpW)
+    : buildLiveProfile({ ...ride, segmentIndex: segment.index, timeline });
 }
 
 const PROFILE_INPUTS = [

@@ -11,6 +11,7 @@ import { fitFontSize, usePlayerLayout } from '../layout/playerLayout';
 
 /** The player cannot scroll, so its text is one line and follows the system size only this far. */
 const MAX_FONT_SCALE = 1.15;
+const DASH_SIZE_RATIO = 0.6;
 
 export function PlayerText({ variant = 'body', style, ...props }: ComponentProps<typeof Text>) {
   const { textScale } = usePlayerLayout();
@@ -53,7 +54,7 @@ export function LiveDigits({ selectValue, maxFontSize, maxWidth, tone, testID }:
     const value = selectValue(state);
     return value === null ? null : fitFontSize(String(value), maxFontSize, maxWidth);
   });
-  const fontSize = fittedFontSize ?? maxFontSize;
+  const fontSize = fittedFontSize ?? maxFontSize * DASH_SIZE_RATIO;
   return (
     <Text
       testID={testID}

@@ -27,13 +27,13 @@ export function PowerGauge() {
   const { powerFontSize } = usePlayerLayout();
   const position = useRideState((state) => {
     const needlePct = calculateNeedlePct(state);
-    return needlePct === null ? null : classifyNeedle(needlePct);
+    return needlePct === null || state.status === 'paused' ? null : classifyNeedle(needlePct);
   });
   return (
     <View
       accessible
       role="img"
-      aria-label={position ? `Power is ${position} target` : 'No power to compare with a target'}
+      aria-label={position ? `Power is ${position} target` : 'Power gauge, idle'}
       style={[
         styles.track,
         { height: Math.round(powerFontSize / 9), backgroundColor: colors.track },

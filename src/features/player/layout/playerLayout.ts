@@ -20,14 +20,19 @@ export interface PlayerLayout {
 
 const MIN_PHONE_HEIGHT = 690;
 const MIN_TABLET_SIDE = 560;
+const MIN_SPACIOUS_METRICS_WIDTH = 460;
 
-/** The share of the height that one line of digits takes in a tile. */
-const TILE_FONT_FRACTIONS = {
-  smallPhone: 0.058,
-  phone: 0.056,
-  phoneLandscape: 0.112,
-  tablet: 0.088,
+/** The power digits, the gauge and two rows of tile digits, in units of the tile font size. */
+const DIGITS_HEIGHT_EM = 4.55;
+
+/** Digits take `heightFraction` of the height each, but leave `reservedHeight` for all else. */
+const TILE_FONT_RULES = {
+  smallPhone: { heightFraction: 0.058, reservedHeight: 420 },
+  phone: { heightFraction: 0.056, reservedHeight: 520 },
+  phoneLandscape: { heightFraction: 0.12, reservedHeight: 186 },
+  tablet: { heightFraction: 0.088, reservedHeight: 394 },
 };
+const MIN_TILE_FONT_SIZE = 20;
 
 function chooseLayoutKind({ width, height }: Size): PlayerLayout['kind'] {
   if (width > height) return height < MIN_TABLET_SIDE ? 'phoneLandscape' : 'tablet';
@@ -39,17 +44,25 @@ export function calculatePlayerLayout(size: Size): PlayerLayout {
   const { width, height } = size;
   const kind = chooseLayoutKind(size);
   const isCompact = kind === 'smallPhone' || kind === 'phoneLandscape';
-  const isSpacious = Math.min(width, height) >= MIN_TABLET_SIDE;
-  const tileFontSize = Math.round(height * TILE_FONT_FRACTIONS[kind]);
+  const isLandscape = width > height;
+  const metricsWidth = isLandscape ? Math.round(width * 0.44) : width;
+  const isSpacious =
+    Math.min(width, height) >= MIN_TABLET_SIDE && metricsWidth >= MIN_SPACIOUS_METRICS_WIDTH;
+  const { heightFraction, reservedHeight } = TILE_FONT_RULES[kind];
+  const fittingFontSize = Math.min(
+    height * heightFraction,
+    (height - reservedHeight) / DIGITS_HEIGHT_EM,
+  );
+  const tileFontSize = Math.max(MIN_TILE_FONT_SIZE, Math.floor(fittingFontSize));
   return {
     kind,
-    isLandscape: width > height,
+    isLandscape,
     textScale: isSpacious ? 1.35 : 1,
     gap: isCompact ? 6 : SPACE.sm,
     cardPadding: isCompact
       ? { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }
       : { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-    metricsWidth: width > height ? Math.round(width * 0.44) : width,
+    metricsWidth,
     controlHeight: MIN_HEIGHT.rideControl + (isSpacious ? SPACE.lg : 0),
     bannerHeight: MIN_HEIGHT.button + (isSpacious ? SPACE.lg : 0),
     stripHeight: Math.round(
