@@ -44,6 +44,7 @@ export async function createApp(dependencies: ServerDependencies) {
   const database = openDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
   const jobQueue = new PgBoss({
     db: adaptClient(database.pgClient),
+    schedule: settings.isSchedulerEnabled,
     maintenanceIntervalSeconds: JOB_MAINTENANCE_INTERVAL_SEC,
   }).on('error', (error) => logger.warn({ err: error }, 'Job queue maintenance failed'));
 

@@ -22,8 +22,14 @@ describe('a session', () => {
     server.advanceTime(89 * MS_PER_DAY);
     await getAccount(activeRider);
     server.advanceTime(2 * MS_PER_DAY);
-    await expectStatus(activeRider, 'connected');
     await expectSignedOut(idleRider);
+
+    await server.context.jobQueue.send('delete-expired-credentials', {});
+    await server.runJobs();
+    expect(await server.queryRows('select user_id from sessions')).toEqual([
+      { user_id: activeRider.userId },
+    ]);
+    await expectStatus(activeRider, 'connected');
   });
 
   it('ends at sign-out, on that device only', async () => {

@@ -256,6 +256,22 @@ describe('an outage at Strava', () => {
   );
 });
 
+describe('the quota of the fake Strava', () => {
+  it('postpones a poll to the next quarter hour after 100 reads', async () => {
+    server.setTime('2027-01-07T12:05:00Z');
+    const pollUrl = `${server.fakes.strava.settings.apiUrl}/uploads/1`;
+    for (let readCount = 0; readCount < 100; readCount++) await (await fetch(pollUrl)).text();
+    const upload = await prepareUpload(rider);
+    await upload.requestUpload();
+    await server.runQueuedJobs();
+    expect(await waitForRetryDelaySec(2)).toBe(600);
+
+    server.advanceTime(600_000);
+    await server.runJobs();
+    expect(await upload.getStatus()).toMatchObject({ uploadState: 'uploaded' });
+  });
+});
+
 describe('the access token', () => {
   const getConnectionStatus = async () =>
     (await rider.call(accountEndpoints.getAccount)).rideServiceStatus;
