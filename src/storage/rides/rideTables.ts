@@ -30,14 +30,29 @@ async function deleteSamples(executor: Executor, rideId: string) {
   await executor.delete(rideDetails).where(eq(rideDetails.rideId, rideId));
 }
 
-async function upsertBlock(executor: Executor, { rideId, newSamples, distanceM }: RideProgress) {
-  const [firstSample] = newSamples;
-  if (!firstSample) return;
-  const content = { distanceM, sampleColumnsJson: encodeSamples(newSamples) };
-  await executor
+/** This statement runs every second of a ride, so its SQL is built only once. */
+function prepareBlockWriter(executor: Executor) {
+  const statement = executor
     .insert(sampleBlocks)
-    .values({ rideId, startT: firstSample.t, ...content })
-    .onConflictDoUpdate({ target: [sampleBlocks.rideId, sampleBlocks.startT], set: content });
+    .values({
+      rideId: sql.placeholder('rideId'),
+      startT: sql.placeholder('startT'),
+      distanceM: sql.placeholder('distanceM'),
+      sampleColumnsJson: sql.placeholder('json'),
+    })
+    .onConflictDoUpdate({
+      target: [sampleBlocks.rideId, sampleBlocks.startT],
+      set: {
+        distanceM: sql`excluded.distance_m`,
+        sampleColumnsJson: sql`excluded.sample_columns_json`,
+      },
+    })
+    .prepare();
+  return async ({ rideId, newSamples, distanceM }: RideProgress) => {
+    const startT = newSamples[0]?.t;
+    if (startT === undefined) return;
+    await statement.run({ rideId, startT, distanceM, json: encodeSamples(newSamples) });
+  };
 }
 
 export type RideTables = Awaited<ReturnType<typeof openRideTables>>;
@@ -45,6 +60,7 @@ export type RideTables = Awaited<ReturnType<typeof openRideTables>>;
 /** Returns the SQL operations behind `RideRepository`. They must be called one at a time. */
 export async function openRideTables(connection: SqliteConnection) {
   const database = await prepareDatabase(connection);
+  const writeBlock = prepareBlockWriter(database);
   return {
     /** Reads every ride if `rideIds` is omitted. */
     async readEntries(rideIds?: readonly string[]) {
@@ -87,14 +103,14 @@ export async function openRideTables(connection: SqliteConnection) {
     async writeProgress(progress: RideProgress) {
       const { rideId, change } = progress;
       // The usual write is one statement, which is atomic without a transaction.
-      if (!change) return upsertBlock(database, progress);
+      if (!change) return writeBlock(progress);
       await database.transaction(async (transaction) => {
         await upsertRide(transaction, {
           id: rideId,
           state: change.isTimerRunning ? 'recording' : 'paused',
           checkpointJson: JSON.stringify(change.checkpoint),
         });
-        await upsertBlock(transaction, progress);
+        await writeBlock(progress);
       });
     },
 

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqliteConnection } from './connection';
 
 /**
@@ -7,16 +7,26 @@ import type { SqliteConnection } from './connection';
  */
 export async function openExpoConnection(): Promise<SqliteConnection> {
   const database = await openDatabaseAsync('crankwise.db');
+  // This makes the write of each second cheaper on a phone. A browser keeps its rollback journal.
+  await database.execAsync('PRAGMA journal_mode = WAL');
+
+  // The app has a few dozen distinct statements. Keeping them saves two of three native calls.
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
   return {
     executeScript: (script) => database.execAsync(script),
     async queryRows(sql, parameters) {
-      const statement = await database.prepareAsync(sql);
+      const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+      statementsBySql.set(sql, statement);
       try {
         const result =
           await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
         return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
+      } catch (error) {
+        // SQLite repeats the error of a failed statement when it is reset or finalized.
+        statementsBySql.delete(sql);
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
       }
     },
   };

@@ -10,6 +10,7 @@ import type { LocalDate } from '@/domain/calendar';
 import { formatClockTime, formatCount } from '@/domain/units';
 import { useToday } from '@/services/useToday';
 import { SPACE } from '@/theme/tokens';
+import { useIsWide } from '@/theme/useIsWide';
 import { DeleteRideSheet } from '../DeleteRideSheet';
 import { formatWeekTitle } from '../rideText';
 import {
@@ -19,6 +20,8 @@ import {
   type WeekTotals,
 } from './historyItems';
 import { SwipeableRideRow } from './SwipeableRideRow';
+
+const WIDE_COLUMN_COUNT = 3;
 
 function WeekHeading({ week, today }: { week: WeekTotals; today: LocalDate }) {
   return (
@@ -43,6 +46,7 @@ interface HistoryListProps {
 
 export function HistoryList({ rides, notices }: HistoryListProps) {
   const today = useToday();
+  const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
   const bottomClearance = useBottomClearance();
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
 
@@ -50,7 +54,7 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
     item.kind === 'week' ? (
       <WeekHeading week={item.week} today={today} />
     ) : (
-      <View style={styles.row}>
+      <View style={styles.cell}>
         <SwipeableRideRow
           ride={item.ride}
           today={today}
@@ -61,13 +65,19 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
     );
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.list}>
       <FlashList
+        key={columnCount}
         data={groupRidesByWeek(rides)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={({ kind }) => kind}
+        numColumns={columnCount}
+        overrideItemLayout={(layout, { kind }) => {
+          layout.span = kind === 'week' ? columnCount : 1;
+        }}
         ListHeaderComponent={notices}
+        ListHeaderComponentStyle={styles.notices}
         // By default a ride that is added at the top would be left above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottomClearance }}
@@ -80,6 +90,9 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { columnGap: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  row: { paddingBottom: SPACE.sm },
+  // Each cell has half of the gap on every side; the list's margin cancels that at its edges.
+  list: { flex: 1, marginHorizontal: -SPACE.xs },
+  cell: { padding: SPACE.xs },
+  heading: { columnGap: SPACE.md, padding: SPACE.xs, paddingTop: SPACE.lg },
+  notices: { paddingHorizontal: SPACE.xs },
 });

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Button } from '@/components/ui/Button';
+import Plus from 'lucide-react-native/icons/plus';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingView, StatusView } from '@/components/ui/StatusView';
+import { useIsSubscriber } from '@/features/subscription/useEntitlement';
 import { StorageErrorView } from '../StorageErrorView';
 import { useHistoryRides } from '../useHistoryRides';
 import { CorruptRidesNotice } from './CorruptRidesNotice';
@@ -13,6 +15,7 @@ import { HistoryList } from './HistoryList';
 
 export function HistoryScreen() {
   const { rides, deviceQuery, accountQuery } = useHistoryRides();
+  const isSubscriber = useIsSubscriber();
 
   const notices = (
     <Column gap="sm">
@@ -50,14 +53,30 @@ export function HistoryScreen() {
     );
   }
 
-  return rides.length > 0 ? (
-    <Screen title="History" isScrollable={false}>
-      <HistoryList rides={rides} notices={notices} />
-    </Screen>
-  ) : (
-    <Screen title="History">
-      {notices}
-      {renderStatus()}
+  const hasRides = rides.length > 0;
+  return (
+    <Screen
+      title="History"
+      maxWidth="wide"
+      isScrollable={!hasRides}
+      actions={
+        isSubscriber && (
+          <IconButton
+            label="Add an outdoor ride"
+            icon={Plus}
+            onPress={() => router.push('/coach/add-ride')}
+          />
+        )
+      }
+    >
+      {hasRides ? (
+        <HistoryList rides={rides} notices={notices} />
+      ) : (
+        <>
+          {notices}
+          {renderStatus()}
+        </>
+      )}
     </Screen>
   );
 }

@@ -39,29 +39,28 @@ export function RideRow({ ride, today, onOpen, onDelete }: RideRowProps) {
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
       onPress={onOpen}
     >
-      <Row gap="md">
-        <Column fill>
-          <Text variant="strong" numberOfLines={2}>
+      <Column>
+        <Row gap="xs" align="baseline">
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {ride.workoutName}
           </Text>
+          <Text variant="smallMetric">{formatTss(ride) ?? MISSING_VALUE}</Text>
+          <Text variant="caption">TSS</Text>
+        </Row>
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="detail">
             {formatRideStart(ride, today)} · {formatClockTime(ride.durationSec)}
           </Text>
-        </Column>
-        <Column align="flex-end">
-          <Row gap="xs" align="baseline">
-            <Text variant="smallMetric">{formatTss(ride) ?? MISSING_VALUE}</Text>
-            <Text variant="caption">TSS</Text>
-          </Row>
           <UploadBadge ride={ride} />
-        </Column>
-      </Row>
+        </Row>
+      </Column>
       {ride.timeInZoneSec.some(Boolean) && <ZoneStrip timeInZoneSec={ride.timeInZoneSec} />}
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
+  name: { flex: 1, marginRight: SPACE.sm },
   zoneStrip: {
     flexDirection: 'row',
     height: SPACE.xs,

@@ -22,7 +22,8 @@ interface RideReportProps {
 
 /** The figures of one ride, as Summary and Ride detail both show them. */
 export function RideReport({ ride, samples, effortCard, analysisCard, actions }: RideReportProps) {
-  const chartHeight = useIsWide() ? 200 : 130;
+  const isWide = useIsWide();
+  const chartHeight = isWide ? 220 : 130;
   return (
     <TwoColumns
       first={
@@ -35,16 +36,17 @@ export function RideReport({ ride, samples, effortCard, analysisCard, actions }:
             </Card>
           )}
           <RideTotalsCard ride={ride} />
-          {effortCard}
+          {isWide && actions}
         </>
       }
       second={
         <>
+          {effortCard}
           {analysisCard}
           <ZoneTimeCard timeInZoneSec={ride.timeInZoneSec} />
           <BestPowerCard ride={ride} />
           <IntervalTableCard laps={ride.laps} />
-          {actions}
+          {!isWide && actions}
         </>
       }
     />
