@@ -1,6 +1,6 @@
 import type { ServerErrorCode } from '@/domain/contract/endpoint';
 
-type RequestErrorCode = ServerErrorCode | 'offline' | 'timeout' | 'invalid_response';
+type RequestErrorCode = ServerErrorCode | 'no_server' | 'offline' | 'timeout' | 'invalid_response';
 
 export class RequestError extends Error {
   constructor(
@@ -24,6 +24,8 @@ const GENERIC_MESSAGE = 'Something went wrong on our side. Try again in a moment
 
 /** For the codes that are absent here, the server's own message names the cause. */
 const RIDER_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
+  no_server:
+    'This copy of Crankwise was built without a server address. You can ride, but not sign in.',
   offline: 'Crankwise can’t be reached. Check your connection and try again.',
   timeout: 'The server took too long to answer. Try again in a moment.',
   unauthenticated: 'You have been signed out. Connect with Strava again to continue.',

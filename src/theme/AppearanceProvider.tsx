@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { useProfileStore } from '@/storage/profileStore';
 import { ThemeContext, THEMES } from './useTheme';
 
@@ -10,6 +10,12 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   const themeSetting = useProfileStore((profile) => profile.theme);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[themeSetting === 'system' ? systemThemeName : themeSetting];
+
+  // Date pickers, share sheets and the sign-in browser follow this.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(themeSetting === 'system' ? 'unspecified' : themeSetting);
+  }, [themeSetting]);
 
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(theme.colors.background);

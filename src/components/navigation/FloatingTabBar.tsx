@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import * as Haptics from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
@@ -18,6 +18,8 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (event.defaultPrevented) return;
     if (Platform.OS !== 'web') void Haptics.selectionAsync();
+    // A field saves itself on blur, and a phone keeps the focus when a button is pressed.
+    Keyboard.dismiss();
     navigation.navigate(name);
   }
 

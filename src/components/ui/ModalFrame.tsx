@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,8 +14,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { IconButton } from './Button';
+import { ExclusiveModal } from './ExclusiveModal';
 import { Column, Row } from './Flex';
+import { SystemModal } from './SystemModal';
 import { Text } from './Text';
+
+const Modal = Platform.OS === 'ios' ? ExclusiveModal : SystemModal;
 
 export interface ModalFrameProps {
   title: string;
@@ -31,18 +36,14 @@ export function ModalFrame({ title, onClose, children, footer, overlay }: ModalF
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCentered = useWindowDimensions().width > MAX_WIDTH.dialog + 2 * GUTTER;
+  const paddingBottom = Math.max(insets.bottom, GUTTER);
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Modal label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={GUTTER - paddingBottom}
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
         <Column
@@ -52,7 +53,7 @@ export function ModalFrame({ title, onClose, children, footer, overlay }: ModalF
           style={{
             padding: GUTTER,
             paddingTop: insets.top + GUTTER,
-            paddingBottom: Math.max(insets.bottom, GUTTER),
+            paddingBottom,
           }}
         >
           <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.track }]}>
@@ -73,7 +74,12 @@ export function ModalFrame({ title, onClose, children, footer, overlay }: ModalF
               </Column>
             )}
           </View>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={styles.backdrop}
+          />
         </Column>
       </KeyboardAvoidingView>
       {overlay}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { parseTypedNumber } from '@/domain/text';
 import { TextField, type TextFieldProps } from './TextField';
@@ -45,6 +46,16 @@ export function NumberField<Value>({ input, onCommit, ...props }: NumberFieldPro
     onCommit(value);
     input.setText(null);
   }
+
+  // A phone sends no blur event when Android's back button hides the keyboard, or on unmount.
+  const endEditingWithoutBlur = useEffectEvent(() => onCommit && endEditing());
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => endEditingWithoutBlur());
+    return () => {
+      subscription.remove();
+      endEditingWithoutBlur();
+    };
+  }, []);
 
   return (
     <TextField

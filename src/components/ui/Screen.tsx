@@ -34,6 +34,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers what the footer's padding keeps clear.
+      keyboardVerticalOffset={footer ? GUTTER - bottomClearance : 0}
       role="main"
       style={[
         styles.fill,

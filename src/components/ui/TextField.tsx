@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_HEIGHT, RADIUS, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Column, Row } from './Flex';
@@ -52,7 +52,10 @@ export function TextField({
           aria-invalid={Boolean(error)}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // Only iOS makes the highlight behind selected text translucent itself.
+          selectionColor={Platform.OS === 'android' ? `${colors.accent}55` : colors.accent}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -46,7 +46,14 @@ function RootStack() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <QueryCacheProvider queryClient={services.api.queryClient}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            gestureEnabled: route.name !== 'ride/player',
+            // From iOS 26, a drag to the right across a chart would otherwise close the screen.
+            fullScreenGestureEnabled: false,
+          })}
+        />
       </QueryCacheProvider>
       <OverlayHost />
     </ThemeProvider>

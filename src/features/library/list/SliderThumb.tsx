@@ -46,7 +46,8 @@ export function SliderThumb({ label, minutes, range, stepMinutes, x, onChange }:
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={range[0]}
       aria-valuemax={range[1]}
