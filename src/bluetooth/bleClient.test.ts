@@ -6,10 +6,8 @@ import { createFakeNativeManager } from '@test/bluetooth/fakeNativeManager';
 import { resetNativeModules } from '@test/bluetooth/fakeNativeModules';
 import { createFakeWebBluetooth } from '@test/bluetooth/fakeWebBluetooth';
 import { createFakeClock } from '@test/fakeClock';
-import {
-  createBleClient as createNativeClient,
-  createBleClient as createWebClient,
-} from './clients/createBleClient';
+import * as nativeModule from './clients/createBleClient';
+import { createBleClient as createWebClient } from './clients/createBleClient.web';
 import { createDeviceManager } from './devices/createDeviceManager';
 import { CHARACTERISTICS, SERVICE_UUIDS } from './gatt/characteristics';
 import { waitForDelay } from './timers';
@@ -20,7 +18,7 @@ vi.mock('expo-linking', () => import('@test/bluetooth/fakeNativeModules'));
 
 const defineNativeFactory = (os) => (clock, peripherals) => {
   resetNativeModules(createFakeNativeManager(clock, peripherals), os);
-  return createNativeClient();
+  return nativeModule.createBleClient();
 };
 
 const CLIENT_FACTORIES = {

@@ -49,6 +49,14 @@ export function waitForDelay(clock: Clock, delayMs: number, signal?: AbortSignal
   });
 }
 
+/** Resolves to undefined unless `promise` settles within `timeoutMs`. */
+export function raceWithTimeout<T>(clock: Clock, promise: Promise<T>, timeoutMs: number) {
+  return new Promise<T | undefined>((resolve, reject) => {
+    const cancelTimeout = clock.scheduleTimeout(() => resolve(undefined), timeoutMs);
+    void promise.then(resolve, reject).finally(cancelTimeout);
+  });
+}
+
 export function waitForAbort(signal: AbortSignal): Promise<void> {
   if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => signal.addEventListener('abort', () => resolve()));

@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import type { AdapterState, BleClient, BleConnection } from '@/bluetooth/bleClient';
+import { waitForDelay } from '@/bluetooth/timers';
 import type { Clock } from '@/domain/clock';
 import type { FakePeripheral, GattSession } from './fakePeripheral';
 import { createFakeScanner } from './fakeScanner';
@@ -11,11 +12,19 @@ interface FakeBleClient extends BleClient {
   getAccessRequestCount: () => number;
 }
 
-function createConnection(peripheral: FakePeripheral, session: GattSession): BleConnection {
+function createConnection(
+  clock: Clock,
+  peripheral: FakePeripheral,
+  session: GattSession,
+): BleConnection {
   return {
     hasCharacteristic: ({ serviceUuid, uuid }) => peripheral.hasCharacteristic(serviceUuid, uuid),
     read: ({ uuid }) => new Promise((resolve) => resolve(session.read(uuid))),
-    write: ({ uuid }, bytes) => new Promise((resolve) => resolve(session.write(uuid, bytes))),
+    async write({ uuid }, bytes) {
+      const delayMs = peripheral.writeDelaysMs.shift();
+      if (delayMs) await waitForDelay(clock, delayMs);
+      session.write(uuid, bytes);
+    },
     subscribe({ uuid }, onValue, onError) {
       new Promise((resolve) => resolve(session.subscribe(uuid, onValue))).catch(() => onError?.());
     },
@@ -63,7 +72,7 @@ export function createFakeBleClient(
       const session = await peripheral.connect(signal, () => isEstablished && onDisconnect());
       assertAdapterOn(peripheral);
       isEstablished = true;
-      return createConnection(peripheral, session);
+      return createConnection(clock, peripheral, session);
     },
     setAdapterState(nextState) {
       adapterState = nextState;

@@ -31,6 +31,8 @@ export abstract class FakePeripheral {
   isStreaming = true;
   notificationIntervalMs = 1000;
   subscriptionDelayMs = 0;
+  /** How long each upcoming write waits in the client's GATT queue. */
+  writeDelaysMs: number[] = [];
   /** The number of upcoming attempts that fail with GATT status 133. */
   connectionFailureCount = 0;
   /** The characteristics whose next subscription fails. */

@@ -62,7 +62,7 @@ export class FakeTrainer extends FakePeripheral {
     id = 'trainer',
   ) {
     const allQuirks = { ...DEFAULT_TRAINER_QUIRKS, ...quirks };
-    const { name, targetFeatures, powerRange, hasSensorServices } = allQuirks;
+    const { name, targetFeatures, powerRange, powerIncrementW, hasSensorServices } = allQuirks;
     const services = {
       [FTMS_UUID]: [BIKE_DATA_UUID, CONTROL_POINT_UUID, STATUS_UUID],
     };
@@ -74,7 +74,8 @@ export class FakeTrainer extends FakePeripheral {
       this.setValue(FTMS_UUID, 0x2acc, [0x4006, targetFeatures].flatMap(encodeUint32));
     }
     if (powerRange) {
-      this.setValue(FTMS_UUID, 0x2ad8, [powerRange.minW, powerRange.maxW, 1].flatMap(encodeUint16));
+      const { minW, maxW } = powerRange;
+      this.setValue(FTMS_UUID, 0x2ad8, [minW, maxW, powerIncrementW].flatMap(encodeUint16));
     }
   }
 
@@ -152,12 +153,17 @@ export class FakeTrainer extends FakePeripheral {
   private runProcedure(opcode: number, request: Uint8Array): number {
     const { unsupportedOpcodes, refusesControl, acknowledgesWithoutControl } = this.quirks;
     if (unsupportedOpcodes.includes(opcode)) return FTMS_RESULTS.unsupported;
-    if (opcode === 0x00) this.hasControl = !refusesControl;
+    if (opcode === 0x00) {
+      if (this.hasControl && this.quirks.refusesRepeatedControl) return FTMS_RESULTS.failed;
+      this.hasControl = !refusesControl;
+    }
     if (!this.hasControl) {
       return acknowledgesWithoutControl ? FTMS_RESULTS.success : FTMS_RESULTS.notPermitted;
     }
     switch (opcode) {
       case 0x00:
+        if (this.quirks.broadcastsControlLoss)
+          this.scheduleInConnection(() => this.notify(STATUS_UUID, [0xff]), 10);
         return FTMS_RESULTS.success;
       case 0x01:
         this.hasControl = this.isStarted = false;
@@ -190,7 +196,10 @@ export class FakeTrainer extends FakePeripheral {
     const { acceptedPowerRange, powerRange, ignoresTargets, requiresReset } = this.quirks;
     if (ignoresTargets || (requiresReset && !this.wasReset)) return FTMS_RESULTS.success;
     const { minW = 0, maxW = Infinity } = acceptedPowerRange ?? powerRange ?? {};
-    const isValid = targetPowerW >= minW && targetPowerW <= maxW;
+    const isValid =
+      targetPowerW >= minW &&
+      targetPowerW <= maxW &&
+      targetPowerW % this.quirks.powerIncrementW === 0;
     if (isValid) this.notify(STATUS_UUID, [0x08, ...encodeUint16(targetPowerW)]);
     return this.applyMode({ kind: 'erg', targetPowerW }, isValid);
   }

@@ -11,6 +11,8 @@ export interface TrainerQuirks {
   readonly hasSensorServices: boolean;
   /** Targets outside this range, or by default outside `powerRange`, are invalid parameters. */
   acceptedPowerRange: PowerRange | null;
+  /** A target that is not a multiple of this is an invalid parameter. */
+  readonly powerIncrementW: number;
   unsupportedOpcodes: number[];
   /** Accepted as writes, but neither run nor answered. */
   unansweredOpcodes: number[];
@@ -20,6 +22,10 @@ export interface TrainerQuirks {
   controlGrantDelayMs: number | null;
   sendsIndications: boolean;
   refusesControl: boolean;
+  /** Answers `failed` to Request Control from the client that has control. */
+  refusesRepeatedControl: boolean;
+  /** Sends the control-lost status also to the client to which it grants control. */
+  broadcastsControlLoss: boolean;
   /** Acknowledges targets without applying them. */
   ignoresTargets: boolean;
   /** Without control, acknowledges commands in place of refusing them. */
@@ -38,6 +44,7 @@ export const DEFAULT_TRAINER_QUIRKS: TrainerQuirks = {
   powerRange: { minW: 0, maxW: 2000 },
   hasSensorServices: false,
   acceptedPowerRange: null,
+  powerIncrementW: 1,
   unsupportedOpcodes: [],
   unansweredOpcodes: [],
   resistanceByteCount: 2,
@@ -45,6 +52,8 @@ export const DEFAULT_TRAINER_QUIRKS: TrainerQuirks = {
   controlGrantDelayMs: null,
   sendsIndications: true,
   refusesControl: false,
+  refusesRepeatedControl: false,
+  broadcastsControlLoss: false,
   ignoresTargets: false,
   acknowledgesWithoutControl: false,
   requiresReset: false,

@@ -98,8 +98,11 @@ export async function openWebConnection(
     write: (characteristic, bytes) =>
       runOperation(characteristic, (remote) => remote.writeValueWithResponse(bytes.slice())),
     subscribe(characteristic, onValue, onError) {
+      function handleChange({ target }: Event) {
+        const { value } = target as BluetoothRemoteGATTCharacteristic;
+        if (value) onValue(copyBytes(value));
+      }
       runOperation(characteristic, (remote) => {
-        const handleChange = () => remote.value && onValue(copyBytes(remote.value));
         remote.addEventListener('characteristicvaluechanged', handleChange, listenerOptions);
         return remote.startNotifications().catch((error: unknown) => {
           remote.removeEventListener('characteristicvaluechanged', handleChange);

@@ -79,6 +79,20 @@ describe('during a ride', () => {
     expect(getDeviceState().sources.hr).toBe('hr');
   });
 
+  it('repeats a discovery that misses the trainer’s FTMS service, and keeps the meter', async () => {
+    const fixture = await createTrainerFixture({ hasSensorServices: true });
+    const { trainer, requestTarget } = fixture;
+    await fixture.pairDevices('power');
+    const ftmsUuids = trainer.services.get(0x1826);
+    trainer.services.delete(0x1826);
+    trainer.dropConnection();
+    await requestTarget(225, 500);
+    trainer.services.set(0x1826, ftmsUuids);
+    await requestTarget(225, 2500);
+    expect(trainer.targetPowerW).toBe(225);
+    expect(listConnectionStates(fixture)).toEqual(['connected', 'connected']);
+  });
+
   it('releases a trainer that returns after the ride has ended', async () => {
     const { trainer, deviceManager, clock, requestMode, requestTarget } =
       await createTrainerFixture();

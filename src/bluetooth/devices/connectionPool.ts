@@ -2,6 +2,8 @@ import { waitForAbort, waitForDelay } from '../timers';
 import type { DeviceContext } from './deviceContext';
 import { openDeviceLink, type DeviceLink } from './deviceLink';
 
+/** Leaves most of the 3 s in which a target must return for connection and handshake. */
+const RIDE_TRAINER_ATTEMPT_INTERVAL_MS = 500;
 const MIN_ATTEMPT_INTERVAL_MS = 1000;
 const MAX_ATTEMPT_INTERVAL_MS = 8000;
 /** Outside a ride, attempts stop when the device has been absent for this long. */
@@ -35,10 +37,14 @@ export function createConnectionPool(context: DeviceContext, handlers: LinkHandl
     while (!signal.aborted && (isRideActive() || clock.getMonotonicMs() < deadlineMs)) {
       const startMs = clock.getMonotonicMs();
       const result = await openDeviceLink(context, deviceId, isTrainer ? 'high' : 'low', signal);
-      if (typeof result === 'object') return result;
+      if (typeof result === 'object') {
+        // Discovery can miss a service, which must not turn a trainer into a power meter.
+        if (!isTrainer || result.profile.type === 'trainer') return result;
+        result.close();
+      }
       // The interval counts from the start of the attempt. A timed-out attempt is thus repeated
       // without a timer, and a suspended iOS app always has a pending connection to wake it.
-      const intervalMs = isTrainer && isRideActive() ? MIN_ATTEMPT_INTERVAL_MS : backoffMs;
+      const intervalMs = isTrainer && isRideActive() ? RIDE_TRAINER_ATTEMPT_INTERVAL_MS : backoffMs;
       await waitForDelay(clock, startMs + intervalMs - clock.getMonotonicMs(), signal);
       backoffMs = Math.min(MAX_ATTEMPT_INTERVAL_MS, backoffMs * 2);
     }

@@ -2,7 +2,11 @@ import type { DeviceType } from '@/domain/player/sensorReading';
 import type { BleConnection, Characteristic } from '../bleClient';
 import type { Capability, Metric } from '../deviceManager';
 import { CHARACTERISTICS } from '../gatt/characteristics';
-import { decodeMinResistance, decodePowerRange, decodeTargetSupport } from '../gatt/fitnessMachine';
+import {
+  decodeMinResistance,
+  decodePowerLimits,
+  decodeTargetSupport,
+} from '../gatt/fitnessMachine';
 import { isWheelOnlySensor } from '../gatt/sensorFrames';
 import type { TrainerFeatures } from '../trainer/commandSelector';
 
@@ -52,7 +56,7 @@ async function readTrainerFeatures(connection: BleConnection): Promise<TrainerFe
   if (!connection.hasCharacteristic(controlPoint)) return null;
   return {
     ...decodeTargetSupport(await readOptionalValue(connection, machineFeature)),
-    powerRange: decodePowerRange(await readOptionalValue(connection, powerRange)),
+    ...decodePowerLimits(await readOptionalValue(connection, powerRange)),
     minResistance: decodeMinResistance(await readOptionalValue(connection, resistanceRange)),
   };
 }

@@ -1,7 +1,7 @@
 import type { Measurement } from '@/domain/player/sensorReading';
 import type { TrainerMode } from '@/domain/player/trainerMode';
-import type { DeviceState } from '../deviceManager';
-import { waitForDelay } from '../timers';
+import type { ErgStatus } from '../deviceManager';
+import { raceWithTimeout } from '../timers';
 import { createTrainerController, type TrainerController } from '../trainer/trainerController';
 import type { DeviceContext } from './deviceContext';
 import type { DeviceLink } from './deviceLink';
@@ -14,15 +14,15 @@ export function createTrainerSupervisor({ clock, store, isRideActive }: DeviceCo
   let activeLink: DeviceLink | null = null;
   let controller: TrainerController | null = null;
 
-  function publishStatus(status: Pick<DeviceState, 'ergStatus' | 'powerRange'>) {
-    const { ergStatus, powerRange } = store.getState();
-    if (status.ergStatus !== ergStatus || status.powerRange !== powerRange) store.setState(status);
+  function publishStatus(ergStatus: ErgStatus) {
+    const powerRange = activeLink?.profile.trainerFeatures?.powerRange ?? null;
+    if (ergStatus !== store.getState().ergStatus) store.setState({ ergStatus, powerRange });
   }
 
   function detachLink(link: DeviceLink) {
     if (link !== activeLink) return;
     activeLink = controller = null;
-    publishStatus({ ergStatus: 'no_trainer', powerRange: null });
+    publishStatus('no_trainer');
   }
 
   return {
@@ -35,17 +35,18 @@ export function createTrainerSupervisor({ clock, store, isRideActive }: DeviceCo
         createTrainerController({
           connection,
           signal,
+          closeConnection: link.close,
           clock,
           deviceName,
           features: profile.trainerFeatures,
           getMode: () => (link === activeLink ? requestedMode : { kind: 'released' }),
           isRideActive,
-          onStatus: (status) => {
-            if (link === activeLink) publishStatus(status);
+          onStatus: (ergStatus) => {
+            if (link === activeLink) publishStatus(ergStatus);
           },
         });
       if (controller) void controller.applyMode();
-      else publishStatus({ ergStatus: 'unsupported', powerRange: null });
+      else publishStatus('unsupported');
     },
     /** A trainer keeps its last target after a disconnection, so the load is released first. */
     async releaseLink(link: DeviceLink) {
@@ -53,10 +54,7 @@ export function createTrainerSupervisor({ clock, store, isRideActive }: DeviceCo
         link === activeLink && requestedMode?.kind === 'erg' ? controller : null;
       detachLink(link);
       if (!loadedController) return;
-      await Promise.race([
-        loadedController.applyMode(),
-        waitForDelay(clock, RELEASE_TIMEOUT_MS, link.signal),
-      ]);
+      await raceWithTimeout(clock, loadedController.applyMode(), RELEASE_TIMEOUT_MS);
     },
     requestMode: (mode: TrainerMode) => {
       requestedMode = mode;

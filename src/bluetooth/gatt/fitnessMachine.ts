@@ -37,6 +37,12 @@ export interface TargetSupport {
   supportsSimulation: boolean;
 }
 
+export interface PowerLimits {
+  /** Null for a truncated or empty range. */
+  powerRange: PowerRange | null;
+  powerIncrementW: number;
+}
+
 export function encodeTargetPower(targetPowerW: number): Uint8Array {
   return encodeFields(['u8', OPCODES.targetPower], ['s16', targetPowerW]);
 }
@@ -83,12 +89,14 @@ export function decodeTargetSupport(bytes: Uint8Array): TargetSupport {
   };
 }
 
-/** Returns null for a truncated or empty range. */
-export function decodePowerRange(bytes: Uint8Array): PowerRange | null {
+export function decodePowerLimits(bytes: Uint8Array): PowerLimits {
   const readField = createFieldReader(bytes);
   const minW = Math.max(0, readField('s16') ?? 0);
   const maxW = readField('s16') ?? 0;
-  return maxW > minW ? { minW, maxW } : null;
+  return {
+    powerRange: maxW > minW ? { minW, maxW } : null,
+    powerIncrementW: readField('u16') || 1,
+  };
 }
 
 /** The result is in units of 0.1. */

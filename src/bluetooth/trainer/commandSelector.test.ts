@@ -73,6 +73,32 @@ describe('releasing the load', () => {
     expect(trainer.appliedMode).toEqual({ kind: 'released' });
   });
 
+  it('releases a trainer that has stopped sending indications', async () => {
+    const { trainer, requestMode, requestTarget, getDeviceState } = await createTrainerFixture();
+    trainer.quirks.sendsIndications = false;
+    await requestTarget(300, 30_000);
+    expect(getDeviceState().ergStatus).toBe('unresponsive');
+    expect(await requestMode({ kind: 'released' }, 12_000)).toContain(NO_LOAD);
+    expect(trainer.appliedMode).toEqual({ kind: 'released' });
+  });
+
+  it('releases a trainer that refuses a repeated handshake', async () => {
+    const { rider, requestMode, requestTarget } = await createTrainerFixture({
+      refusesRepeatedControl: true,
+    });
+    rider.scriptPower([150]);
+    expect(await requestTarget(300, 20_500)).toContain('00');
+    expect(await requestMode({ kind: 'released' })).toEqual([NO_LOAD]);
+  });
+
+  it('reconnects to release a trainer when a write never settles', async () => {
+    const { trainer, requestMode, requestTarget } = await createTrainerFixture();
+    await requestTarget(300);
+    trainer.writeDelaysMs = [3_600_000];
+    await requestMode({ kind: 'released' }, 12_000);
+    expect(trainer).toMatchObject({ appliedMode: { kind: 'released' }, connectionCount: 2 });
+  });
+
   it('releases a trainer before forgetting it', async () => {
     const { trainer, deviceManager, clock, requestTarget } = await createTrainerFixture();
     await requestTarget(300);

@@ -5,12 +5,12 @@ import {
   encodeLevelRoad,
   encodeTargetPower,
   encodeTargetResistance,
+  type PowerLimits,
   type TargetSupport,
 } from '../gatt/fitnessMachine';
 import type { ProcedureResult } from './controlPoint';
 
-export interface TrainerFeatures extends TargetSupport {
-  powerRange: PowerRange | null;
+export interface TrainerFeatures extends TargetSupport, PowerLimits {
   /** In units of 0.1. */
   minResistance: number;
 }
@@ -31,9 +31,14 @@ const ERG_METHODS: Method[] = ['power', 'simulation'];
 
 type FailureCounts = Partial<Record<ProcedureResult, number>>;
 /** The number of consecutive failures at which each result rules a command out. */
-const REJECTION_COUNTS: FailureCounts = { unsupported: 1, invalid_parameter: 1 };
+const TARGET_POWER_COUNTS: FailureCounts = { unsupported: 1, invalid_parameter: 2 };
 /** For a method with a fallback. A third attempt follows a handshake that the trainer answered. */
-const FALLBACK_COUNTS: FailureCounts = { ...REJECTION_COUNTS, failed: 2, no_response: 3 };
+const FALLBACK_COUNTS: FailureCounts = {
+  unsupported: 1,
+  invalid_parameter: 1,
+  failed: 2,
+  no_response: 3,
+};
 
 const FLAT_ROAD_REQUEST = encodeLevelRoad(0.004, 0.51);
 const NO_LOAD_REQUEST = encodeLevelRoad(0, 0);
@@ -56,7 +61,10 @@ function narrowPowerRange(range: PowerRange, rejectedW: number): PowerRange | nu
 
 /** Maps modes to commands, and learns from the rejections of one connection. */
 export function createCommandSelector(features: TrainerFeatures) {
-  let { powerRange } = features;
+  const reportedRange = features.powerRange ?? DEFAULT_RANGE;
+  let acceptedRange = reportedRange;
+  // The reported increment applies only once the trainer rejects a finer target.
+  let incrementW = 1;
   const isMethodAvailable: Record<Method, boolean> = {
     power: features.supportsPower,
     simulation: features.supportsSimulation,
@@ -73,17 +81,32 @@ export function createCommandSelector(features: TrainerFeatures) {
       case 'resistance_u8':
         return { method, request: encodeTargetResistance(features.minResistance, 'u8') };
       case 'power': {
-        const { minW, maxW } = powerRange ?? DEFAULT_RANGE;
-        const requestedW = mode.kind === 'erg' ? Math.round(mode.targetPowerW) : 0;
-        const targetPowerW = Math.min(maxW, Math.max(minW, requestedW));
+        const { minW, maxW } = acceptedRange;
+        const requestedW = mode.kind === 'erg' ? mode.targetPowerW : 0;
+        const roundedW = Math.round(requestedW / incrementW) * incrementW;
+        const targetPowerW = Math.min(maxW, Math.max(minW, roundedW));
         return { method, request: encodeTargetPower(targetPowerW), targetPowerW };
       }
     }
   }
 
+  /** Returns whether the increment or an unreported limit explains why `rejectedW` is invalid. */
+  function excludeTarget(rejectedW: number): boolean {
+    if (incrementW === 1 && rejectedW % features.powerIncrementW !== 0) {
+      incrementW = features.powerIncrementW;
+      return true;
+    }
+    const narrowedRange = narrowPowerRange(acceptedRange, rejectedW);
+    acceptedRange = narrowedRange ?? acceptedRange;
+    return narrowedRange !== null;
+  }
+
   return {
     supportsErg: () => isMethodAvailable.power,
-    getPowerRange: () => powerRange,
+    /** Drops the learned limits, so that a transient rejection does not cap the rest of a ride. */
+    resetPowerRange() {
+      acceptedRange = reportedRange;
+    },
     /** Returns null when the trainer has no procedure for `mode`. */
     selectCommand(mode: TrainerMode): Command | null {
       const methods = mode.kind === 'erg' ? ERG_METHODS : RELEASE_METHODS;
@@ -96,15 +119,10 @@ export function createCommandSelector(features: TrainerFeatures) {
       result: ProcedureResult,
       failureCount: number,
     ) {
-      const maxFailureCounts = method === 'power' ? REJECTION_COUNTS : FALLBACK_COUNTS;
+      const maxFailureCounts = method === 'power' ? TARGET_POWER_COUNTS : FALLBACK_COUNTS;
       if (failureCount < (maxFailureCounts[result] ?? Infinity)) return false;
-      // An invalid target reveals a limit that the trainer did not report.
-      const narrowedRange =
-        result === 'invalid_parameter' &&
-        targetPowerW !== undefined &&
-        narrowPowerRange(powerRange ?? DEFAULT_RANGE, targetPowerW);
-      if (narrowedRange) powerRange = narrowedRange;
-      else isMethodAvailable[method] = false;
+      isMethodAvailable[method] =
+        result === 'invalid_parameter' && targetPowerW !== undefined && excludeTarget(targetPowerW);
       return true;
     },
   };
