@@ -4,10 +4,10 @@ import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { rideRecordingSchema } from '@/domain/ride/sampleColumns';
 import { users } from '@server/db/schema/users';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { seedRideHistory } from './rideHistory';
 
-const server = useTestServer({ time: '2027-01-05T12:00:00Z' });
+const server = setUpTestServer({ time: '2027-01-05T12:00:00Z' });
 
 describe('the seeded subscriber', () => {
   const listRides = async (rider) =>

@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { analysisEndpoints } from '@/domain/contract/analysis';
 import { planEndpoints } from '@/domain/contract/plan';
 import { rideEndpoints } from '@/domain/contract/rides';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { listWeekItems } from './nextPlanItem';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const getAnalysis = (rider, { id }) =>
   rider.call(analysisEndpoints.getRideAnalysis, { params: { rideId: id } });

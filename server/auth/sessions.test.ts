@@ -5,9 +5,9 @@ import { accountEndpoints } from '@/domain/contract/account';
 import { authEndpoints } from '@/domain/contract/auth';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { uploadEndpoints } from '@/domain/contract/upload';
-import { useTestServer, waitUntilPassing } from '@test/server/testServer';
+import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const getAccount = (rider) => rider.call(accountEndpoints.getAccount);
 const expectSignedOut = (rider) => expect(getAccount(rider)).rejects.toMatchObject({ status: 401 });

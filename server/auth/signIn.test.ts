@@ -8,12 +8,12 @@ import {
   obtainAuthorizationProof,
   submitConsent,
 } from '@test/server/apiClient';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { TOKEN_REQUEST } from '@test/server/uploadFixture';
 
 const NEW_RIDER = { athleteId: '1001' };
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const startSignIn = (body) => server.call(authEndpoints.startSignIn, { body });
 const completeSignIn = (proof) =>

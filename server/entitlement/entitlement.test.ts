@@ -4,10 +4,10 @@ import { describe, expect, it } from 'vitest';
 import { MS_PER_DAY } from '@/domain/calendar';
 import { accountEndpoints } from '@/domain/contract/account';
 import { entitlementEndpoints } from '@/domain/contract/entitlement';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { deleteOrphanedEntitlements } from './entitlements';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const getEntitlement = (rider) => rider.call(entitlementEndpoints.getEntitlement);
 const createEvent = ({ customerReference }, changes = {}) => ({

@@ -7,10 +7,10 @@ import { parseWorkoutFile } from '@/domain/formats/workoutFile';
 import { findBundledWorkout } from '@/domain/workout/library';
 import { createZwo, HILL_REPEATS_ZWO } from '@test/formats/workoutTexts';
 import { connectCalendar } from '@test/formats/calendarFixture';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 
 const weekStartDate = '2027-01-04';
-const server = useTestServer({ time: `${weekStartDate}T08:00:00Z` });
+const server = setUpTestServer({ time: `${weekStartDate}T08:00:00Z` });
 
 const createOwnWorkout = (text) => ({
   ...parseWorkoutFile('a.zwo', text, 250),

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import { profileEndpoints } from '@/domain/contract/profile';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { compressWebFiles } from '../../scripts/compressWebFiles';
 
 const BUNDLE_NAME = `entry-${'0123abcd'.repeat(4)}.js`;
@@ -19,7 +19,7 @@ writeFileSync(join(webDirectory, 'canvaskit.wasm'), 'wasm');
 await compressWebFiles(webDirectory);
 afterAll(() => rmSync(distDirectory, { recursive: true }));
 
-const server = useTestServer({ settings: { webDirectory, webAppUrl: 'https://app.example' } });
+const server = setUpTestServer({ settings: { webDirectory, webAppUrl: 'https://app.example' } });
 const fetchPath = (path, init) => fetch(server.url + path, init);
 
 describe('the web app', () => {

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { planEndpoints } from '@/domain/contract/plan';
 import { parseAvailability } from '@test/plan/availabilityFixture';
 import { listViolations } from '@test/plan/ruleChecker';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { scanDuePlansJob } from './midnightRefresh';
 
 // Sunday 23:30 in Sydney and 12:30 in London.
-const server = useTestServer({ time: '2027-01-10T12:30:00Z' });
+const server = setUpTestServer({ time: '2027-01-10T12:30:00Z' });
 
 async function runScan() {
   await scanDuePlansJob.run(server.context, {});

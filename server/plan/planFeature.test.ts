@@ -4,10 +4,10 @@ import { shiftDate } from '@/domain/calendar';
 import { planEndpoints as endpoints } from '@/domain/contract/plan';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { parseAvailability } from '@test/plan/availabilityFixture';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 
 const MONDAY = '2027-01-04';
-const server = useTestServer({ time: `${MONDAY}T08:00:00Z` });
+const server = setUpTestServer({ time: `${MONDAY}T08:00:00Z` });
 
 const getDate = (dayIndex) => shiftDate(MONDAY, dayIndex);
 const setDay = (dayIndex) => server.setTime(`${getDate(dayIndex)}T08:00:00Z`);

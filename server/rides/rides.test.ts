@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { createRideRecording } from '@test/server/rideRecording';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let rider;
 beforeEach(async () => {
   rider = await server.signInRider();

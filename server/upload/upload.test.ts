@@ -2,18 +2,18 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { accountEndpoints } from '@/domain/contract/account';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { findBundledWorkout } from '@/domain/workout/library';
-import { useTestServer, waitUntilPassing } from '@test/server/testServer';
+import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
 import {
   prepareUpload,
   TOKEN_REQUEST,
   UPLOAD_REQUEST,
-  useInstantProcessing,
+  setUpInstantProcessing,
 } from '@test/server/uploadFixture';
 
 const SIX_HOURS_MS = 6 * 3_600_000;
 
-const server = useTestServer();
-const { listActivities } = useInstantProcessing(server);
+const server = setUpTestServer();
+const { listActivities } = setUpInstantProcessing(server);
 let rider;
 beforeEach(async () => {
   rider = await server.signInRider();

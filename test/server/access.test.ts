@@ -4,8 +4,8 @@ import { accountEndpoints } from '@/domain/contract/account';
 import { exportEndpoints } from '@/domain/contract/exports';
 import { createCaller, obtainAuthorizationProof } from './apiClient';
 import { ALL_ENDPOINTS, createExampleRequest, isSessionEnding } from './exampleRequests';
-import { useTestServer } from './testServer';
-import { prepareUpload, UPLOAD_REQUEST, useInstantProcessing } from './uploadFixture';
+import { setUpTestServer } from './testServer';
+import { prepareUpload, UPLOAD_REQUEST, setUpInstantProcessing } from './uploadFixture';
 
 const PRIVATE_TEXT = 'Private to the owner';
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -14,8 +14,8 @@ const RIDER_ENDPOINTS = ALL_ENDPOINTS.filter(({ access }) => access !== 'public'
 const COACH_ENDPOINTS = ALL_ENDPOINTS.filter(({ access }) => access === 'subscriber');
 const DATA_ENDPOINTS = RIDER_ENDPOINTS.filter((endpoint) => !isSessionEnding(endpoint));
 
-const server = useTestServer();
-useInstantProcessing(server);
+const server = setUpTestServer();
+setUpInstantProcessing(server);
 
 const callExample = (call, endpoint, id = randomUUID(), text = undefined) =>
   call(endpoint, createExampleRequest(endpoint, id, text)).then(

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { planEndpoints } from '@/domain/contract/plan';
 import { ALL_ENDPOINTS, createExampleRequest, isSessionEnding } from './exampleRequests';
-import { useTestServer } from './testServer';
-import { useInstantProcessing } from './uploadFixture';
+import { setUpTestServer } from './testServer';
+import { setUpInstantProcessing } from './uploadFixture';
 
 /** Raise FUZZ_RUN_COUNT for a longer search. */
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 12);
@@ -36,8 +36,8 @@ const TEXTS = [
 ];
 const NUMBERS = [0, -1, 1, 0.5, 1e-300, 86_400, 2 ** 15, 2 ** 31 - 1, 2 ** 31, 2 ** 53 - 1, 1e308];
 
-const server = useTestServer();
-useInstantProcessing(server);
+const server = setUpTestServer();
+setUpInstantProcessing(server);
 let subscriber;
 let idsByParam;
 beforeAll(async () => {

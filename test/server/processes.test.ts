@@ -10,19 +10,19 @@ import { refreshPlansJob } from '@server/plan/midnightRefresh';
 import { createCaller } from './apiClient';
 import { createRideRecording } from './rideRecording';
 import { buildTemporaryServer } from './serverProcess';
-import { useTestServer, waitUntilPassing } from './testServer';
-import { prepareUpload, UPLOAD_REQUEST, useInstantProcessing } from './uploadFixture';
+import { setUpTestServer, waitUntilPassing } from './testServer';
+import { prepareUpload, UPLOAD_REQUEST, setUpInstantProcessing } from './uploadFixture';
 
 const MB = 2 ** 20;
 const PAST_DATE = '2020-01-06';
 
 // This server only signs riders in and hosts the fakes. The production processes run the jobs, and
 // since they read the system clock, it starts from the same time.
-const server = useTestServer({
+const server = setUpTestServer({
   time: new Date().toISOString(),
   settings: { jobPollIntervalMs: 3_600_000 },
 });
-const { listActivities } = useInstantProcessing(server);
+const { listActivities } = setUpInstantProcessing(server);
 let build;
 beforeAll(async () => {
   build = await buildTemporaryServer();

@@ -19,7 +19,7 @@ export function waitUntilPassing<T>(assertion: () => T | Promise<T>): Promise<T>
  * Gives a test file a server with a database of its own. The server's clock stands still; before
  * each test it returns to `time`, and `requestLines` and the interceptors are cleared.
  */
-export function useTestServer({
+export function setUpTestServer({
   time = DEFAULT_TIME,
   settings = {} as Partial<ServerSettings>,
 } = {}) {
@@ -137,3 +137,4 @@ export function useTestServer({
     },
   };
 }
+export const useTestServer = setUpTestServer;

@@ -2,7 +2,7 @@ import { beforeEach } from 'vitest';
 import { uploadEndpoints } from '@/domain/contract/upload';
 import type { RideOptions } from './rideRecording';
 import type { TestRider } from './testRider';
-import type { useTestServer } from './testServer';
+import type { setUpTestServer } from './testServer';
 
 export const UPLOAD_REQUEST = 'POST /dev/strava/api/v3/uploads';
 export const TOKEN_REQUEST = 'POST /dev/strava/oauth/token';
@@ -18,7 +18,7 @@ export async function prepareUpload(rider: TestRider, rideOptions?: RideOptions)
 }
 
 /** Before each test, makes the fake Strava process uploads at once. */
-export function useInstantProcessing(server: ReturnType<typeof useTestServer>) {
+export function setUpInstantProcessing(server: ReturnType<typeof setUpTestServer>) {
   beforeEach(() => {
     server.fakes.strava.behavior.processingDurationMs = 0;
   });

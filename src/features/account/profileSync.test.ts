@@ -1,4 +1,4 @@
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { beforeEach, expect, it } from 'vitest';
 import { createApi } from '@/api/api';
 import { profileEndpoints } from '@/domain/contract/profile';
@@ -7,7 +7,7 @@ import { editProfile, useProfileStore } from '@/storage/profileStore';
 import { useSessionStore } from '@/storage/sessionStore';
 import { mergeProfileAtSignIn, syncProfile } from './profileSync';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let api, rider;
 
 beforeEach(async () => {

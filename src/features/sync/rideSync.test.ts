@@ -1,7 +1,7 @@
 import { createFakeClock } from '@test/fakeClock';
 import { connectToDatabase, createMemoryDatabase } from '@test/ride/sqliteConnection';
 import { createRideRecording } from '@test/server/rideRecording';
-import { useTestServer, waitUntilPassing } from '@test/server/testServer';
+import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
 import { beforeEach, expect, it } from 'vitest';
 import { createApi } from '@/api/api';
 import { accountEndpoints } from '@/domain/contract/account';
@@ -14,7 +14,7 @@ import { useSessionStore } from '@/storage/sessionStore';
 import { createRideSync } from './rideSync';
 import { useTaskStore } from './taskStore';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let repository, clock, rideSync, rider;
 
 /** Replaces the queue and its timers, as a restart of the app does. */
