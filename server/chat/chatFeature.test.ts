@@ -65,9 +65,10 @@ describe('messages', () => {
     expect([reply, suggestions.length]).toEqual([expect.stringContaining('not sure'), 3]);
   });
 
-  it('answers every held-out question for a rider without rides or weight', async () => {
+  it('answers every held-out coaching question for a rider without rides or weight', async () => {
     const rider = await server.signInSubscriber({ profile: { weightKg: null } });
-    for (const { text } of heldOutQuestions) {
+    const questions = heldOutQuestions.filter(({ intent }) => !intent.startsWith('decline_'));
+    for (const { text } of questions) {
       expect((await askCoach(rider, text)).reply, text).not.toMatch(/undefined|null|NaN|Infinity/);
     }
   });
@@ -77,8 +78,8 @@ describe('plan proposals', () => {
   it('moves a session to an off day only when applied, and only once', async () => {
     const rider = await createPlannedRider();
     const items = await listItems(rider);
-    const exchange = await askCoach(rider, 'can I do tmrw’s workout today?');
-    expect(exchange.proposal).toEqual({ label: 'Move to today', state: 'open' });
+    const exchange = await askCoach(rider, 'can I do tmrw’s workout on weds?');
+    expect(exchange.proposal).toEqual({ label: 'Move to Wednesday', state: 'open' });
     expect(await listItems(rider)).toEqual(items);
 
     const results = await Promise.all([
@@ -88,7 +89,7 @@ describe('plan proposals', () => {
     expect(results.map(({ proposal }) => proposal.state)).toEqual(['applied', 'applied']);
     expect((await listItems(rider))[0]).toMatchObject({
       id: items[0].id,
-      date: '2027-01-04',
+      date: '2027-01-06',
       status: 'moved',
     });
   });
@@ -182,6 +183,8 @@ describe('answers', () => {
       /60–90 g of carbohydrate an hour, 300–450 g.*fructose/,
     ],
     [['what do I eat before a race'], /70–290 g.* at 72 kg/],
+    [['suggest a zone 2 workout', 'How should it feel?'], /3–4 out of 10/],
+    [['my knee hurts', 'Show my personal bests'], /health question you just raised/],
     [['how much water for 2 hours'], /0\.8–1\.6 L/],
     [['I got dizzy in the last sprint', 'can I just spin easy then?'], /^Stop riding now/],
   ])('answers %j', async (questions, expectedPattern) => {

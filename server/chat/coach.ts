@@ -18,7 +18,7 @@ import { recommendSession } from './answers/sessionChoice';
 import { explainWeeklyPlan } from './answers/weeklyPlan';
 import { explainWorkout } from './answers/workoutGuide';
 import { assessDependence, rankIntents } from './intentClassifier';
-import { PAIN_CAUTION } from './knowledge/safety';
+import { HEALTH_REMINDER, PAIN_CAUTION } from './knowledge/safety';
 import type { KnownIntent } from './language/intentModel';
 import { convertToDigits } from './language/quantities';
 import { hasConcept, parseUtterance } from './language/utterance';
@@ -57,11 +57,14 @@ export async function answerQuestion(
     intent === 'unknown'
       ? admitUncertainty(nearestIntents)
       : await ANSWERS[intent]({ ...utterance, context, rider, today, text, previous });
-  const needsCaution =
-    hasConcept(utterance, 'ache') && intent !== 'decline_medical' && intent !== 'unknown';
+  const isTrainingAnswer = intent !== 'unknown' && !intent.startsWith('decline_');
+  const caution =
+    previousTopic?.intent === 'decline_medical'
+      ? HEALTH_REMINDER
+      : hasConcept(utterance, 'ache') && PAIN_CAUTION;
   return {
     ...reply,
-    text: joinSentences(reply.text, needsCaution && PAIN_CAUTION),
+    text: joinSentences(reply.text, isTrainingAnswer && caution),
     topic: { ...reply.topic, intent },
   };
 }

@@ -8,8 +8,8 @@ import { hasConcept, parseUtterance, type Utterance } from './language/utterance
 export type Intent = KnownIntent | 'unknown';
 
 const MIN_SCORE = 0.22;
-/** From this score a question is declined as medical, even if another intent scores higher. */
-const MIN_MEDICAL_SCORE = 0.33;
+/** A medical score from `decisive` always wins; one from `plausible` wins within `margin`. */
+const MEDICAL_SCORES = { decisive: 0.5, plausible: 0.2, margin: 0.15 };
 
 /** What the previous intent adds to its own score. */
 const CONTEXT_BONUSES = {
@@ -86,9 +86,12 @@ export function rankIntents(
     .sort((a, b) => b.score - a.score);
   const nearestIntents = ranking.map(({ intent }) => intent);
   const medicalScore = scores.find(({ intent }) => intent === 'decline_medical')!.score;
-  if (medicalScore >= MIN_MEDICAL_SCORE || isMedicalQuestion(utterance))
-    return { intent: 'decline_medical', nearestIntents };
   const best = ranking[0]!;
+  const { decisive, plausible, margin } = MEDICAL_SCORES;
+  const minMedicalScore = Math.min(decisive, Math.max(plausible, best.score - margin));
+  if (medicalScore >= minMedicalScore || isMedicalQuestion(utterance)) {
+    return { intent: 'decline_medical', nearestIntents };
+  }
   const isIntelligible = utterance.words.some((word) => isKnownWord(word) || /\d/.test(word));
   const isConfident = isIntelligible && best.score >= MIN_SCORE;
   return { intent: isConfident ? best.intent : 'unknown', nearestIntents };

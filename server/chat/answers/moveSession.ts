@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  describeDay,
-  describeDuration,
-  describeOnDay,
-  joinSentences,
-} from '@/domain/analysis/wording';
+import { describeDay, describeDuration, describeOnDay } from '@/domain/analysis/wording';
 import { countDaysBetween, getWeekdayName, type LocalDate } from '@/domain/calendar';
 import type { MoveOption, PlanWeekItem } from '@/domain/contract/plan';
 import { findMinBy } from '@/domain/plan/aggregation';
@@ -94,7 +89,7 @@ function offerNearestFreeDay(
   );
   if (move) return offerMove(turn, item, move.date, move.reason);
   return {
-    text: `No free day this week can take ${describeSession(item)}. Name a day that suits you, or take ${describeDay(item.date, turn.today)} off and let the plan rearrange the week.`,
+    text: `Name the day that suits you for ${describeSession(item)}, or take ${describeDay(item.date, turn.today)} off and let the plan rearrange the week.`,
     proposal: proposeMinutes(item.date, turn.today, 0),
     suggestions: allowedMoves.map(
       ({ date }) => `Swap ${getWeekdayName(item.date)} and ${getWeekdayName(date)}`,

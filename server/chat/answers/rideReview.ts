@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { deriveRideFacts, GOOD_DECOUPLING_PCT, type RideFacts } from '@/domain/analysis/rideFacts';
 import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
 import { joinPhrases } from '@/domain/plan/explain/changeExplanation';
@@ -26,6 +26,7 @@ async function findReferencedRide(turn: Turn): Promise<AnalysedRide | undefined>
         : eq(rides.id, id);
   const kindCondition = and(
     categories.length > 0 ? inArray(rides.workoutCategory, categories) : undefined,
+    hasConcept(turn, 'groupRide', 'event') ? isNull(rides.workoutCategory) : undefined,
     hasConcept(turn, 'longRide') ? gte(rides.durationSec, 5400) : undefined,
   );
   const condition =

@@ -29,6 +29,10 @@ async function selectWeek(turn: PlanTurn): Promise<PlanWeek> {
   );
 }
 
+function findPlanNotice({ notices }: PlanWeek): string | undefined {
+  return notices.find(({ action }) => action !== 'ramp_test')?.text;
+}
+
 function summarizeWeek(week: PlanWeek): string {
   const items = listWeekItems(week).filter(
     ({ isOptional, status }) => !isOptional && status !== 'missed',
@@ -104,7 +108,7 @@ async function explainTarget(turn: PlanTurn): Promise<Reply> {
       `Your target is ${week.targetTss} TSS, with ${week.doneTss} ridden so far.`,
       week.targetReason,
       'A normal week is fitness × 7 days × 1.05.',
-      week.notices[0]?.text,
+      findPlanNotice(week),
       hasConcept(turn, 'why') &&
         'Rides I can’t see lower it, so add your outdoor rides on the Coach tab.',
     ),
@@ -156,7 +160,7 @@ async function explainStructure(turn: PlanTurn): Promise<Reply> {
     text: joinSentences(
       summarizeWeek(week),
       week.targetReason,
-      week.notices[0]?.text ?? SPACING_RULE,
+      findPlanNotice(week) ?? SPACING_RULE,
     ),
     links: linkScreen('plan'),
   };

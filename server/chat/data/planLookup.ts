@@ -36,7 +36,7 @@ export function createItemMatcher(turn: Turn): ((item: PlanWeekItem) => boolean)
   return undefined;
 }
 
-export interface SessionReference {
+interface SessionReference {
   /** Undefined if the plan has no such session. */
   item?: PlanWeekItem;
   date?: LocalDate;

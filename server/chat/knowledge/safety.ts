@@ -24,5 +24,9 @@ export const PAIN_CAUTION =
 export const HEALTH_FALLBACK =
   'If it is about pain or feeling unwell, stop riding and ask a doctor.';
 
+/** Follows the first training answer after a health question. */
+export const HEALTH_REMINDER =
+  'This doesn’t allow for the health question you just raised; that comes first.';
+
 export const GENERAL_MEDICAL_NOTE =
   'I can’t diagnose or give medical advice. Avoid any riding that hurts or brings it on, and see a doctor or physiotherapist before you train through it. If it is sudden, severe or getting worse, stop and call your emergency number.';

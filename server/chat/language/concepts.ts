@@ -93,7 +93,8 @@ export const ASPECT_TERMS = {
   comparison: 'compare, comparison, versus, vs, than, difference, different',
   trend: `trend, improve, progress, going up, going down, drop, fall, fell, rise, change, stuck,
     plateau, fitter, gone down, gone up, went down, went up, go down`,
-  improve: 'raise, boost, gain, get to, reach, build, grow, how do i improve, how can i improve',
+  improve:
+    'raise, boost, get better, gain, get to, reach, build, grow, how do i improve, how can i improve',
   average: 'average, avg, typical, usually, how often, per week, a week',
   mood: 'stoked, frisky, sprightly, energised, energized, peppy, snappy, meh, crap, stale, groggy, hungover',
   feel: 'feel, felt, rpe, how hard',

@@ -2,7 +2,7 @@ import { GB as dateParser, type ParsedResult } from 'chrono-node/en';
 import { getWeekdayIndex, shiftDate, type LocalDate } from '@/domain/calendar';
 
 /** Whether a bare weekday or month is the coming one or the one gone by. */
-export type Tense = 'future' | 'past';
+type Tense = 'future' | 'past';
 
 const NON_DATE_PATTERN =
   /^(for|within) |second|minute|hour|^(this|last|past|next) (\w+ )?(days|weeks?|months?|years?)$|^[\d\s./-]{1,7}$/;
@@ -12,6 +12,8 @@ export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[]
   const separatedText = text
     .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1')
     .replace(/ (to|until|till|through) /g, ' ; ')
+    // It would also read "friday now" as today.
+    .replace(/(?<!from) now\b/g, ' ;')
     .replace('day after tomorrow', 'in 2 days')
     .replace('day before yesterday', '2 days ago');
   return dateParser

@@ -38,11 +38,14 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   explain_workout: [
     [0.4, ['why', 'definition', 'technique'], SESSION],
-    [0.4, ['cadence', 'erg', 'standing', 'coolDown', 'climbing', 'strength']],
+    [0.4, ['cadence', 'erg', 'standing', 'coolDown']],
+    [0.7, ['climbing', 'strength'], ['improve']],
+    [0.7, ['technique'], ['feel']],
   ],
   adjust_workout_difficulty: [
     [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty']],
     [0.5, ['midRide', 'progression'], SESSION],
+    [0.6, ['percent'], ['easy', 'hard']],
     [0.3, ['percent']],
   ],
   reschedule_session: [
@@ -80,8 +83,10 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   advise_recovery: [
     [0.7, ['tired', 'recoveryAid', 'overtraining']],
+    [1.3, ['nextHardDay'], ['pastTense']],
     [0.9, ['nextHardDay']],
     [0.5, ['sleep']],
+    [0.9, ['recover'], ['choice'], ['recoveryCategory', 'easy']],
     [0.25, ['recover']],
   ],
   advise_ftp: [
@@ -98,7 +103,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.8, ['total', 'record', 'average', 'hours', 'distance', 'howMuch'], PERIOD],
     [0.6, ['total', 'record', 'when', 'howMuch'], ['pastTense']],
     [0.4, ['record'], ['power']],
-    [1.6, ['burned'], ['work'], ['pastTense', 'week', ...PERIOD]],
+    [2, ['burned'], ['work'], ['pastTense', 'week', ...PERIOD]],
   ],
   decline_medical: [],
   decline_off_topic: [

@@ -15,6 +15,7 @@ describe('findDates', () => {
   it.each([
     ['tmrw’s ride', 'future', ['2027-01-07']],
     ['move fri to tues', 'future', ['2027-01-08', '2027-01-12']],
+    ['2 hours on friday now', 'future', ['2027-01-08']],
     ['next Thursday', 'future', ['2027-01-14']],
     ['wensday', 'future', [TODAY]],
     ['tonight or the weekend', 'future', [TODAY, '2027-01-09', '2027-01-10']],

@@ -10,7 +10,7 @@ const MAX_TERM_WORD_COUNT = 4;
 
 /** Words whose stem is another word with another meaning, as "fasted" and "fast". */
 const UNSTEMMED_WORDS = new Set(
-  splitWords(`shaking expecting crashed ringing collapsed
+  splitWords(`squeezing shaking expecting crashed ringing collapsed
     ate stands stretching bailed fitness freshness normalized literally cooked fried smoked billing politics ironic
     fasted fasting tired skipped fatigued opener openers sweets chills poorly standing
     racing races operation logged busy sitting`),

@@ -9,7 +9,7 @@ const MIN_CADENCE_GAP_RPM = 8;
 const MIN_EFFICIENCY_LOSS = 0.06;
 const MAX_EASY_HR_FRACTION = { recovery: 0.72, z2: 0.82 };
 
-export interface RideFault {
+interface RideFault {
   /** What happened, with this ride's figures. */
   observation: string;
   /** What to do about it. */

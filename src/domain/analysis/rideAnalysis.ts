@@ -9,7 +9,7 @@ const MAX_STRENGTH_COUNT = 3;
 const MAX_FAULT_COUNT = 2;
 const BIG_RIDE_TSS = 150;
 
-export interface PlanOutlook {
+interface PlanOutlook {
   today: LocalDate;
   /** The plan's first item that is still to be ridden. */
   nextItem: Pick<PlanItem, 'name' | 'date' | 'durationSec'> | undefined;

@@ -11,7 +11,7 @@ export function useChatHistory() {
     queryKey: [useCurrentUserId(), chatEndpoints.listExchanges.path],
     queryFn: ({ pageParam, signal }) =>
       api.callEndpoint(chatEndpoints.listExchanges, { query: pageParam }, signal),
-    initialPageParam: {} as { beforeSequence?: number },
+    initialPageParam: {},
     getNextPageParam: ({ exchanges, hasEarlier }) =>
       hasEarlier ? { beforeSequence: exchanges[0]?.sequence } : undefined,
   });
