@@ -4,11 +4,11 @@ import { chatEndpoints } from '@/domain/contract/chat';
 import { planEndpoints } from '@/domain/contract/plan';
 import heldOutQuestions from '@test/chat/heldOutQuestions.json';
 import { parseAvailability } from '@test/plan/availabilityFixture';
-import { useTestServer } from '@test/server/testServer';
+import { setUpTestServer } from '@test/server/testServer';
 import { listWeekItems } from '../analysis/nextPlanItem';
 
 const MONDAY = '2027-01-04T12:00:00Z';
-const server = useTestServer({ time: MONDAY });
+const server = setUpTestServer({ time: MONDAY });
 
 const askCoach = (rider, text, id = randomUUID()) =>
   rider.call(chatEndpoints.sendQuestion, { body: { id, text } });

@@ -18,6 +18,7 @@ export function Composer({
 }: Pick<Conversation, 'draft' | 'setDraft' | 'sendQuestion'>) {
   const isOnline = useIsOnline();
   const lineLength = CHARACTERS_PER_LINE[useIsWide() ? 'wide' : 'narrow'];
+  const estimatedLineCount = draft.split('\n').length + Math.floor(draft.length / lineLength);
   const { data: text, error } = questionTextSchema.safeParse(draft);
   const canSend = isOnline && text !== undefined;
 
@@ -47,9 +48,10 @@ export function Composer({
       readOnly={!isOnline}
       multiline
       style={{ lineHeight: TEXT_VARIANTS.strong.lineHeight }}
+      // On phones this is a maximum, and the field grows by itself.
       numberOfLines={Math.min(
         MAX_LINE_COUNT,
-        draft.split('\n').length + Math.floor(draft.length / lineLength),
+        Platform.OS === 'web' ? estimatedLineCount : Infinity,
       )}
       enterKeyHint="send"
       submitBehavior="submit"

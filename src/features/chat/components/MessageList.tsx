@@ -1,5 +1,5 @@
 import { useRef, type PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
@@ -39,7 +39,7 @@ function ConversationScrollView({
       aria-live="polite"
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={styles.content}
       onLayout={scrollToLatest}
       onContentSizeChange={(_width, height) => followContent(height)}
