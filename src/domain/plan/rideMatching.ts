@@ -29,6 +29,8 @@ export type PlanRide = Pick<
   | 'highIntensitySec'
 >;
 
+type RideLoad = Pick<PlanRide, 'id' | 'localDate' | 'tss'>;
+
 export function sumRideTss(rides: readonly Pick<PlanRide, 'tss'>[]): number {
   return sumBy(rides, ({ tss }) => tss ?? 0);
 }
@@ -113,7 +115,7 @@ export function matchRides(
 export function isSubstituted(
   item: PlanItem,
   items: readonly PlanItem[],
-  rides: readonly PlanRide[],
+  rides: readonly RideLoad[],
 ): boolean {
   if (item.status === 'done' || item.isOptional) return false;
   const unplannedRides = rides.filter(
@@ -125,7 +127,7 @@ export function isSubstituted(
 /** Returns the required items that the rider is still expected to ride. */
 export function listRemainingItems(
   items: readonly PlanItem[],
-  rides: readonly PlanRide[],
+  rides: readonly RideLoad[],
 ): PlanItem[] {
   return items.filter(
     (item) => isPending(item) && !item.isOptional && !isSubstituted(item, items, rides),

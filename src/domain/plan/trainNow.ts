@@ -65,7 +65,7 @@ function getFormBand(form: number): FormBand {
 }
 
 function findWarning(week: Week, day: WeekDay): string | null {
-  if (day.timeOffCause === 'illness') return 'You are off ill: rest is the best training today.';
+  if (day.timeOffCause === 'illness') return 'You are off ill, so rest if you can.';
   if (day.rides.some(({ tss }) => tss !== null)) return 'You have already ridden today.';
   if (day.isAfterRace) return 'Yesterday was a race day.';
   if (day.event) return `${day.event.name} is today.`;

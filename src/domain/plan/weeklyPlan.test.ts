@@ -134,6 +134,14 @@ describe('buildWeeklyPlan', () => {
     expect(days.findIndex((item) => item?.isHard)).toBe(2);
   });
 
+  it.each([
+    ['G60 150 240 90 60 90 65', 87],
+    ['120 0 198 0 60 0 44', 53],
+  ])('meets a target that only the largest rides reach: %s at CTL %i', (availability, ctl) => {
+    const { scheduledTss, targetTss } = buildPlan(availability, ctl);
+    expect(scheduledTss / targetTss).toBeGreaterThanOrEqual(0.95);
+  });
+
   it('delays intensity for a fatigued rider', () => {
     const { days } = buildPlan('90 90 90 90 90 180 120', 50, 85);
     expect(days.findIndex((item) => item?.isHard)).toBeGreaterThanOrEqual(2);

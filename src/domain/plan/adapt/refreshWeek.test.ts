@@ -25,6 +25,13 @@ describe('completed rides', () => {
     expect(rider.getWeek()).toMatchObject({ changes: [], targetTss: 368 });
   });
 
+  it('reports no shortfall for rides that are slightly below their plan', () => {
+    const rider = createSimulatedRider('0 60 60 60 0 120 90', 50);
+    rider.setDay(1);
+    rider.rideItem(rider.getItem(1), { tss: rider.getItem(1).targetTss * 0.9 });
+    expect(rider.getWeek().notices).toEqual([]);
+  });
+
   it('turns the preview into the next week’s plan when the week is ridden as planned', () => {
     const rider = createRider();
     const preview = previewNextWeek(rider.plan);

@@ -58,7 +58,7 @@ describe('an easy ride instead of a hard workout', () => {
       notices: [],
       remainingTss: remainingTss - targetTss,
     });
-    expect(rider.getItem(1).reason).toContain('leave this one out');
+    expect(rider.getItem(1).reason).toContain('No need to do both');
     expect(rider.getTrainNow()).toMatchObject({ plannedItem: null, primary: null });
   });
 

@@ -116,7 +116,7 @@ export function explainItem(week: Week, item: PlanItem): string {
   if (category === null) return explainEvent(item, day);
   if (item.isOptional) return explainOptionalRide(week, item);
   if (isSubstituted(item, week.items, day.rides)) {
-    return 'Your own ride covers this day’s load, so leave this one out.';
+    return 'Your own ride covered this day’s load. No need to do both.';
   }
   if (item.isPinned) {
     return item.movedFromDate

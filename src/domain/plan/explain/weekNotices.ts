@@ -2,7 +2,7 @@ import { getWeekdayName } from '../../calendar';
 import type { PlanNotice } from '../../contract/plan';
 import { findMinBy, sumTargetTss } from '../aggregation';
 import { listRemainingItems, sumRideTss } from '../rideMatching';
-import type { Budget } from '../week/budget';
+import { calculateScheduledTss, type Budget } from '../week/budget';
 import { getDayName } from '../week/dayRules';
 import type { Phase } from '../week/phase';
 import type { Week } from '../week/week';
@@ -39,7 +39,9 @@ function explainShortfall(week: Week, budget: Budget): PlanNotice[] {
   const rides = week.days.flatMap((day) => day.rides);
   const projectedTss =
     Math.round(sumRideTss(rides)) + sumTargetTss(listRemainingItems(week.items, rides));
-  if (week.targetTss - projectedTss <= calculateToleranceTss(week.targetTss)) return [];
+  // A done item counts in full, so that a ride slightly below its plan raises no notice.
+  const countedTss = Math.max(projectedTss, calculateScheduledTss(week.items));
+  if (week.targetTss - countedTss <= calculateToleranceTss(week.targetTss)) return [];
 
   const easyDay = week.days.find(({ phase }) => phase !== 'build');
   const isEdited = week.items.some(({ isPinned }) => isPinned);

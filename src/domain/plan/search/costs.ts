@@ -37,12 +37,12 @@ export const COSTS = {
   consecutiveRidingDays: 0.5,
 
   // The target
-  targetNotMet: 45,
+  targetNotMet: 55,
   wholeTargetMissing: 200,
 
   // The workouts
-  repeatedWorkout: 60,
-  sameWorkoutInWeek: 100,
+  repeatedWorkout: 90,
+  sameWorkoutInWeek: 150,
   repeatedMainSet: 8,
   sameFamilyInWeek: 3,
   recoveryPerMinute: 0.1,
@@ -66,12 +66,17 @@ export function scoreDeviation(tss: number, idealTss: number): number {
 }
 
 /** `tss` is the total of the open days. */
-export function scoreTotalTss({ week, budgetTss }: SearchSpace, tss: number): number {
-  const missingTss = budgetTss - tss;
-  if (missingTss < 0) return Infinity;
+export function isTargetMet({ week, budgetTss }: SearchSpace, tss: number): boolean {
   // `budgetTss` is rounded down, which uses up to 1 TSS of the tolerance.
-  const isMet = missingTss + 1 <= calculateToleranceTss(week.targetTss);
+  return budgetTss - tss + 1 <= calculateToleranceTss(week.targetTss);
+}
+
+/** `tss` is the total of the open days. */
+export function scoreTotalTss(space: SearchSpace, tss: number): number {
+  const missingTss = space.budgetTss - tss;
+  if (missingTss < 0) return Infinity;
   return (
-    (isMet ? 0 : COSTS.targetNotMet) + (COSTS.wholeTargetMissing * missingTss) / week.targetTss
+    (isTargetMet(space, tss) ? 0 : COSTS.targetNotMet) +
+    (COSTS.wholeTargetMissing * missingTss) / space.week.targetTss
   );
 }

@@ -2,7 +2,7 @@ import { findMinBy, sumBy } from '../aggregation';
 import type { Candidate } from '../catalog';
 import type { WeekDay } from '../week/week';
 import { allocateTss, listRideSlots, type RideSlot } from './allocation';
-import { COSTS, scoreDeviation, scoreTotalTss } from './costs';
+import { COSTS, isTargetMet, scoreDeviation, scoreTotalTss } from './costs';
 import { findBestLayouts } from './layoutSearch';
 import { isIntenseRole, type Layout, type SearchSpace } from './searchSpace';
 import {
@@ -13,6 +13,8 @@ import {
 } from './workoutOptions';
 
 const MAX_IMPROVEMENT_PASS_COUNT = 3;
+/** Outweighs every preference except those against repeating a workout. */
+const FILL_COST_PER_MISSING_TSS = 4;
 
 interface Selection {
   rideSlot: RideSlot;
@@ -90,20 +92,37 @@ function selectInitialWorkouts(space: SearchSpace, layout: Layout, listOptions: 
 }
 
 /** Replaces one workout at a time, in place, while that lowers the cost of the whole week. */
-function improveSelections(space: SearchSpace, selections: Selection[]): void {
+function improveSelections(selections: Selection[], scoreTss: (totalTss: number) => number): void {
   for (let passIndex = 0; passIndex < MAX_IMPROVEMENT_PASS_COUNT; passIndex++) {
     let isImproved = false;
     for (const selection of selections) {
       const others = selections.filter((other) => other !== selection);
       const otherTss = sumSelectedTss(others);
-      const option = findBestOption(selection, others, (tss) =>
-        scoreTotalTss(space, otherTss + tss),
-      )!;
+      const option = findBestOption(selection, others, (tss) => scoreTss(otherTss + tss))!;
       isImproved ||= option !== selection.option;
       selection.option = option;
     }
     if (!isImproved) return;
   }
+}
+
+/** Returns a copy with the most TSS, because no single replacement may reach the target. */
+function fillSelections(space: SearchSpace, selections: readonly Selection[]): Selection[] {
+  const filledSelections = selections.map((selection) => ({ ...selection }));
+  improveSelections(
+    filledSelections,
+    (tss) => scoreTotalTss(space, tss) + (space.budgetTss - tss) * FILL_COST_PER_MISSING_TSS,
+  );
+  return filledSelections;
+}
+
+function selectWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionLister) {
+  const selections = selectInitialWorkouts(space, layout, listOptions);
+  if (!selections) return null;
+  improveSelections(selections, (tss) => scoreTotalTss(space, tss));
+  if (isTargetMet(space, sumSelectedTss(selections))) return selections;
+  const filledSelections = fillSelections(space, selections);
+  return findMinBy([selections, filledSelections], (other) => scoreSelections(space, other));
 }
 
 function scoreSelections(space: SearchSpace, selections: readonly Selection[]): number {
@@ -121,9 +140,8 @@ function scoreSelections(space: SearchSpace, selections: readonly Selection[]): 
 export function searchWorkouts(space: SearchSpace): { day: WeekDay; candidate: Candidate }[] {
   const listOptions = createOptionLister(space);
   const filledWeeks = findBestLayouts(space).flatMap(({ layout, cost }) => {
-    const selections = selectInitialWorkouts(space, layout, listOptions);
+    const selections = selectWorkouts(space, layout, listOptions);
     if (!selections) return [];
-    improveSelections(space, selections);
     return { selections, cost: cost + scoreSelections(space, selections) };
   });
   return (findMinBy(filledWeeks, ({ cost }) => cost)?.selections ?? []).map(
