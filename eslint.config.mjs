@@ -74,5 +74,6 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['test/native/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { rules: { 'max-lines': ['error', 400] } },
 );
