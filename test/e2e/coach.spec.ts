@@ -25,6 +25,7 @@ test('acceptance 9: a purchase replaces the paywall with the score and a plan', 
   await getButton(page, '6–8 h').click();
   await expect(page.getByTestId('score-value')).toHaveText('33');
   await expect(page.getByText('How much have you ridden')).toBeHidden();
+  await expect(getButton(page, 'Set your riding days')).toBeVisible();
 
   await page.getByTestId('week-card').click();
   await expect(page.getByTestId('plan-day')).toHaveCount(7);
@@ -63,6 +64,8 @@ test('a manual ride counts in the plan and on the curves until it is removed', a
   await page.getByLabel('Name').fill('Hill <b>loop</b>');
   await getButton(page, 'Add ride').click();
   await expect(page.getByTestId('done-tss')).toHaveText('150');
+  await expect(page.getByTestId('week-card')).toContainText(/of 368 TSS2[01]\d more scheduled/);
+  await expect(page.getByTestId('train-now')).toContainText(/already ridden today.*Train Now$/);
 
   await getButton(page, 'Fitness curves').click();
   await page.getByRole('radio', { name: '1 year' }).click();

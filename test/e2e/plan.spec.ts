@@ -62,6 +62,7 @@ test('a long press moves a session; a refused day says why; a swap shortens it',
   await getButton(getPlanDay(page, 'Tuesday'), 'Move or swap').first().click();
   await page.getByRole('radio', { name: 'Swap' }).click();
   const shorterOption = getButton(page, /^Shorter/);
+  await expect(shorterOption).toContainText(/\d+ TSS less/);
   const [, shorterName] = (await shorterOption.innerText()).split('\n');
   await setServerFaults(page, { refusalStatus: 500 });
   await shorterOption.click();

@@ -24,10 +24,13 @@ function CoachOverview() {
   const { query: weekQuery, today } = useCurrentWeek();
   const load = useEndpointQuery(planEndpoints.getLoad, { query: { range: '6w' } });
   const trainNow = useEndpointQuery(planEndpoints.getTrainNow, {});
+  const availability = useEndpointQuery(planEndpoints.getAvailability, {});
   const failedQueries = [load, trainNow].filter(({ isError }) => isError);
 
   // The cards appear together, so that none moves under the rider's finger.
-  if (load.isPending || trainNow.isPending) return <LoadingView label="Loading your plan…" />;
+  if ([load, trainNow, availability].some(({ isPending }) => isPending)) {
+    return <LoadingView label="Loading your plan…" />;
+  }
   return (
     <QueryView query={weekQuery} subject="your plan">
       {(week) => (
@@ -60,6 +63,15 @@ function CoachOverview() {
           }
           second={
             <>
+              {availability.data?.isDefault && (
+                <Notice message="This plan assumes a typical week. Tell your coach when you can really ride.">
+                  <Button
+                    label="Set your riding days"
+                    isCompact
+                    onPress={() => router.navigate('/coach/availability')}
+                  />
+                </Notice>
+              )}
               <WeekCard week={week} today={today} />
               {!isWide && <CoachLinks />}
               <LatestAnalysisCard />

@@ -46,7 +46,7 @@ export function formatItemName({
   name,
   extraEnduranceSec,
 }: Pick<PlanItem, 'name' | 'extraEnduranceSec'>): string {
-  return extraEnduranceSec > 0 ? `${name} + ${formatMinutes(extraEnduranceSec)} zone\u00A02` : name;
+  return extraEnduranceSec > 0 ? `${name}, extended` : name;
 }
 
 export function formatItemStatus(

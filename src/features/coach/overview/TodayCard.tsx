@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,9 +26,11 @@ interface WorkoutOfferProps {
   reason: string;
   actionLabel: string;
   isPrimary: boolean;
+  /** Shown above the button. */
+  notice?: ReactNode;
 }
 
-function WorkoutOffer({ prescription, reason, actionLabel, isPrimary }: WorkoutOfferProps) {
+function WorkoutOffer({ prescription, reason, actionLabel, isPrimary, notice }: WorkoutOfferProps) {
   const workout = findPrescribedWorkout(prescription);
   if (!workout) return <Notice message="Update Crankwise to ride today’s workout." />;
   return (
@@ -36,6 +39,7 @@ function WorkoutOffer({ prescription, reason, actionLabel, isPrimary }: WorkoutO
         <WorkoutSummary workout={workout} />
       </Touchable>
       <Text variant="detail">{reason}</Text>
+      {notice}
       <Button
         label={actionLabel}
         icon={Play}
@@ -60,7 +64,7 @@ function PlannedSection({ item, isPrimary }: { item: PlanItem; isPrimary: boolea
         <WorkoutOffer
           prescription={{ workoutId, extraEnduranceSec }}
           reason={reason}
-          actionLabel="Ride today’s plan"
+          actionLabel={item.isOptional ? 'Start optional ride' : 'Ride today’s plan'}
           isPrimary={isPrimary}
         />
       )}
@@ -77,18 +81,23 @@ function TrainNowSection({ trainNow, isPrimary }: { trainNow: TrainNow; isPrimar
         reason={reason}
         actionLabel="Train Now"
         isPrimary={isPrimary}
+        notice={
+          warning !== null && (
+            <Notice
+              severity="warning"
+              message={alternative ? `${warning} A recovery spin is safer.` : warning}
+            >
+              {alternative && (
+                <Button
+                  label="Ride recovery instead"
+                  isCompact
+                  onPress={() => openPreRideCheck(alternative)}
+                />
+              )}
+            </Notice>
+          )
+        }
       />
-      {warning !== null && (
-        <Notice severity="warning" message={warning}>
-          {alternative && (
-            <Button
-              label={`Ride ${alternative.name} instead`}
-              isCompact
-              onPress={() => openPreRideCheck(alternative)}
-            />
-          )}
-        </Notice>
-      )}
     </Column>
   );
 }
@@ -97,6 +106,14 @@ function getTrainNowHeading({ isPlanned, plannedItem }: TrainNow, rideCount: num
   if (isPlanned) return 'Still on your plan';
   if (plannedItem) return 'Or ride to your form';
   return rideCount > 0 ? 'If you want more' : 'If you want to ride anyway';
+}
+
+/** The fallback while there is no Train Now response for today. */
+function selectCachedItem(
+  day: PlanDay | undefined,
+): Pick<TrainNow, 'plannedItem' | 'isPlanned' | 'primary'> {
+  const plannedItem = day?.items.find(isPending) ?? null;
+  return { plannedItem, isPlanned: false, primary: plannedItem?.isOptional ? null : 'planned' };
 }
 
 interface TodayCardProps {
@@ -110,15 +127,9 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
   const { colors } = useTheme();
   const rides = day?.rides ?? [];
   const restReason = rides.length === 0 ? day?.restReason : null;
-  const plannedItem = trainNow?.isPlanned
-    ? undefined
-    : (trainNow?.plannedItem ?? day?.items.find(isPending));
-  const isPlanPrimary = plannedItem !== undefined && trainNow?.primary !== 'train_now';
-  const hasPlanSection = rides.length > 0 || Boolean(restReason) || plannedItem !== undefined;
-  // On a rest day, or once the day's ride is done, the card does not urge the rider to train.
-  const isTrainNowPrimary = plannedItem
-    ? !isPlanPrimary
-    : !hasPlanSection || Boolean(trainNow?.isPlanned);
+  const { plannedItem, isPlanned, primary } = trainNow ?? selectCachedItem(day);
+  const separateItem = isPlanned ? null : plannedItem;
+  const hasPlanSection = rides.length > 0 || Boolean(restReason) || separateItem !== null;
   return (
     <Card title="Today">
       {rides.map((ride) => (
@@ -130,13 +141,13 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
         />
       ))}
       {restReason ? <MenuRow icon={Moon} title="Rest day" detail={restReason} /> : null}
-      {plannedItem && <PlannedSection item={plannedItem} isPrimary={isPlanPrimary} />}
+      {separateItem && <PlannedSection item={separateItem} isPrimary={primary === 'planned'} />}
       {hasPlanSection && trainNow && (
         <Text variant="overline" style={[styles.divider, { borderColor: colors.track }]}>
           {getTrainNowHeading(trainNow, rides.length)}
         </Text>
       )}
-      {trainNow && <TrainNowSection trainNow={trainNow} isPrimary={isTrainNowPrimary} />}
+      {trainNow && <TrainNowSection trainNow={trainNow} isPrimary={primary === 'train_now'} />}
       {!hasPlanSection && !trainNow && (
         <Text variant="detail">
           Go online to get today’s workout, or choose one from the Library.

@@ -1,5 +1,6 @@
 import type { PlanDay } from '@/domain/contract/plan';
-import { isPending, type PlanItem } from '@/domain/plan/planItem';
+import type { PlanItem } from '@/domain/plan/planItem';
+import { listRemainingItems } from '@/domain/plan/rideMatching';
 import type { WorkoutCategory } from '@/domain/workout/workout';
 
 export interface BarPart {
@@ -15,18 +16,17 @@ function getColorCategory({ category, kind }: PlanItem): WorkoutCategory {
 }
 
 /** Returns what was ridden on `day`, then what is still scheduled. */
-export function listBarParts({ items, rides }: Pick<PlanDay, 'items' | 'rides'>): BarPart[] {
+export function listBarParts({ date, items, rides }: PlanDay): BarPart[] {
   const riddenParts = rides.map(({ id, tss }) => {
     const item = items.find(({ rideId }) => rideId === id);
     return { key: id, tss, category: item ? getColorCategory(item) : null, isDone: true };
   });
-  const scheduledParts = items
-    .filter((item) => isPending(item) && !item.isOptional)
-    .map((item) => ({
-      key: item.id,
-      tss: item.targetTss,
-      category: getColorCategory(item),
-      isDone: false,
-    }));
+  const datedRides = rides.map((ride) => ({ ...ride, localDate: date }));
+  const scheduledParts = listRemainingItems(items, datedRides).map((item) => ({
+    key: item.id,
+    tss: item.targetTss,
+    category: getColorCategory(item),
+    isDone: false,
+  }));
   return [...riddenParts, ...scheduledParts];
 }

@@ -15,7 +15,7 @@ import {
   type SwapOption,
 } from '@/domain/contract/plan';
 import { useEndpointQuery } from '@/services/useEndpoint';
-import { formatItemLoad, formatItemName } from '../planText';
+import { formatItemName } from '../planText';
 import { findPrescribedWorkout } from '../prescribedWorkout';
 import { OptionRow } from './OptionRow';
 import { useItemEditor, type ItemEditor } from './useItemEditor';
@@ -48,7 +48,7 @@ function SwapOptions({ swaps, editor }: { swaps: SwapOption[]; editor: ItemEdito
         key={direction}
         testID="swap-option"
         title={SWAP_LABELS[direction]}
-        reason={workout ? `${formatItemName(workout)}\n${formatItemLoad(workout)}` : reason}
+        reason={workout ? `${formatItemName(workout)}\n${reason}` : reason}
         isAllowed={workout !== null}
         trailing={segments && <MiniProfile segments={segments} width={72} height={32} />}
         {...editor.getOptionProps({ kind: 'swap', value: direction })}

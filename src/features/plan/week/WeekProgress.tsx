@@ -3,7 +3,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { PlanWeek } from '@/domain/contract/plan';
 
-export function WeekProgress({ week: { doneTss, scheduledTss, targetTss } }: { week: PlanWeek }) {
+export function WeekProgress({ week: { doneTss, remainingTss, targetTss } }: { week: PlanWeek }) {
   return (
     <Column gap="sm">
       <Row justify="space-between" align="baseline" wrap>
@@ -13,7 +13,9 @@ export function WeekProgress({ week: { doneTss, scheduledTss, targetTss } }: { w
           </Text>
           <Text variant="detail">of {targetTss} TSS</Text>
         </Row>
-        <Text variant="detail">{scheduledTss} scheduled</Text>
+        {remainingTss > 0 && (
+          <Text variant="detail">{`${remainingTss} ${doneTss > 0 ? 'more ' : ''}scheduled`}</Text>
+        )}
       </Row>
       <ProgressBar label="Weekly target ridden" fraction={doneTss / Math.max(targetTss, 1)} />
     </Column>
