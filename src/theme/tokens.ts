@@ -37,3 +37,6 @@ export const TEXT_VARIANTS = {
   },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** For text that can sit outside a scroll view. iOS's largest text size would leave no room to scroll. */
+export const MAX_FONT_SCALE = { header: 1.4, button: 2 } as const;

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
+import { MAX_FONT_SCALE, MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -24,11 +24,16 @@ export function TitleBar({ title, subtitle, backHref, actions }: TitleBarProps) 
         <IconButton label="Back" icon={ChevronLeft} onPress={() => navigateBack(backHref)} />
       )}
       <Column fill>
-        <Text variant={backHref ? 'title' : 'screenTitle'} headingLevel={1} numberOfLines={2}>
+        <Text
+          variant={backHref ? 'title' : 'screenTitle'}
+          headingLevel={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="detail" numberOfLines={2}>
+          <Text variant="detail" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Palette, Tone } from '@/theme/palettes';
-import { MIN_HEIGHT, RADIUS, SPACE } from '@/theme/tokens';
+import { MAX_FONT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -61,6 +61,7 @@ export function Button({
         variant={isCompact ? 'label' : 'strong'}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.header : MAX_FONT_SCALE.button}
         style={styles.label}
       >
         {label}

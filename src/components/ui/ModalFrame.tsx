@@ -11,7 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
+import { GUTTER, MAX_FONT_SCALE, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { IconButton } from './Button';
 import { ExclusiveModal } from './ExclusiveModal';
@@ -58,7 +58,12 @@ export function ModalFrame({ title, onClose, children, footer, overlay }: ModalF
         >
           <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.track }]}>
             <Row gap="md" style={styles.section}>
-              <Text variant="cardTitle" headingLevel={2} style={styles.title}>
+              <Text
+                variant="cardTitle"
+                headingLevel={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton label="Close" icon={X} onPress={onClose} />
