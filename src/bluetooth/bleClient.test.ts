@@ -26,6 +26,7 @@ const CLIENT_FACTORIES = {
   Android: defineNativeFactory('android'),
   iOS: defineNativeFactory('ios'),
   web(clock, peripherals) {
+    vi.stubGlobal('window', new EventTarget());
     vi.stubGlobal('navigator', {
       bluetooth: createFakeWebBluetooth(peripherals, () => waitForDelay(clock, 30)),
     });

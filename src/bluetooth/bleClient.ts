@@ -76,6 +76,8 @@ export interface BleClient {
   requestAccess: () => Promise<AdapterState>;
   /** Opens the system settings that can resolve `adapterState`. A browser cannot. */
   openSettings?: (adapterState: AdapterState) => Promise<void>;
+  /** `listener` runs when a browser unloads the page, and can still start a write. */
+  subscribeToUnload?: (listener: () => void) => void;
   /** Connects and discovers. It may stay pending for as long as the device is out of range. */
   connect: (deviceId: string, options: ConnectOptions) => Promise<BleConnection>;
 }

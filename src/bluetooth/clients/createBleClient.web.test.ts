@@ -10,6 +10,7 @@ function createBrowserFixture() {
   const clock = createFakeClock();
   const { trainer, peripherals } = createFakeEquipment(clock);
   const bluetooth = createFakeWebBluetooth(Object.values(peripherals), () => Promise.resolve());
+  vi.stubGlobal('window', new EventTarget());
   vi.stubGlobal('navigator', { bluetooth });
   async function loadPage(devices = []) {
     const rememberedDeviceStore = createStore(() => ({ devices }));
@@ -78,6 +79,18 @@ it('needs the chooser after a reload, and keeps one row when the device has a ne
   await Promise.all([deviceManager.connectDevice('earlier-id'), clock.advance(1000)]);
   expect(deviceManager.store.getState().devices).toMatchObject([
     { id: 'trainer', connectionState: 'connected' },
+  ]);
+});
+
+it('starts writing a release within the pagehide event', async () => {
+  const { clock, trainer, loadPage } = createBrowserFixture();
+  const deviceManager = await loadPage();
+  deviceManager.requestTrainerMode({ kind: 'erg', targetPowerW: 300 });
+  await Promise.all([deviceManager.discoverDevices(), clock.advance(1000)]);
+  window.dispatchEvent(new Event('pagehide'));
+  expect(trainer.writes.slice(-2).map(({ hex }) => hex)).toEqual([
+    '05 2C 01',
+    '11 00 00 00 00 00 00',
   ]);
 });
 

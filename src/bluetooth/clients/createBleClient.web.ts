@@ -54,6 +54,7 @@ export function createBleClient(): BleClient {
       adapterStore.setState(bluetooth ? 'on' : 'unsupported');
       return Promise.resolve(adapterStore.getState());
     },
+    subscribeToUnload: (listener) => window.addEventListener('pagehide', listener),
     async connect(deviceId, options) {
       const device = permittedDevices.get(deviceId);
       if (!device) throw new Error(`deviceId "${deviceId}" was not chosen since the page loaded`);

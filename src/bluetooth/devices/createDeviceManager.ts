@@ -115,14 +115,18 @@ export function createDeviceManager(dependencies: DeviceManagerDependencies): De
     if (choice) await pairDevice({ id: choice.deviceId, name: choice.name || UNNAMED_DEVICE_NAME });
   }
 
+  /** Releases the trainer's load first. */
+  function stopAllConnections() {
+    for (const { id } of registry.listDevices()) pool.stopConnection(id);
+  }
+
   function restartHiddenTimeout() {
     cancelHiddenTimeout?.();
     if (isAppVisible || isRideActive) return;
-    cancelHiddenTimeout = clock.scheduleTimeout(() => {
-      for (const { id } of registry.listDevices()) pool.stopConnection(id);
-    }, HIDDEN_TIMEOUT_MS);
+    cancelHiddenTimeout = clock.scheduleTimeout(stopAllConnections, HIDDEN_TIMEOUT_MS);
   }
 
+  bleClient.subscribeToUnload?.(stopAllConnections);
   bleClient.subscribeToAdapterState((adapterState) => {
     store.setState({ adapterState, scanResults: [] });
     if (adapterState === 'on') void startAutomaticConnections();

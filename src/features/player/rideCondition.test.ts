@@ -12,6 +12,12 @@ describe('selectRideCondition', () => {
     [{ isErgEnabled: false }, 'unsupported', 'erg_off'],
     [{ isTargetsOnly: true }, 'no_trainer', 'targets_only'],
     [{ isTargetsOnly: true, pauseReason: 'trainer_drop' }, 'no_trainer', 'trainer_drop'],
+    [{ pauseReason: 'interrupted' }, 'ready', 'interrupted'],
+    [
+      { isTargetsOnly: true, pauseReason: 'interrupted' },
+      'no_trainer',
+      'interrupted_without_trainer',
+    ],
     [{ hasStorageFailure: true, isErgEnabled: false }, 'ready', 'storage_failure'],
     [{ hasStorageFailure: true, isLoadReleased: true }, 'ready', 'load_released'],
     [{ mode: 'free_ride', isTargetsOnly: true }, 'no_trainer', null],

@@ -4,6 +4,7 @@ import type { RideState } from './controller/rideController';
 
 export type RideCondition =
   | PauseReason
+  | 'interrupted_without_trainer'
   | 'load_released'
   | 'storage_failure'
   | 'targets_only'
@@ -21,6 +22,8 @@ export function canHoldTargets(ergStatus: ErgStatus): boolean {
 
 /** Returns the most urgent condition that the rider should know about. */
 export function selectRideCondition(ride: RideState, ergStatus: ErgStatus): RideCondition | null {
+  if (ride.pauseReason === 'interrupted' && ride.isTargetsOnly)
+    return 'interrupted_without_trainer';
   if (ride.pauseReason) return ride.pauseReason;
   if (ride.isLoadReleased) return 'load_released';
   if (ride.hasStorageFailure) return 'storage_failure';

@@ -30,6 +30,13 @@ const PHONE_TEXT: AdapterText = {
   },
 };
 
+/** Outside a secure context, a browser withholds its storage as well as Bluetooth. */
+const INSECURE_CONTEXT_TEXT: Advice = {
+  title: 'Riding needs a secure address',
+  advice:
+    'On a plain http:// address your browser can’t use Bluetooth or record rides. Open Crankwise at its https:// address.',
+};
+
 const BROWSER_TEXT: AdapterText = {
   ...PHONE_TEXT,
   unauthorized: {
@@ -44,11 +51,15 @@ const BROWSER_TEXT: AdapterText = {
   },
 };
 
+function getBrowserText(adapterState: AdapterState): Advice | undefined {
+  return window.isSecureContext ? BROWSER_TEXT[adapterState] : INSECURE_CONTEXT_TEXT;
+}
+
 /** Explains why Bluetooth is unavailable; renders nothing while it is available. */
 export function AdapterNotice() {
   const { discovery, openSettings } = useServices().bleClient;
   const adapterState = useDeviceState((state) => state.adapterState);
-  const text = (discovery.kind === 'scan' ? PHONE_TEXT : BROWSER_TEXT)[adapterState];
+  const text = discovery.kind === 'scan' ? PHONE_TEXT[adapterState] : getBrowserText(adapterState);
   if (!text) return null;
 
   const reportFailure = () =>

@@ -45,6 +45,14 @@ const BANNERS: Record<RideCondition, Banner> = {
     surface: 'text',
     tone: 'onAccent',
   },
+  interrupted_without_trainer: {
+    title: 'Ride recovered and paused',
+    advice: 'Tap to connect your trainer.',
+    icon: BluetoothOff,
+    surface: 'text',
+    tone: 'onAccent',
+    opensDevices: true,
+  },
   auto: {
     title: 'Auto-paused',
     advice: 'Start pedalling to carry on.',
