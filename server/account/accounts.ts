@@ -4,10 +4,10 @@ import type { Profile } from '@/domain/profile';
 import { findConnection } from '../connections/connections';
 import { removeConnections } from '../connections/revocation';
 import { getTimestamp, type ServerContext } from '../context';
-import { entitlements } from '../db/schema/entitlements';
+import { customers } from '../db/schema/entitlements';
 import { users, type Rider } from '../db/schema/users';
 import { runWithRiderLock } from '../db/transaction';
-import { deleteUnpaidEntitlement } from '../entitlement/entitlements';
+import { deleteUnpaidCustomer } from '../entitlement/entitlements';
 import { deleteRiderJobs } from '../jobs/jobQueue';
 
 /** An existing account keeps its profile and takes only `timeZone`. */
@@ -21,7 +21,7 @@ export async function findOrCreateRider(
     .values({ ...profile, externalAthleteId, timeZone, createdAt: getTimestamp(context) })
     .onConflictDoUpdate({ target: users.externalAthleteId, set: { timeZone } })
     .returning();
-  await context.db.insert(entitlements).values({ externalAthleteId }).onConflictDoNothing();
+  await context.db.insert(customers).values({ externalAthleteId }).onConflictDoNothing();
   return rider!;
 }
 
@@ -38,7 +38,7 @@ export function deleteRider(context: ServerContext, rider: Rider): Promise<void>
   return runWithRiderLock(context, rider.id, async (transaction) => {
     await deleteRiderJobs(transaction, rider.id);
     await removeConnections(transaction, rider.id);
-    await deleteUnpaidEntitlement(transaction, rider);
+    await deleteUnpaidCustomer(transaction, rider);
     await transaction.db.delete(users).where(eq(users.id, rider.id));
   });
 }

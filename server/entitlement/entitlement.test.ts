@@ -5,7 +5,7 @@ import { MS_PER_DAY } from '@/domain/calendar';
 import { accountEndpoints } from '@/domain/contract/account';
 import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import { setUpTestServer } from '@test/server/testServer';
-import { deleteOrphanedEntitlements } from './entitlements';
+import { deleteOrphanedCustomers } from './entitlements';
 
 const server = setUpTestServer();
 
@@ -57,6 +57,20 @@ describe('the purchase webhook', () => {
       ),
       { seed: 1, numRuns: 6 },
     );
+  });
+
+  it.each([
+    ['a lapse', { active: false }],
+    ['a shorter renewal', {}],
+  ])('keeps the subscription of one source after %s in the other', async (_name, changes) => {
+    const rider = await server.signInRider();
+    const paidYear = { source: 'app_store', plan: 'yearly', expiresAt: '2028-01-01T00:00:00.000Z' };
+    await sendEvent(rider, { ...paidYear, occurredAt: '2027-01-01T00:00:00Z' });
+    await sendEvent(rider, { source: 'web', ...changes });
+
+    expect(await getEntitlement(rider)).toMatchObject({ ...paidYear, active: true });
+    await rider.call(accountEndpoints.deleteAccountData);
+    expect(await getEntitlement(await server.signInRider(rider))).toMatchObject({ active: true });
   });
 
   it('refuses an unsigned, wrongly signed, altered or old request', async () => {
@@ -119,10 +133,10 @@ describe('the entitlement of a deleted account', () => {
     expect(await isStored(unpaidRider)).toBe(false);
 
     server.advanceTime((365 + 59) * MS_PER_DAY);
-    await deleteOrphanedEntitlements(server.context);
+    await deleteOrphanedCustomers(server.context);
     expect(await isStored(paidRider)).toBe(true);
     server.advanceTime(2 * MS_PER_DAY);
-    await deleteOrphanedEntitlements(server.context);
+    await deleteOrphanedCustomers(server.context);
     expect(await isStored(paidRider)).toBe(false);
     expect(await getEntitlement(await server.signInRider(stayingRider))).toMatchObject({
       plan: 'yearly',

@@ -1,7 +1,7 @@
 import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import type { ServerFeature } from '../feature';
 import { implementEndpoint } from '../http/implementEndpoint';
-import { deleteOrphanedEntitlements, getEntitlement } from './entitlements';
+import { deleteOrphanedCustomers, getEntitlement } from './entitlements';
 import { createPurchaseWebhookRouter } from './purchaseWebhook';
 
 export const entitlementFeature: ServerFeature = {
@@ -19,7 +19,7 @@ export const entitlementFeature: ServerFeature = {
     {
       name: 'delete-orphaned-entitlements',
       schedule: '37 3 * * *',
-      run: deleteOrphanedEntitlements,
+      run: deleteOrphanedCustomers,
     },
   ],
 };

@@ -1,17 +1,4 @@
-import {
-  and,
-  eq,
-  exists,
-  isNull,
-  lt,
-  lte,
-  not,
-  notExists,
-  or,
-  sql,
-  type Placeholder,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, exists, gt, notExists, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { MS_PER_DAY } from '@/domain/calendar';
 import {
@@ -21,7 +8,7 @@ import {
 } from '@/domain/contract/entitlement';
 import { getTimestamp, type ServerContext } from '../context';
 import { definePreparedQuery } from '../db/preparedQuery';
-import { entitlements } from '../db/schema/entitlements';
+import { customers, entitlements } from '../db/schema/entitlements';
 import { users, type Rider } from '../db/schema/users';
 import { HttpError } from '../http/httpError';
 
@@ -44,6 +31,7 @@ export const purchaseEventSchema = z.object({
 export type PurchaseEvent = z.infer<typeof purchaseEventSchema>;
 
 const isOwnedByUser = eq(entitlements.externalAthleteId, users.externalAthleteId);
+const isOwnedByCustomer = eq(entitlements.externalAthleteId, customers.externalAthleteId);
 
 function matchActiveEntitlements(timestamp: string | Placeholder): SQL<boolean> {
   return sql`(${entitlements.active} and ${entitlements.expiresAt} > ${timestamp})`;
@@ -61,15 +49,19 @@ export function matchSubscribers(context: ServerContext): SQL {
 }
 
 const getEntitlementQuery = definePreparedQuery((db) => {
-  const { customerReference, plan, expiresAt, source } = entitlements;
-  const active = matchActiveEntitlements(sql.placeholder('now'));
+  const { plan, expiresAt, source, occurredAt } = entitlements;
+  const active = sql<boolean>`${matchActiveEntitlements(sql.placeholder('now'))} is true`;
   return db
-    .select({ customerReference, plan, expiresAt, source, active })
-    .from(entitlements)
-    .where(eq(entitlements.externalAthleteId, sql.placeholder('externalAthleteId')))
+    .select({ customerReference: customers.customerReference, plan, expiresAt, source, active })
+    .from(customers)
+    .leftJoin(entitlements, isOwnedByCustomer)
+    .where(eq(customers.externalAthleteId, sql.placeholder('externalAthleteId')))
+    .orderBy(desc(active), desc(expiresAt), desc(occurredAt))
+    .limit(1)
     .prepare('get_entitlement');
 });
 
+/** Of the entitlements of several sources, returns the active one that expires last. */
 export async function getEntitlement(
   context: ServerContext,
   { externalAthleteId }: Rider,
@@ -81,45 +73,50 @@ export async function getEntitlement(
 }
 
 /**
- * The event with the latest `occurredAt` wins. Of simultaneous events, an inactive one wins, then
- * the one that expires later, so the result does not depend on the order of delivery.
+ * Within one source, the event with the latest `occurredAt` wins. Of simultaneous events, an inactive
+ * one wins, then the one that expires later, so the result does not depend on the order of delivery.
  */
-export async function applyPurchaseEvent({ db }: ServerContext, event: PurchaseEvent) {
-  const isCustomer = eq(entitlements.customerReference, event.customerReference);
-  if ((await db.$count(entitlements, isCustomer)) === 0) {
-    throw new HttpError('not_found', `No account has customerReference ${event.customerReference}`);
+export async function applyPurchaseEvent(
+  { db }: ServerContext,
+  { customerReference, ...state }: PurchaseEvent,
+): Promise<void> {
+  const [customer] = await db
+    .select({ externalAthleteId: customers.externalAthleteId })
+    .from(customers)
+    .where(eq(customers.customerReference, customerReference));
+  if (!customer) {
+    throw new HttpError('not_found', `No account has customerReference ${customerReference}`);
   }
-  const winsTie = event.active
-    ? and(eq(entitlements.active, true), lte(entitlements.expiresAt, event.expiresAt))
-    : undefined;
-  const isSuperseded = or(
-    isNull(entitlements.occurredAt),
-    lt(entitlements.occurredAt, event.occurredAt),
-    and(eq(entitlements.occurredAt, event.occurredAt), winsTie),
-  );
-  await db.update(entitlements).set(event).where(and(isCustomer, isSuperseded));
-}
-
-export async function deleteUnpaidEntitlement(context: ServerContext, rider: Rider) {
-  await context.db
-    .delete(entitlements)
-    .where(
-      and(
-        eq(entitlements.externalAthleteId, rider.externalAthleteId),
-        not(matchActiveEntitlements(getTimestamp(context))),
-      ),
-    );
-}
-
-/** Deletes the lapsed entitlements that deleted accounts left behind. */
-export async function deleteOrphanedEntitlements(context: ServerContext): Promise<void> {
-  const { db } = context;
+  const storedRank = sql`(${entitlements.occurredAt}, not ${entitlements.active}, ${entitlements.expiresAt})`;
   await db
-    .delete(entitlements)
-    .where(
-      and(
-        lt(entitlements.expiresAt, getTimestamp(context, -RENEWAL_GRACE_PERIOD_MS)),
-        notExists(db.select({ id: users.id }).from(users).where(isOwnedByUser)),
-      ),
-    );
+    .insert(entitlements)
+    .values({ ...customer, ...state })
+    .onConflictDoUpdate({
+      target: [entitlements.externalAthleteId, entitlements.source],
+      set: state,
+      setWhere: sql`${storedRank} < (${state.occurredAt}, ${!state.active}, ${state.expiresAt})`,
+    });
+}
+
+function matchCustomersWithout({ db }: ServerContext, entitlementCondition: SQL): SQL {
+  return notExists(
+    db.select().from(entitlements).where(and(isOwnedByCustomer, entitlementCondition)),
+  );
+}
+
+export async function deleteUnpaidCustomer(context: ServerContext, rider: Rider): Promise<void> {
+  const isUnpaid = matchCustomersWithout(context, matchActiveEntitlements(getTimestamp(context)));
+  await context.db
+    .delete(customers)
+    .where(and(eq(customers.externalAthleteId, rider.externalAthleteId), isUnpaid));
+}
+
+/** Deletes the customers of deleted accounts, once no store can renew their entitlements. */
+export async function deleteOrphanedCustomers(context: ServerContext): Promise<void> {
+  const { db } = context;
+  const isRenewable = gt(entitlements.expiresAt, getTimestamp(context, -RENEWAL_GRACE_PERIOD_MS));
+  const hasNoUser = notExists(
+    db.select().from(users).where(eq(users.externalAthleteId, customers.externalAthleteId)),
+  );
+  await db.delete(customers).where(and(hasNoUser, matchCustomersWithout(context, isRenewable)));
 }

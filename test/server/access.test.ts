@@ -20,7 +20,7 @@ setUpInstantProcessing(server);
 const callExample = (call, endpoint, id = randomUUID(), text = undefined) =>
   call(endpoint, createExampleRequest(endpoint, id, text)).then(
     (body) => ({ status: 200, text: JSON.stringify(body) }),
-    ({ status, message }) => ({ status, text: message }),
+    ({ status, code, message }) => ({ status, code, text: message }),
   );
 
 /** Creates data in every feature by calling each endpoint that deletes nothing. */
@@ -88,7 +88,10 @@ describe('access', () => {
     async (endpoint) => {
       expect((await callExample(freeRider.call, endpoint)).status).toBe(403);
       expect((await callExample(lapsedRider.call, endpoint)).status).toBe(403);
-      expect((await callExample(revokedSubscriber.call, endpoint)).status).toBe(401);
+      expect(await callExample(revokedSubscriber.call, endpoint)).toMatchObject({
+        status: 401,
+        code: 'reconnect_required',
+      });
     },
   );
 });
@@ -146,7 +149,10 @@ describe('the data of a rider', () => {
     const remainingRows = (await server.dumpRows()).filter(
       (row) => !earlierRows.includes(row) && !row.startsWith('authorization_states'),
     );
-    expect(remainingRows).toEqual([expect.stringMatching(/^entitlements/)]);
+    expect(remainingRows).toEqual([
+      expect.stringMatching(/^customers/),
+      expect.stringMatching(/^entitlements/),
+    ]);
     expect(server.fakes.strava.oauth.listGrants().map(({ athleteId }) => athleteId)).not.toContain(
       rider.athleteId,
     );
