@@ -63,7 +63,10 @@ export async function authenticateRequest(
   const session = token && (await findSession(context, hashToken(token)));
   if (!session) throw new HttpError('unauthenticated', 'Connect with Strava to continue.');
   if (access === 'subscriber' && !session.isConnected) {
-    throw new HttpError('unauthenticated', 'Strava access has ended. Connect with Strava again.');
+    throw new HttpError(
+      'reconnect_required',
+      'Strava access has ended. Connect with Strava again.',
+    );
   }
   if (access === 'subscriber' && !session.isSubscriber) {
     throw new HttpError('subscription_required', 'This is part of the Coach subscription.');

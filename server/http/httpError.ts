@@ -3,6 +3,7 @@ import type { ServerErrorCode } from '@/domain/contract/endpoint';
 const STATUS_BY_CODE: Record<ServerErrorCode, number> = {
   invalid_request: 400,
   unauthenticated: 401,
+  reconnect_required: 401,
   subscription_required: 403,
   not_found: 404,
   refused: 409,

@@ -68,6 +68,16 @@ it('ignores a 401 that answers an earlier session', async () => {
   expect(useSessionStore.getState().session).toEqual(nextSession);
 });
 
+it('marks Strava access as revoked on reconnect_required and keeps the session', async () => {
+  const api = createApi('/api', async () => createErrorResponse(401, 'reconnect_required'));
+  const queryKey = [SESSION.userId, '/account', {}];
+  api.queryClient.setQueryData(queryKey, { rideServiceStatus: 'connected' });
+
+  await expect(listRides(api)).rejects.toThrow();
+  expect(api.queryClient.getQueryData(queryKey)).toEqual({ rideServiceStatus: 'revoked' });
+  expect(useSessionStore.getState().session).toEqual(SESSION);
+});
+
 it('marks the entitlement inactive on 403 and keeps the session', async () => {
   const api = createApi('/api', async () => createErrorResponse(403, 'subscription_required'));
   const queryKey = getEntitlementQueryKey(SESSION.userId);

@@ -1,8 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { accountEndpoints, type Account } from '@/domain/contract/account';
 import type { Entitlement } from '@/domain/contract/entitlement';
 import { getCurrentUserId, useSessionStore } from '@/storage/sessionStore';
 import { createHttpClient, type CallEndpoint } from './httpClient';
-import { hasErrorCode } from './requestError';
+import { hasErrorCode, type RequestError } from './requestError';
 
 export interface Api {
   callEndpoint: CallEndpoint;
@@ -11,6 +12,30 @@ export interface Api {
 }
 
 export const getEntitlementQueryKey = (userId: string | null) => [userId, 'entitlement'];
+
+/** Changes a cached response now, and marks it stale. */
+function patchQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  changes: Partial<Data>,
+) {
+  queryClient.setQueriesData<Data>({ queryKey }, (data) => data && { ...data, ...changes });
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
+/** Records what a 401 or 403 says about the account, so that each screen offers the remedy. */
+function applyAccessError(queryClient: QueryClient, { code }: RequestError) {
+  const userId = getCurrentUserId();
+  if (userId === null) return;
+  if (code === 'unauthenticated') {
+    useSessionStore.setState({ session: null, expiredUserId: userId });
+  } else if (code === 'reconnect_required') {
+    const queryKey = [userId, accountEndpoints.getAccount.path];
+    patchQueryData<Account>(queryClient, queryKey, { rideServiceStatus: 'revoked' });
+  } else if (code === 'subscription_required') {
+    patchQueryData<Entitlement>(queryClient, getEntitlementQueryKey(userId), { active: false });
+  }
+}
 
 export function createApi(baseUrl: string, fetchResponse: typeof fetch = fetch): Api {
   const queryClient = new QueryClient({
@@ -37,18 +62,7 @@ export function createApi(baseUrl: string, fetchResponse: typeof fetch = fetch):
     baseUrl,
     fetch: fetchResponse,
     getSessionToken: () => useSessionStore.getState().session?.token,
-    onUnauthenticated: () => {
-      const expiredUserId = getCurrentUserId();
-      if (expiredUserId) useSessionStore.setState({ session: null, expiredUserId });
-    },
-    onSubscriptionRequired: () => {
-      const queryKey = getEntitlementQueryKey(getCurrentUserId());
-      queryClient.setQueryData<Entitlement>(
-        queryKey,
-        (entitlement) => entitlement && { ...entitlement, active: false },
-      );
-      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-    },
+    onErrorResponse: (error) => applyAccessError(queryClient, error),
   });
 
   return { callEndpoint, queryClient };

@@ -19,8 +19,8 @@ interface HttpClientOptions {
   baseUrl: string;
   fetch: typeof fetch;
   getSessionToken: () => string | undefined;
-  onUnauthenticated: () => void;
-  onSubscriptionRequired: () => void;
+  /** Receives each error response to a request of the current session. */
+  onErrorResponse?: (error: RequestError) => void;
 }
 
 type UrlValues = Record<string, string | number | boolean | undefined>;
@@ -61,8 +61,7 @@ export function createHttpClient({
   baseUrl,
   fetch,
   getSessionToken,
-  onUnauthenticated,
-  onSubscriptionRequired,
+  onErrorResponse,
 }: HttpClientOptions): CallEndpoint {
   /** The timeout covers the response body as well as the headers. */
   async function sendRequest(path: string, request: RequestInit, signal?: AbortSignal) {
@@ -103,10 +102,7 @@ export function createHttpClient({
     if (status >= 400) {
       const error = createResponseError(status, body);
       // A late answer to an earlier session says nothing about the current one.
-      if (sessionToken === getSessionToken()) {
-        if (error.code === 'unauthenticated') onUnauthenticated();
-        if (error.code === 'subscription_required') onSubscriptionRequired();
-      }
+      if (sessionToken === getSessionToken()) onErrorResponse?.(error);
       throw error;
     }
 

@@ -15,8 +15,6 @@ export function createCaller(serverUrl: string, sessionToken?: string) {
         return response;
       },
       getSessionToken: () => sessionToken,
-      onUnauthenticated: () => {},
-      onSubscriptionRequired: () => {},
     });
     try {
       return await callEndpoint(endpoint, input);

@@ -5,7 +5,7 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Relative to `/api`, with `:name` for each key of `params`. */
   path: string;
-  /** `rider` needs a session (401); `subscriber` also needs an active entitlement (403). */
+  /** `rider` needs a session (401); `subscriber` also Strava access (401) and an entitlement (403). */
   access: 'public' | 'rider' | 'subscriber';
   params?: z.ZodType;
   query?: z.ZodType;
@@ -34,6 +34,8 @@ export const errorResponseSchema = z.object({
     code: z.enum([
       'invalid_request',
       'unauthenticated',
+      /** The session is valid, but Strava access has been revoked. */
+      'reconnect_required',
       'subscription_required',
       'not_found',
       /** The request is well formed but breaks a rule; `message` is written for the rider. */
