@@ -11,6 +11,14 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const accountEndpoints = {
   getAccount: { method: 'GET', path: '/account', access: 'rider', response: accountSchema },
+  /** Tells a device whether the account that owns some of its rides was deleted elsewhere. */
+  getAccountExistence: {
+    method: 'GET',
+    path: '/accounts/:userId/existence',
+    access: 'rider',
+    params: z.object({ userId: z.uuid() }),
+    response: z.object({ exists: z.boolean() }),
+  },
   /** Deletes everything except the record of a subscription that is still paid. */
   deleteAccountData: {
     method: 'DELETE',

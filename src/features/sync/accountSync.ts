@@ -14,23 +14,25 @@ export function startAccountSync(services: Services): () => void {
     return 'finished';
   });
 
-  function requestFullSync() {
+  /** Resolves once the owners of the local rides are checked; the next call repeats a failed check. */
+  function requestFullSync(): Promise<void> {
+    const rideSync = getRideSync(services);
     requestProfileSync();
-    getRideSync(services).requestSync();
+    rideSync.requestSync();
+    return rideSync.releaseOrphanedRides().catch(() => undefined);
   }
 
   const subscriptions = [
-    onlineManager.subscribe((isOnline) => isOnline && requestFullSync()),
-    focusManager.subscribe((isFocused) => isFocused && requestFullSync()),
+    onlineManager.subscribe((isOnline) => isOnline && void requestFullSync()),
+    focusManager.subscribe((isFocused) => isFocused && void requestFullSync()),
     useSessionStore.subscribe(({ session }, previous) => {
       if (session === null || session.token === previous.session?.token) return;
-      requestFullSync();
-      void offerUnownedRides(services);
+      void requestFullSync().then(() => offerUnownedRides(services));
     }),
     useProfileStore.subscribe(
       ({ unsyncedFields }) => unsyncedFields.length > 0 && requestProfileSync(),
     ),
   ];
-  requestFullSync();
+  void requestFullSync();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -27,8 +27,8 @@ function setSession({ sessionToken, userId }) {
   useSessionStore.setState({ session: { token: sessionToken, userId, athleteName: '' } });
 }
 
-async function saveRide() {
-  const { header, samples: columns } = createRideRecording({ durationSec: 400 });
+async function saveRide(options = {}) {
+  const { header, samples: columns } = createRideRecording({ durationSec: 400, ...options });
   const samples = convertToSamples(columns);
   await rideSync.saveRide(summarizeRide(header, samples, { maxHr: null }), samples);
   return (await repository.getRide(header.id)).ride;
@@ -49,6 +49,8 @@ const waitForRequest = (requestLine) =>
   waitUntilPassing(() => expect(server.requestLines).toContain(requestLine));
 const listAccountRides = async ({ call }) =>
   (await call(rideEndpoints.listRides, { query: {} })).rides;
+const failInternally = (_request, response) =>
+  response.status(500).json({ error: { code: 'internal', message: '' } });
 const dropConnection = (request) => request.socket.destroy();
 
 beforeEach(async () => {
@@ -83,9 +85,7 @@ it('keeps an upload pending while offline and completes it after a restart', asy
 });
 
 it('marks an upload as failed on a 500 and sends it on retry', async () => {
-  const restoreServer = server.interceptRequests('POST /api/rides', (_request, response) =>
-    response.status(500).json({ error: { code: 'internal', message: '' } }),
-  );
+  const restoreServer = server.interceptRequests('POST /api/rides', failInternally);
   const ride = await saveRide();
   await waitForRide(ride, { syncState: 'failed' });
   await rideSync.requestUpload(ride);
@@ -94,6 +94,27 @@ it('marks an upload as failed on a 500 and sends it on retry', async () => {
   restoreServer();
   await rideSync.requestUpload(ride);
   await waitForRide(ride, { syncState: 'synced', uploadState: 'uploading' });
+});
+
+it('sends a ride again after a 500, without an action of the rider', async () => {
+  const restoreServer = server.interceptRequests('POST /api/rides', failInternally);
+  const ride = await saveRide();
+  await waitForRide(ride, { syncState: 'failed' });
+
+  restoreServer();
+  await waitForRide(ride, { syncState: 'synced' });
+});
+
+it('sends a refused ride again only after a restart', async () => {
+  const futureRide = await saveRide({ localDate: '2027-01-20' });
+  await waitForRide(futureRide, { syncState: 'failed' });
+  await waitForRide(await saveRide(), { syncState: 'synced' });
+  expect(server.countRequests('POST /api/rides')).toBe(2);
+
+  server.setTime('2027-01-21T00:00:00Z');
+  launchRideSync();
+  rideSync.requestSync();
+  await waitForRide(futureRide, { syncState: 'synced' });
 });
 
 it('never sends a ride under another account', async () => {
@@ -141,4 +162,16 @@ it('lets a later account take released rides', async () => {
   setSession(laterRider);
   await rideSync.addRidesToAccount([ride.id]);
   await waitForRide(ride, { syncState: 'synced', ownerUserId: laterRider.userId });
+});
+
+it('releases the rides of another account only once that was deleted elsewhere', async () => {
+  const ride = await saveRide();
+  await waitForRide(ride, { syncState: 'synced' });
+  setSession(await server.signInRider());
+  await rideSync.releaseOrphanedRides();
+  await waitForRide(ride, { syncState: 'synced', ownerUserId: rider.userId });
+
+  await rider.call(accountEndpoints.deleteAccountData);
+  await rideSync.releaseOrphanedRides();
+  await waitForRide(ride, { syncState: 'local', ownerUserId: null });
 });

@@ -1,5 +1,6 @@
 import type { Api } from '@/api/api';
 import type { Clock } from '@/domain/clock';
+import { accountEndpoints } from '@/domain/contract/account';
 import type { EffortRating, RideSummary, Sample } from '@/domain/ride/ride';
 import type { RideOverview, RideRepository } from '@/storage/rides/rideRepository';
 import { getCurrentUserId } from '@/storage/sessionStore';
@@ -13,10 +14,11 @@ const getRideIds = (rides: RideOverview[]) => rides.map(({ id }) => id);
 
 /** Every change to a ride that the account must learn of. All of them work offline. */
 export function createRideSync(api: Api, repository: RideRepository, clock: Clock) {
+  const refusedRideIds = new Set<string>();
   const requestSync = createRetryLoop(clock, async () => {
     await useTaskStore.hydration;
     const userId = getCurrentUserId();
-    return userId === null ? 'finished' : runSyncPass(api, repository, userId);
+    return userId === null ? 'finished' : runSyncPass(api, { repository, refusedRideIds }, userId);
   });
 
   /** Queues the stored rides among `rideIds`, except those of another account. */
@@ -37,9 +39,23 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
     requestSync();
   }
 
+  /** Frees the local rides of a deleted account, so that a later account can take them. */
+  async function releaseRides(userId: string) {
+    removeTasks((task) => task.userId === userId);
+    const { rides } = await repository.listRides();
+    const ownedRides = rides.filter((ride) => ride.ownerUserId === userId);
+    const notUploadedRides = ownedRides.filter((ride) => ride.uploadState !== 'uploaded');
+    await repository.updateSyncFields(getRideIds(notUploadedRides), { uploadState: 'none' });
+    await repository.updateSyncFields(getRideIds(ownedRides), {
+      ownerUserId: null,
+      syncState: 'local',
+    });
+  }
+
   return {
     requestSync,
     addRidesToAccount,
+    releaseRides,
 
     /** Stores a new ride, for the signed-in account if there is one. */
     async saveRide(summary: RideSummary, samples: readonly Sample[]) {
@@ -81,18 +97,17 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
       requestSync();
     },
 
-    /** Frees the local rides of a deleted account, so that a later account can take them. */
-    async releaseRides(userId: string) {
-      removeTasks((task) => task.userId === userId);
-      const ownedRides = (await repository.listRides()).rides.filter(
-        (ride) => ride.ownerUserId === userId,
-      );
-      const notUploadedRides = ownedRides.filter((ride) => ride.uploadState !== 'uploaded');
-      await repository.updateSyncFields(getRideIds(notUploadedRides), { uploadState: 'none' });
-      await repository.updateSyncFields(getRideIds(ownedRides), {
-        ownerUserId: null,
-        syncState: 'local',
-      });
+    /** Releases the rides of the accounts that were deleted on another device. */
+    async releaseOrphanedRides() {
+      const currentUserId = getCurrentUserId();
+      if (currentUserId === null) return;
+      const { rides } = await repository.listRides();
+      for (const userId of new Set(rides.map(({ ownerUserId }) => ownerUserId))) {
+        if (userId === null || userId === currentUserId) continue;
+        const input = { params: { userId } };
+        const { exists } = await api.callEndpoint(accountEndpoints.getAccountExistence, input);
+        if (!exists) await releaseRides(userId);
+      }
     },
   };
 }

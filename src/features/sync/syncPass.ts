@@ -21,9 +21,14 @@ import {
   type UploadTask,
 } from './taskStore';
 
-interface PassContext {
-  callEndpoint: CallEndpoint;
+interface RideQueue {
   repository: RideRepository;
+  /** Failed rides that would fail again. Only the rider or a restart of the app retries them. */
+  refusedRideIds: Set<string>;
+}
+
+interface PassContext extends RideQueue {
+  callEndpoint: CallEndpoint;
 }
 
 /** An error that would fail every other request as well ends the pass and leaves all pending. */
@@ -63,14 +68,20 @@ async function sendRide({ callEndpoint, repository }: PassContext, rideId: strin
   await repository.updateSyncFields([rideId], { syncState: 'synced' });
 }
 
-async function syncRide(context: PassContext, rideId: string) {
+/** Resolves to true if the ride needs no further attempt. */
+async function syncRide(context: PassContext, rideId: string): Promise<boolean> {
   try {
     await sendRide(context, rideId);
+    return true;
   } catch (error) {
     rethrowIfGeneral(error);
+    const isRefused = !hasErrorCode(error, 'internal', 'invalid_response');
+    if (isRefused) context.refusedRideIds.add(rideId);
+    else context.refusedRideIds.delete(rideId);
     await context.repository.updateSyncFields([rideId], { syncState: 'failed' });
     const uploadTask = findUploadTask(useTaskStore.getState().tasks, rideId);
     if (uploadTask) await recordUploadStatus(context, uploadTask, createFailedStatus(error));
+    return isRefused;
   }
 }
 
@@ -127,21 +138,24 @@ async function runTask(context: PassContext, task: RideTask): Promise<boolean> {
   return true;
 }
 
-/** Sends the pending rides of `userId`, oldest first, and then runs that rider's tasks once. */
-export async function runSyncPass(api: Api, repository: RideRepository, userId: string) {
+/** Sends the unsynced rides of `userId`, oldest first, and then runs that rider's tasks once. */
+export async function runSyncPass(api: Api, queue: RideQueue, userId: string) {
   const callEndpoint: CallEndpoint = (endpoint, input) =>
     getCurrentUserId() === userId
       ? api.callEndpoint(endpoint, input)
       : Promise.reject(
           new RequestError('unauthenticated', `user ${userId} is no longer signed in`),
         );
-  const context = { callEndpoint, repository };
+  const context = { ...queue, callEndpoint };
 
-  const { rides } = await repository.listRides();
-  const pendingRides = rides.filter(
-    (ride) => ride.ownerUserId === userId && ride.syncState === 'pending',
+  const { rides } = await queue.repository.listRides();
+  const unsyncedRides = rides.filter(
+    ({ id, ownerUserId, syncState }) =>
+      ownerUserId === userId &&
+      (syncState === 'pending' || (syncState === 'failed' && !queue.refusedRideIds.has(id))),
   );
-  for (const { id } of pendingRides.reverse()) await syncRide(context, id);
+  let finishedCount = 0;
+  for (const { id } of unsyncedRides.reverse()) if (await syncRide(context, id)) finishedCount++;
 
   const tasks = useTaskStore
     .getState()
@@ -149,9 +163,8 @@ export async function runSyncPass(api: Api, repository: RideRepository, userId: 
       (task) =>
         task.userId === userId && !(task.kind === 'upload' && task.status.uploadState === 'failed'),
     );
-  let finishedCount = 0;
   for (const task of tasks) if (await runTask(context, task)) finishedCount++;
 
-  if (pendingRides.length + finishedCount > 0) void api.queryClient.invalidateQueries();
-  return finishedCount === tasks.length ? 'finished' : 'unfinished';
+  if (finishedCount > 0) void api.queryClient.invalidateQueries();
+  return finishedCount === unsyncedRides.length + tasks.length ? 'finished' : 'unfinished';
 }
