@@ -1,15 +1,11 @@
 import { create } from 'zustand';
 import type { CallEndpoint } from '@/api/httpClient';
-import { entitlementEndpoints, type Offer } from '@/domain/contract/entitlement';
+import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import type { Billing } from '@/services/billing';
 import { callDevRoute } from './devServerClient';
+import { FAKE_OFFERS } from './server/devApi';
 
 const SLOW_PURCHASE_DELAY_MS = 4000;
-
-const OFFERS: Offer[] = [
-  { plan: 'monthly', price: 9.99, currency: 'USD' },
-  { plan: 'yearly', price: 89.99, currency: 'USD' },
-];
 
 /** The simulator panel sets how the next purchase ends. */
 export const useFakeBillingStore = create(() => ({
@@ -23,7 +19,7 @@ export function createFakeBilling(callEndpoint: CallEndpoint): Billing {
   return {
     getEntitlement,
     restore: getEntitlement,
-    getOffers: () => Promise.resolve(OFFERS),
+    getOffers: () => Promise.resolve(FAKE_OFFERS),
     async purchase(plan) {
       const { outcome } = useFakeBillingStore.getState();
       if (outcome === 'cancels') return 'cancelled';

@@ -3,23 +3,18 @@ import dayjs from 'dayjs';
 import express, { Router } from 'express';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
-import type { Offer } from '@/domain/contract/entitlement';
 import type { PurchaseEvent } from '@server/entitlement/entitlements';
 import { validateInput } from '@server/http/validation';
-import { storeOrderSchema, type StoreOrder } from '../server/devApi';
+import { FAKE_OFFERS, storeOrderSchema, type StoreOrder } from '../server/devApi';
 import type { FakeEnvironment } from './fakeOAuth';
 import { renderFormPage } from './page';
 
 const STORE_PATH = '/dev/store';
 const WEBHOOK_SECRET = `whsec_${btoa('fake-store-webhook-secret')}`;
 
-export const FAKE_OFFERS: Offer[] = [
-  { plan: 'monthly', price: 9.99, currency: 'USD' },
-  { plan: 'yearly', price: 89.99, currency: 'USD' },
-];
 const PERIOD_BY_PLAN = { monthly: 'month', yearly: 'year' } as const;
 
-const checkoutQuerySchema = storeOrderSchema.extend({ returnUrl: z.url().optional() });
+const checkoutQuerySchema = storeOrderSchema.extend({ returnUrl: z.url(), cancelUrl: z.url() });
 
 function renderCheckoutPage({ plan }: StoreOrder): string {
   const { price } = FAKE_OFFERS.find((offer) => offer.plan === plan)!;
@@ -77,14 +72,15 @@ export function createFakeStore({ publicUrl, getEpochMs }: FakeEnvironment) {
     response.sendStatus(204);
   });
   routes.all('/checkout', async (request, response) => {
-    const { returnUrl = '/', ...order } = validateInput(
+    const { returnUrl, cancelUrl, ...order } = validateInput(
       checkoutQuerySchema,
       request.query,
       'query',
     );
     if (request.method === 'GET') return void response.send(renderCheckoutPage(order));
-    if ((request.body as { isPaid?: string } | undefined)?.isPaid) await startSubscription(order);
-    response.redirect(returnUrl);
+    const isPaid = (request.body as { isPaid?: string } | undefined)?.isPaid;
+    if (isPaid) await startSubscription(order);
+    response.redirect(isPaid ? returnUrl : cancelUrl);
   });
 
   const settings = {

@@ -1,7 +1,11 @@
 // The bodies of the development server's own routes. The app's dev entry imports this module too.
 import { z } from 'zod';
 import { timeZoneSchema } from '@/domain/calendar';
-import { purchaseSourceSchema, subscriptionPlanSchema } from '@/domain/contract/entitlement';
+import {
+  purchaseSourceSchema,
+  subscriptionPlanSchema,
+  type Offer,
+} from '@/domain/contract/entitlement';
 
 /** `GET` and `PUT /dev/faults`: how `/api` treats the requests of this browser. */
 export const faultsSchema = z.object({
@@ -10,6 +14,11 @@ export const faultsSchema = z.object({
   refusalStatus: z.literal([401, 403, 500]).nullable().default(null),
 });
 export type Faults = z.infer<typeof faultsSchema>;
+
+export const FAKE_OFFERS: Offer[] = [
+  { plan: 'monthly', price: 9.99, currency: 'USD' },
+  { plan: 'yearly', price: 89.99, currency: 'USD' },
+];
 
 /** `POST /dev/store/purchases` starts a subscription and `POST /dev/store/lapses` ends it. */
 export const storeOrderSchema = z.object({

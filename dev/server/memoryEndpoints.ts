@@ -10,7 +10,7 @@ import { INITIAL_PROFILE } from '@/domain/profile';
 import { convertToSamples, type SampleColumns } from '@/domain/ride/sampleColumns';
 import { summarizeRide } from '@/domain/ride/summarizeRide';
 import { HttpError } from '@server/http/httpError';
-import { FAKE_OFFERS } from '../providers/fakeStore';
+import { FAKE_OFFERS } from './devApi';
 
 export type HandleEndpoint = <E extends Endpoint>(
   endpoint: E,

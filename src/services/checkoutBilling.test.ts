@@ -3,6 +3,7 @@ import { entitlementEndpoints } from '@/domain/contract/entitlement';
 import { createCheckoutBilling } from './checkoutBilling';
 
 const RETURN_URL = 'crankwise://coach?checkout=ended';
+const CANCEL_URL = `${RETURN_URL}&cancelled=true`;
 
 function createBillingFixture({
   isActiveBefore = false,
@@ -27,6 +28,7 @@ it.each([
   ['purchased', { isActiveAfter: true, redirectUrl: null }],
   ['pending', { isActiveAfter: false, redirectUrl: RETURN_URL }],
   ['cancelled', { isActiveAfter: false, redirectUrl: null }],
+  ['cancelled', { isActiveAfter: false, redirectUrl: CANCEL_URL }],
 ])('resolves to %s for %j', async (expectedOutcome, options) => {
   const { billing, openBrowserSession } = createBillingFixture(options);
 
@@ -37,6 +39,7 @@ it.each([
     customerReference: 'ref-1',
     plan: 'yearly',
     returnUrl: RETURN_URL,
+    cancelUrl: CANCEL_URL,
   });
 });
 

@@ -9,6 +9,12 @@ interface CheckoutBillingOptions {
   returnUrl: string;
 }
 
+function addQueryParameters(address: string, parameters: Record<string, string>): string {
+  const url = new URL(address);
+  for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
+  return url.toString();
+}
+
 /** Sells through the operator's web checkout. */
 export function createCheckoutBilling({
   callEndpoint,
@@ -31,14 +37,19 @@ export function createCheckoutBilling({
       if (active) return 'purchased';
       if (checkoutUrl === null) throw new Error('the server has no CHECKOUT_URL');
 
-      const url = new URL(checkoutUrl);
-      for (const [name, value] of Object.entries({ customerReference, plan, returnUrl }))
-        url.searchParams.set(name, value);
-      const redirectUrl = await openBrowserSession(url.toString(), returnUrl);
+      // On Android, a browser session ends only at an address that starts with `returnUrl`.
+      const cancelUrl = addQueryParameters(returnUrl, { cancelled: 'true' });
+      const url = addQueryParameters(checkoutUrl, {
+        customerReference,
+        plan,
+        returnUrl,
+        cancelUrl,
+      });
+      const redirectUrl = await openBrowserSession(url, returnUrl);
 
       const entitlement = await getEntitlement().catch(() => null);
       if (entitlement?.active) return 'purchased';
-      return redirectUrl === null ? 'cancelled' : 'pending';
+      return redirectUrl === null || redirectUrl.startsWith(cancelUrl) ? 'cancelled' : 'pending';
     },
   };
 }

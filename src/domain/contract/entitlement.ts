@@ -42,7 +42,7 @@ export const entitlementEndpoints = {
     access: 'public',
     response: z.object({
       offers: z.array(offerSchema),
-      /** The app adds the query parameters `customerReference`, `plan` and `returnUrl`. */
+      /** The app adds `customerReference`, `plan`, `returnUrl` and `cancelUrl` to its query. */
       checkoutUrl: z.url().nullable(),
     }),
   },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { describeRequestError, isTransientError } from '@/api/requestError';
+import { describeRequestError, RequestError } from '@/api/requestError';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
@@ -63,7 +63,7 @@ export function Paywall() {
               ? 'Could not restore your purchase'
               : 'The purchase did not go through'
           }
-          message={isTransientError(error) ? describeRequestError(error) : REFUSAL_MESSAGE}
+          message={error instanceof RequestError ? describeRequestError(error) : REFUSAL_MESSAGE}
         />
       )}
       {selectedOffer && (

@@ -26,9 +26,10 @@ export function usePurchase() {
     onSuccess: () => api.queryClient.invalidateQueries(),
   });
 
-  // A web checkout returns by loading the app again, with this parameter in the address.
-  const hasReturnedFromCheckout = useLocalSearchParams().checkout === 'ended';
-  const outcome = transaction.isIdle && hasReturnedFromCheckout ? 'pending' : transaction.data;
+  // A web checkout returns by loading the app again, with these parameters in the address.
+  const { checkout, cancelled } = useLocalSearchParams();
+  const checkoutOutcome: PaywallOutcome = cancelled ? 'cancelled' : 'pending';
+  const outcome = transaction.isIdle && checkout === 'ended' ? checkoutOutcome : transaction.data;
   useEntitlement(
     outcome === 'pending' || outcome === 'purchased' ? ENTITLEMENT_POLL_INTERVAL_MS : undefined,
   );

@@ -2,8 +2,14 @@ import { signIn } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 
-test('a payment in the web checkout unlocks the coach', async ({ page }) => {
+test('the web checkout reports a cancellation, and a payment unlocks the coach', async ({
+  page,
+}) => {
   await signIn(page);
+  await getButton(page, 'Subscribe').click();
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByText('Purchase cancelled')).toBeVisible();
+
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await getButton(page, 'Subscribe').click();
   await getButton(page, 'Pay').click();
