@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import cors from 'cors';
 import express, { type Express, type Request, type Response } from 'express';
 import PgBoss from 'pg-boss';
@@ -15,6 +16,12 @@ import { createStravaClient } from './providers/strava/stravaClient';
 
 /** How often pg-boss returns the jobs of a dead process to their queue. */
 const JOB_MAINTENANCE_INTERVAL_SEC = 15;
+
+function getSchedulerOptions(intervalSec: number | null): PgBoss.SchedulingOptions {
+  return intervalSec === null
+    ? { schedule: false }
+    : { cronMonitorIntervalSeconds: intervalSec, cronWorkerIntervalSeconds: intervalSec };
+}
 
 function createRequestListener(context: ServerContext): Express {
   const { settings, logger } = context;
@@ -44,7 +51,7 @@ export async function createApp(dependencies: ServerDependencies) {
   const database = openDatabase(settings.databaseUrl, settings.databasePoolSize, logger);
   const jobQueue = new PgBoss({
     db: adaptClient(database.pgClient),
-    schedule: settings.isSchedulerEnabled,
+    ...getSchedulerOptions(settings.schedulerIntervalSec),
     maintenanceIntervalSeconds: JOB_MAINTENANCE_INTERVAL_SEC,
   }).on('error', (error) => logger.warn({ err: error }, 'Job queue maintenance failed'));
 
@@ -53,6 +60,7 @@ export async function createApp(dependencies: ServerDependencies) {
     ...dependencies,
     ...database,
     jobQueue,
+    providerTransactionSemaphore: new Semaphore(Math.floor(settings.databasePoolSize / 2)),
     rideService,
     oauthProviders: [
       rideService,

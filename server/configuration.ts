@@ -147,7 +147,7 @@ export function readConfiguration(
       rider: environment.RIDER_REQUESTS_PER_MINUTE,
     },
     jobPollIntervalMs: 500,
-    isSchedulerEnabled: true,
+    schedulerIntervalSec: 15,
     strava: {
       ...readProviderSettings(environment, 'STRAVA')!,
       webhookVerifyToken: environment.STRAVA_WEBHOOK_VERIFY_TOKEN,

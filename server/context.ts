@@ -1,3 +1,4 @@
+import type { Semaphore } from 'async-mutex';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { DatabaseAccess } from './db/database';
@@ -21,6 +22,8 @@ export interface RidesChange {
 /** The first parameter of every function that reads or writes server state. */
 export interface ServerContext extends ServerDependencies, DatabaseAccess {
   jobQueue: PgBoss;
+  /** See `runInProviderTransaction`. */
+  providerTransactionSemaphore: Semaphore;
   rideService: RideServiceClient;
   /** `rideService` and the providers of all features. */
   oauthProviders: OAuthProvider[];

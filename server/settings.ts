@@ -26,8 +26,8 @@ export interface ServerSettings {
   /** `anonymous` counts per IP address, `rider` per account. */
   requestsPerMinute: { anonymous: number; rider: number };
   jobPollIntervalMs: number;
-  /** Whether this process enqueues the jobs that have a `schedule`, by the system clock. */
-  isSchedulerEnabled: boolean;
+  /** How often due `schedule`s are enqueued, by the system clock: 1 to 45, or null for never. */
+  schedulerIntervalSec: number | null;
   strava: ProviderSettings & { webhookVerifyToken?: string };
   /** A provider without an entry is not offered to riders. */
   exportProviders: Partial<Record<Exclude<ProviderId, 'strava'>, ProviderSettings>>;

@@ -21,6 +21,10 @@ const tokenRequestSchema = z
   })
   .and(tokenGrantSchema);
 
+const dateRangeSchema = z
+  .object({ startDate: z.iso.date(), endDate: z.iso.date() })
+  .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) <= 45);
+
 export function createFakeTrainingPeaks(environment: FakeEnvironment) {
   const logins = [
     { athleteId: '2001', label: 'Premium athlete', isPremium: true },
@@ -30,7 +34,11 @@ export function createFakeTrainingPeaks(environment: FakeEnvironment) {
     ...environment,
     serviceName: 'TrainingPeaks',
     clientId: CREDENTIALS.clientId,
-    scopeLabels: { 'workouts:plan': 'Plan workouts', 'athlete:profile': 'Read your profile' },
+    scopeLabels: {
+      'workouts:plan': 'Plan workouts',
+      'workouts:read': 'Read workouts',
+      'athlete:profile': 'Read your profile',
+    },
     scopeSeparator: ' ',
     accessTokenLifetimeMs: ACCESS_TOKEN_LIFETIME_SEC * 1000,
     logins,
@@ -73,6 +81,22 @@ export function createFakeTrainingPeaks(environment: FakeEnvironment) {
     workout.Id ??= ++lastWorkoutId;
     workoutsById.set(workout.Id, workout);
     response.json({ ...workout, Structure: null });
+  }
+
+  function listWorkouts({ params, query }: Request, response: AuthenticatedResponse) {
+    const { data: range } = dateRangeSchema.safeParse(params);
+    if (!range) return void response.sendStatus(400);
+    const workouts = [...workoutsById.values()].filter(
+      ({ AthleteId, WorkoutDay }) =>
+        AthleteId === response.locals.grant.athleteId &&
+        WorkoutDay >= range.startDate &&
+        WorkoutDay <= range.endDate,
+    );
+    const omittedFields = {
+      Structure: null,
+      ...(query.includeDescription !== 'true' && { Description: undefined }),
+    };
+    response.json(workouts.map((workout) => ({ ...workout, ...omittedFields })));
   }
 
   const router = Router().use(express.json({ limit: '2mb' }));
@@ -119,6 +143,7 @@ export function createFakeTrainingPeaks(environment: FakeEnvironment) {
     },
   );
 
+  router.get('/v2/workouts/:startDate/:endDate', requireGrant('workouts:read'), listWorkouts);
   router.post('/v2/workouts/plan', requireGrant('workouts:plan'), saveWorkout);
   router.put('/v2/workouts/plan/:id', requireGrant('workouts:plan'), saveWorkout);
   router.delete('/v2/workouts/id/:id', requireGrant('workouts:plan'), (request, response) => {

@@ -32,7 +32,7 @@ export function createDevSettings(
     tokenEncryptionKey: Buffer.alloc(32, 'development'),
     requestsPerMinute: { anonymous: 1_000_000, rider: 1_000_000 },
     jobPollIntervalMs: 500,
-    isSchedulerEnabled: true,
+    schedulerIntervalSec: 15,
     strava: fakes.strava.settings,
     exportProviders: {
       intervals_icu: fakes.intervalsIcu.settings,

@@ -61,6 +61,19 @@ export async function saveConnection(
 }
 
 /**
+ * A transaction that stays open during a request to a provider. Only part of the pool can be in
+ * one, so that a provider that stops answering does not block all other requests. Not re-entrant.
+ */
+export function runInProviderTransaction<T>(
+  context: ServerContext,
+  operation: (context: ServerContext) => Promise<T>,
+): Promise<T> {
+  return context.providerTransactionSemaphore.runExclusive(() =>
+    runInTransaction(context, operation),
+  );
+}
+
+/**
  * Replaces the tokens of `staleConnection`, unless another caller already has: the row lock lets
  * one process refresh while the others wait for its result. If the provider has revoked access, it
  * erases the connection and returns null.
@@ -71,7 +84,7 @@ export function refreshConnection(
   staleConnection: Connection,
 ): Promise<ProviderTokens | null> {
   const condition = matchConnection(staleConnection.userId, provider.id);
-  return runInTransaction(context, async ({ db }) => {
+  return runInProviderTransaction(context, async ({ db }) => {
     const [connection] = await db.select().from(connections).where(condition).for('update');
     if (!connection) return null;
     const storedTokens = decryptTokens(context, connection);

@@ -1,9 +1,8 @@
 import { and, between, eq, notInArray } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/calendar';
-import { callProvider } from '../connections/connections';
+import { callProvider, runInProviderTransaction } from '../connections/connections';
 import type { ServerContext } from '../context';
 import { exportedEntries } from '../db/schema/exports';
-import { runInTransaction } from '../db/transaction';
 import type {
   CalendarAccess,
   CalendarEntry,
@@ -49,7 +48,7 @@ export function saveCalendarEntry(context: ServerContext, calendar: Calendar, en
   const { userId, provider } = calendar;
   const { entryKey, date, isPlanned } = entry;
   return callCalendar(context, calendar, (access) =>
-    runInTransaction(context, async ({ db }) => {
+    runInProviderTransaction(context, async ({ db }) => {
       const { athleteId } = access;
       const [row] = await db
         .insert(exportedEntries)

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
+import { shiftDate } from '@/domain/calendar';
 import { exportEndpoints } from '@/domain/contract/exports';
 import { planEndpoints } from '@/domain/contract/plan';
 import { parseWorkoutFile } from '@/domain/formats/workoutFile';
 import { findBundledWorkout } from '@/domain/workout/library';
 import { createZwo, HILL_REPEATS_ZWO } from '@test/formats/workoutTexts';
 import { connectCalendar } from '@test/formats/calendarFixture';
-import { setUpTestServer } from '@test/server/testServer';
+import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
 
 const weekStartDate = '2027-01-04';
 const server = setUpTestServer({ time: `${weekStartDate}T08:00:00Z` });
@@ -64,6 +65,45 @@ describe.each([
     });
     await Promise.all([1, 2].map(() => calendar.exportWorkout(BUNDLED_WORKOUT, '2027-03-01')));
     expect(calendar.listEntries()).toHaveLength(1);
+  });
+
+  it('creates no second entry after the response to the first was lost', async () => {
+    const calendar = await connectCalendar(server, providerId);
+    const restoreResponses = server.interceptRequests(
+      createRequestLine,
+      (_request, response, next) => {
+        response.end = () => response.destroy();
+        next();
+      },
+    );
+    await expect(calendar.exportWorkout(BUNDLED_WORKOUT, '2027-03-01')).rejects.toMatchObject(
+      matchRefusal(/not answering/),
+    );
+    expect(calendar.listEntries()).toHaveLength(1);
+
+    restoreResponses();
+    await calendar.exportWorkout(BUNDLED_WORKOUT, '2027-03-01');
+    expect(calendar.listEntries()).toHaveLength(1);
+  });
+
+  it('leaves database connections to other riders while the provider does not answer', async () => {
+    const calendar = await connectCalendar(server, providerId);
+    const heldRequests = [];
+    const stopHolding = server.interceptRequests(createRequestLine, (_request, _response, next) =>
+      heldRequests.push(next),
+    );
+    const exportCount = server.context.settings.databasePoolSize;
+    const exports = Array.from({ length: exportCount }, (_, index) =>
+      calendar.exportWorkout(BUNDLED_WORKOUT, shiftDate('2027-03-01', index)),
+    );
+    await waitUntilPassing(() => expect(heldRequests).not.toEqual([]));
+    await (await server.signInRider()).saveRide({ durationSec: 60 });
+    expect(heldRequests.length).toBeLessThan(exportCount);
+
+    stopHolding();
+    for (const resumeRequest of heldRequests) resumeRequest();
+    await Promise.all(exports);
+    expect(calendar.listEntries()).toHaveLength(exportCount);
   });
 
   it('keeps one entry for a plan item that is exported twice, moved and exported again', async () => {

@@ -1,12 +1,15 @@
 import { stringify } from 'lossless-json';
 import { z } from 'zod';
+import { shiftDate } from '@/domain/calendar';
 import type { ProviderSettings } from '../settings';
-import { remoteIdSchema, type CalendarProvider } from './calendarProvider';
+import { remoteIdSchema, type CalendarEntry, type CalendarProvider } from './calendarProvider';
 import type { ProviderTokens } from './oauthProvider';
 import { ProviderError, requestProvider } from './providerRequest';
-import { buildPlannedWorkout } from './trainingPeaksWorkout';
+import { buildEntryReference, buildPlannedWorkout } from './trainingPeaksWorkout';
 
-const SCOPES = ['workouts:plan', 'athlete:profile'];
+const SCOPES = ['workouts:plan', 'workouts:read', 'athlete:profile'];
+/** A plan item moves only within its week. */
+const MAX_MOVE_DAY_COUNT = 6;
 const REQUIRED_HEADERS = { 'User-Agent': 'Crankwise/1.0' };
 
 const tokenResponseSchema = z.object({
@@ -15,6 +18,7 @@ const tokenResponseSchema = z.object({
   expires_in: z.number(),
 });
 const resourceSchema = z.object({ Id: remoteIdSchema });
+const workoutListSchema = z.array(resourceSchema.extend({ Description: z.string().nullish() }));
 
 function hasStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof ProviderError && statuses.includes(error.response?.status ?? 0);
@@ -60,6 +64,29 @@ export function createTrainingPeaksClient(
     }
   }
 
+  async function findWorkoutId(accessToken: string, { entryKey, date }: CalendarEntry) {
+    const range = `${shiftDate(date, -MAX_MOVE_DAY_COUNT)}/${shiftDate(date, MAX_MOVE_DAY_COUNT)}`;
+    const workouts = await requestProvider(
+      `${apiUrl}/v2/workouts/${range}?includeDescription=true`,
+      buildRequest(accessToken, 'GET'),
+      workoutListSchema,
+    );
+    const reference = buildEntryReference(entryKey);
+    return workouts.find(({ Description }) => Description?.includes(reference))?.Id;
+  }
+
+  /** Resolves to false if the rider has deleted the workout. */
+  async function updateWorkout(accessToken: string, workoutId: string, workout: object) {
+    try {
+      const request = buildRequest(accessToken, 'PUT', { ...workout, Id: BigInt(workoutId) });
+      await requestProvider(`${apiUrl}/v2/workouts/plan/${workoutId}`, request, z.unknown());
+      return true;
+    } catch (error) {
+      if (!hasStatus(error, 404)) throw error;
+      return false;
+    }
+  }
+
   return {
     id: 'training_peaks',
 
@@ -101,19 +128,13 @@ export function createTrainingPeaksClient(
     },
 
     async saveEntry({ accessToken, athleteId }, entry, remoteId) {
-      const url = `${apiUrl}/v2/workouts/plan`;
       const workout = buildPlannedWorkout(athleteId, entry);
-      if (remoteId !== null) {
-        try {
-          const request = buildRequest(accessToken, 'PUT', { ...workout, Id: BigInt(remoteId) });
-          await requestProvider(`${url}/${remoteId}`, request, z.unknown());
-          return remoteId;
-        } catch (error) {
-          if (!hasStatus(error, 404)) throw error;
-        }
-      }
+      if (remoteId && (await updateWorkout(accessToken, remoteId, workout))) return remoteId;
+      // The response to an earlier creation, which alone carries the id, can have been lost.
+      const foundId = await findWorkoutId(accessToken, entry);
+      if (foundId && (await updateWorkout(accessToken, foundId, workout))) return foundId;
       const request = buildRequest(accessToken, 'POST', workout);
-      return (await requestProvider(url, request, resourceSchema)).Id;
+      return (await requestProvider(`${apiUrl}/v2/workouts/plan`, request, resourceSchema)).Id;
     },
 
     async deleteEntry({ accessToken }, remoteId) {

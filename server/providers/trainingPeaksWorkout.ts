@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   buildStepBlocks,
   CADENCE_MARGIN_RPM,
@@ -13,15 +14,20 @@ const INTENSITY_CLASSES_BY_ROLE = {
   cool_down: 'CoolDown',
 };
 
+/** The last line of a description. It identifies the entry, since the API has no external ids. */
+export function buildEntryReference(entryKey: string): string {
+  return `Crankwise #${hash('sha256', entryKey).slice(0, 8)}`;
+}
+
 /** Returns the body of a request to `/v2/workouts/plan`. */
-export function buildPlannedWorkout(athleteId: string, { date, workout }: CalendarEntry) {
+export function buildPlannedWorkout(athleteId: string, { entryKey, date, workout }: CalendarEntry) {
   const blocks = buildStepBlocks(workout.segments, { maxRampStepCount: 5, canNestRepeats: false });
   return {
     AthleteId: athleteId,
     WorkoutDay: date,
     WorkoutType: 'bike',
     Title: workout.name,
-    Description: workout.description,
+    Description: `${workout.description}\n\n${buildEntryReference(entryKey)}`.trim(),
     TotalTimePlanned: workout.durationSec / 3600,
     Structure: JSON.stringify(blocks.map(convertBlock)),
   };

@@ -31,7 +31,7 @@ export function setUpTestServer({
 
   beforeAll(async () => {
     server = await startIsolatedServer({
-      settings: { jobPollIntervalMs: 50, isSchedulerEnabled: false, ...settings },
+      settings: { jobPollIntervalMs: 50, schedulerIntervalSec: null, ...settings },
       getEpochMs: () => epochMs,
       logger: createLogger('trace', { write: (line) => logLines.push(line) }),
       interceptRequest(request, response, next) {
@@ -137,4 +137,3 @@ export function setUpTestServer({
     },
   };
 }
-export const useTestServer = setUpTestServer;
