@@ -2,7 +2,11 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 import { createLogger } from '@server/logger';
 import { startDevServer } from './server/devServer';
 import { findFreePort, startExpoServer } from './server/expoServer';
-import { createDatabaseIfMissing, getDevDatabaseUrl } from './server/localDatabase';
+import {
+  createDatabaseIfMissing,
+  DATABASE_SETUP_HINT,
+  getDevDatabaseUrl,
+} from './server/localDatabase';
 
 const DEFAULT_PORT = 8081;
 
@@ -15,7 +19,7 @@ async function prepareDatabase(): Promise<string | null> {
     const { message, code } = error as NodeJS.ErrnoException;
     console.warn(
       `PostgreSQL is unreachable (${message || code}). Riding works; sign-in and the coach do not.\n` +
-        'Start PostgreSQL, or set DATABASE_URL=postgres://user:password@host:5432/crankwise_dev.',
+        DATABASE_SETUP_HINT,
     );
     return null;
   }

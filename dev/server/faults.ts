@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import cookieParser from 'cookie-parser';
 import express, { Router, type Request, type RequestHandler } from 'express';
+import { createErrorHandler } from '@server/http/errorHandler';
 import { HttpError } from '@server/http/httpError';
 import { validateInput } from '@server/http/validation';
+import { createLogger } from '@server/logger';
 import { faultsSchema, type Faults } from './devApi';
 
 const COOKIE_NAME = 'crankwise_faults';
@@ -39,5 +41,10 @@ export function createFaultsRouter(): Router {
     response.cookie(COOKIE_NAME, faults, { sameSite: 'strict' }).json(faults);
   });
 
-  return router.use('/api', createFaultInjector(readFaults));
+  // A simulated 500 is not a defect, so it is not logged.
+  return router.use(
+    '/api',
+    createFaultInjector(readFaults),
+    createErrorHandler(createLogger('silent')),
+  );
 }

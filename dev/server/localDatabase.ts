@@ -1,12 +1,33 @@
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { join } from 'node:path';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
 const UNKNOWN_DATABASE_CODE = '3D000';
 
-/** A URL without a host lets pg apply `PGHOST`, `PGPORT` and `PGPASSWORD`, or use localhost. */
-export function getDevDatabaseUrl(): string {
-  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  return process.env.DATABASE_URL || `postgres:///crankwise_dev?user=${user}`;
+/** Where Linux packages, and Homebrew or a source build, put the server's Unix socket. */
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+
+export const DATABASE_SETUP_HINT =
+  'Start PostgreSQL and give your user a role (sudo -u postgres createuser --createdb "$USER"), ' +
+  'or set DATABASE_URL=postgres://user:password@host:5432/crankwise_dev.';
+
+/**
+ * Prefers a Unix socket, over which a default installation needs no password. A URL without a host
+ * lets pg apply `PGHOST`, or use TCP on localhost.
+ */
+export function getDevDatabaseUrl(
+  environment: Partial<NodeJS.ProcessEnv> = process.env,
+  socketDirectories = SOCKET_DIRECTORIES,
+): string {
+  const { DATABASE_URL, PGHOST, PGPORT, PGUSER, PGPASSWORD } = environment;
+  if (DATABASE_URL) return DATABASE_URL;
+  const query = new URLSearchParams({ user: PGUSER || userInfo().username });
+  const socketDirectory = socketDirectories.find((directory) =>
+    existsSync(join(directory, `.s.PGSQL.${PGPORT || 5432}`)),
+  );
+  if (socketDirectory && !PGHOST && !PGPASSWORD) query.set('host', socketDirectory);
+  return `postgres:///crankwise_dev?${query.toString()}`;
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { startDevServer, type DevServerOptions } from '@dev/server/devServer';
 import {
   createDatabaseIfMissing,
+  DATABASE_SETUP_HINT,
   dropDatabase,
   getDevDatabaseUrl,
   replaceDatabaseName,
@@ -12,7 +13,7 @@ export async function startIsolatedServer(options: Partial<DevServerOptions> = {
   const databaseName = `crankwise_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
   await createDatabaseIfMissing(databaseUrl).catch((cause: unknown) => {
-    throw new Error('Could not create a test database. Start PostgreSQL, or set DATABASE_URL.', {
+    throw new Error(`Could not create a test database. ${DATABASE_SETUP_HINT}`, {
       cause,
     });
   });
