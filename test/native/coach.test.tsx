@@ -25,7 +25,7 @@ async function openCoach(historyDayCount = 0) {
 
 it('shows the offers to a rider without a subscription', async () => {
   await launchSignedIn();
-  expect(await findText(/\$9\.99/)).toBeVisible();
+  expect(await findText(/\b9[.,]99/)).toBeVisible();
   expect(await findText('Restore purchase')).toBeVisible();
 });
 

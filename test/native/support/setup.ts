@@ -30,6 +30,9 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
+// Stops the interval that advances the fake `Date`.
+afterAll(() => void jest.useRealTimers());
+
 afterEach(() => {
   const calls = [...logError.mock.calls, ...logWarning.mock.calls];
   expect([...new Set(calls.map((call) => format(...call)))]).toEqual([]);

@@ -7,5 +7,7 @@ module.exports = async function startServer() {
     serverProcess.once('exit', (code) => reject(new Error(`the server exited with code ${code}`)));
   });
   process.env.TEST_SERVER = JSON.stringify(server);
+  // The workers inherit this, so that the server's fixed time is the same date on every machine.
+  process.env.TZ = 'UTC';
   globalThis.serverProcess = serverProcess;
 };
