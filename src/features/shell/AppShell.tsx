@@ -14,10 +14,11 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Stays true once the stores of the first bundle have loaded, also while a later one loads. */
 function useHasHydrated(): boolean {
-  const isIdle = useStorageStatus(({ hydratingCount }) => hydratingCount === 0);
-  const [hasHydrated, setHasHydrated] = useState(isIdle);
-  if (isIdle && !hasHydrated) setHasHydrated(true);
-  return hasHydrated;
+  const [hasHydrated, setHasHydrated] = useState(false);
+  // A route creates its stores while it renders, which must not update this component.
+  const isReady = useStorageStatus(({ hydratingCount }) => hasHydrated || hydratingCount === 0);
+  if (isReady && !hasHydrated) setHasHydrated(true);
+  return isReady;
 }
 
 export function AppShell() {
