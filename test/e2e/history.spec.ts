@@ -121,3 +121,31 @@ test('History reports a corrupt ride, shows the others and deletes after a quest
   await page.reload();
   await expect(rows).toHaveText([/First ride/]);
 });
+
+test('a long History stays virtualized and keeps its position behind a Ride detail', async ({
+  page,
+}) => {
+  const samples = createSamples([5, { powerW: 200 }]);
+  const rides = Array.from({ length: 400 }, (_, index) => {
+    const startedAt = new Date(Date.UTC(2025, 5, -index)).toISOString();
+    return {
+      summary: createSummary(samples, { startedAt, workoutName: `Ride ${index}.` }),
+      samples,
+    };
+  });
+  await storeRides(page, rides);
+  await page.goto('/history');
+  const rows = page.getByTestId('ride-row');
+  const row = rows.filter({ hasText: 'Ride 30.' });
+  await rows.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await row.click();
+  await expect(page.getByTestId('ride-chart')).toBeVisible();
+  expect(await rows.count()).toBeLessThan(60);
+
+  await getButton(page, 'Back').click();
+  await expect(row).toBeInViewport();
+  await swipeLeft(page, row);
+  await getButton(page, 'Delete').click();
+  await expect(row).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import { Activity, type ReactElement, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Row } from '@/components/ui/Flex';
@@ -48,6 +48,9 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
   const today = useToday();
   const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
   const bottomClearance = useBottomClearance();
+  // On web a covered screen has `display: none`. FlashList would measure each row as 0 high and
+  // mount them all; a hidden Activity runs no layout effects.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
 
   const renderItem = ({ item }: { item: HistoryItem }) =>
@@ -66,22 +69,24 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
 
   return (
     <GestureHandlerRootView style={styles.list}>
-      <FlashList
-        key={columnCount}
-        data={groupRidesByWeek(rides)}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={({ kind }) => kind}
-        numColumns={columnCount}
-        overrideItemLayout={(layout, { kind }) => {
-          layout.span = kind === 'week' ? columnCount : 1;
-        }}
-        ListHeaderComponent={notices}
-        ListHeaderComponentStyle={styles.notices}
-        // By default a ride that is added at the top would be left above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomClearance }}
-      />
+      <Activity mode={isCovered ? 'hidden' : 'visible'}>
+        <FlashList
+          key={columnCount}
+          data={groupRidesByWeek(rides)}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={({ kind }) => kind}
+          numColumns={columnCount}
+          overrideItemLayout={(layout, { kind }) => {
+            layout.span = kind === 'week' ? columnCount : 1;
+          }}
+          ListHeaderComponent={notices}
+          ListHeaderComponentStyle={styles.notices}
+          // By default a ride that is added at the top would be left above the visible area.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: bottomClearance }}
+        />
+      </Activity>
       {rideToDelete && (
         <DeleteRideSheet ride={rideToDelete} onClose={() => setRideToDelete(null)} />
       )}
