@@ -21,9 +21,9 @@ it('counts the sleep between Bluetooth notifications', () => {
   expect(readings).toEqual([1000, 2000, 3000]);
 });
 
-it('ignores the system time being set back, and counts later sleep', () => {
+it.each([-3_600_000, 60_000])('ignores a system time change of %i ms', (epochDeltaMs) => {
   const advanceClocks = createDevice();
-  expect(advanceClocks({ uptimeDeltaMs: 1000, epochDeltaMs: -3_600_000 })).toBe(1000);
+  expect(advanceClocks({ uptimeDeltaMs: 1000, epochDeltaMs })).toBe(1000);
   expect(advanceClocks({ epochDeltaMs: 5000 })).toBe(6000);
 });
 
