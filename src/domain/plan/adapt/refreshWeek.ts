@@ -2,7 +2,7 @@ import { getWeekdayName } from '../../calendar';
 import { explainChange, explainOptionalRideChange } from '../explain/changeExplanation';
 import { updateOptionalRides } from '../search/optionalRides';
 import { rebuildWeek } from '../search/rebuildWeek';
-import { createWeek, type Week } from '../week/week';
+import { createWeek } from '../week/week';
 import type { WeekInput } from '../week/weekInput';
 import { planNewWeek } from '../weeklyPlan';
 import { revertMakeUps, scheduleMakeUp } from './makeUp';

@@ -121,6 +121,12 @@ function selectWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionL
   if (!selections) return null;
   improveSelections(selections, (tss) => scoreTotalTss(space, tss));
   if (isTargetMet(space, sumSelectedTss(selections))) return selections;
+  const maxTss = sumBy(
+    selections,
+    ({ options }) =>
+      findMinBy(options, ({ candidate }) => -candidate.targetTss)!.candidate.targetTss,
+  );
+  if (!isTargetMet(space, maxTss)) return selections;
   const filledSelections = fillSelections(space, selections);
   return findMinBy([selections, filledSelections], (other) => scoreSelections(space, other));
 }
