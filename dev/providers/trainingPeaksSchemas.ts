@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseProviderJson } from '@server/providers/providerRequest';
 
 const stepSchema = z.strictObject({
   Type: z.literal('Step'),
@@ -17,14 +18,6 @@ const repetitionSchema = z.strictObject({
   Steps: z.array(stepSchema).min(1),
 });
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 export const plannedWorkoutSchema = z.strictObject({
   Id: z.int().optional(),
   AthleteId: z.coerce.string(),
@@ -35,7 +28,7 @@ export const plannedWorkoutSchema = z.strictObject({
   TotalTimePlanned: z.number().positive().lt(100).optional(),
   Structure: z
     .string()
-    .transform(parseJson)
+    .transform(parseProviderJson)
     .pipe(z.array(z.union([stepSchema, repetitionSchema])).min(1)),
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;

@@ -4,6 +4,7 @@ import {
   CADENCE_MARGIN_RPM,
   type StepBlock,
 } from '@/domain/formats/workout/stepBlocks';
+import { groupRepeats } from '@/domain/workout/repeatGroups';
 import type { CalendarEntry } from './calendarProvider';
 
 const INTENSITY_CLASSES_BY_ROLE = {
@@ -21,7 +22,10 @@ export function buildEntryReference(entryKey: string): string {
 
 /** Returns the body of a request to `/v2/workouts/plan`. */
 export function buildPlannedWorkout(athleteId: string, { entryKey, date, workout }: CalendarEntry) {
-  const blocks = buildStepBlocks(workout.segments, { maxRampStepCount: 5, canNestRepeats: false });
+  const blocks = buildStepBlocks(groupRepeats(workout.segments), {
+    maxRampStepCount: 5,
+    canNestRepeats: false,
+  });
   return {
     AthleteId: athleteId,
     WorkoutDay: date,

@@ -172,6 +172,8 @@ describe('refusals', () => {
     [createZwo('<SteadyState Duration="60" Power="-1"/>'), /Power is “-1”/],
     [createZwo('<SteadyState Duration="60" Power="250"/>'), /25,000 % of FTP/],
     [createZwo('<SteadyState Duration="43201" Power="1"/>'), /12 hours/],
+    [createZwo('<SteadyState Duration="1,200" Power="1"/>'), /“1,200”. Write it as 1200 or 1.2/],
+    [createCourse('0 1,100\n0.25 1,100', 'MINUTES WATTS'), /power in line 5 is “1,100”/],
     [createIntervals(1001), /2,000 steps/],
     [createIntervals(1e15), /2,000 steps/],
     [createCourse('0 50\n5 50\n3 80'), /Line 7 goes back in time/],

@@ -8,6 +8,7 @@ import {
   type WeekExport,
   type WorkoutFileFormat,
 } from '@/domain/contract/exports';
+import { formatCount } from '@/domain/units';
 import type { Workout } from '@/domain/workout/workout';
 import { saveFile } from '@/services/files/saveFile';
 
@@ -17,7 +18,7 @@ function describeWeekExport({ sentCount, removedCount }: WeekExport): string {
   const sentText =
     sentCount === 0
       ? 'This week has no workouts left to send.'
-      : `Sent ${sentCount} ${sentCount === 1 ? 'workout' : 'workouts'}.`;
+      : `Sent ${formatCount(sentCount, 'workout')}.`;
   return removedCount > 0 ? `${sentText} Removed ${removedCount} that left your plan.` : sentText;
 }
 

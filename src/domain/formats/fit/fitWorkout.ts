@@ -1,4 +1,5 @@
 import type { FitWriter } from '@markw65/fit-file-writer';
+import { groupRepeats } from '../../workout/repeatGroups';
 import type { Step } from '../../workout/steps';
 import type { Workout } from '../../workout/workout';
 import { FileError } from '../fileError';
@@ -58,8 +59,9 @@ export function encodeFitWorkout(workout: Workout, createdAtMs: number): Uint8Ar
 }
 
 function selectSteps({ name, segments }: Workout): FitStep[] {
+  const groups = groupRepeats(segments);
   for (const options of BLOCK_OPTIONS) {
-    const steps = appendSteps([], buildStepBlocks(segments, options));
+    const steps = appendSteps([], buildStepBlocks(groups, options));
     if (steps.length <= MAX_STEP_COUNT) return steps;
   }
   throw new FileError(

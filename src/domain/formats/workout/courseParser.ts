@@ -1,5 +1,11 @@
 import { FileError } from '../fileError';
-import { parseDecimal, quoteExcerpt, type SourceStep, type WorkoutSource } from './workoutSource';
+import {
+  assertUnambiguousNumber,
+  parseDecimal,
+  quoteExcerpt,
+  type SourceStep,
+  type WorkoutSource,
+} from './workoutSource';
 
 export type CourseUnit = 'watts' | 'percent';
 
@@ -109,6 +115,7 @@ function parsePoint({ lineNumber, text }: Line, pctPerUnit: number): CoursePoint
       `Line ${lineNumber} is ${quoteExcerpt(text)}. It must be minutes and power, separated by a tab or space.`,
     );
   }
+  assertUnambiguousNumber(valueText, `The power in line ${lineNumber}`);
   return [{ lineNumber, timeSec, pct }];
 }
 

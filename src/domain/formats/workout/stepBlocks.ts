@@ -1,4 +1,4 @@
-import { groupRepeats, type SegmentGroup } from '../../workout/repeatGroups';
+import type { SegmentGroup } from '../../workout/repeatGroups';
 import { stripLabelNumber, type Step } from '../../workout/steps';
 import { interpolateSegmentPct } from '../../workout/targetPower';
 import type { Segment } from '../../workout/workout';
@@ -15,13 +15,16 @@ export interface BlockOptions {
 export const CADENCE_MARGIN_RPM = 5;
 const MIN_RAMP_STEP_SEC = 60;
 
-export function buildStepBlocks(segments: readonly Segment[], options: BlockOptions): StepBlock[] {
-  return groupRepeats(segments).flatMap((group) => convertGroup(group, options));
+export function buildStepBlocks(
+  groups: readonly SegmentGroup[],
+  options: BlockOptions,
+): StepBlock[] {
+  return groups.flatMap((group) => convertGroup(group, options));
 }
 
 function convertGroup(group: SegmentGroup, options: BlockOptions): StepBlock[] {
   if (group.kind === 'segment') return splitRamp(group.segment, options);
-  const blocks = group.children.flatMap((child) => convertGroup(child, options));
+  const blocks = buildStepBlocks(group.children, options);
   if (!group.recovery) return repeatBlocks(blocks, group.repeatCount, options);
   const blocksWithRecovery = [...blocks, ...splitRamp(group.recovery, options)];
   return [...repeatBlocks(blocksWithRecovery, group.repeatCount - 1, options), ...blocks];

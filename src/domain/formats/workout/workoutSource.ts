@@ -28,6 +28,15 @@ export function parseDecimal(text: string): number {
   return isDecimal && text.length < 40 ? Number(text.replace(',', '.')) : NaN;
 }
 
+/** For seconds and watts, where `parseDecimal` would read a thousands separator as a decimal comma. */
+export function assertUnambiguousNumber(text: string, subject: string): void {
+  if (/^[1-9],\d{3}$/.test(text)) {
+    throw new FileError(
+      `${subject} is ${quoteExcerpt(text)}. Write it as ${text.replace(',', '')} or ${parseDecimal(text)}.`,
+    );
+  }
+}
+
 /** Replaces each run of white space, control characters and unpaired surrogates with a space. */
 export function sanitizeLine(text: string, maxLength = Infinity): string {
   const replaceInvalid = (input: string) =>

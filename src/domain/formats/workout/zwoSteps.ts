@@ -1,5 +1,11 @@
 import { FileError } from '../fileError';
-import { assertStepCount, parseDecimal, quoteExcerpt, type SourceStep } from './workoutSource';
+import {
+  assertStepCount,
+  assertUnambiguousNumber,
+  parseDecimal,
+  quoteExcerpt,
+  type SourceStep,
+} from './workoutSource';
 
 /** Keys are in lower case. */
 type Attributes = Record<string, string>;
@@ -33,8 +39,12 @@ export function convertZwoElement(tag: string, attributes: Attributes): SourceSt
   }
 }
 
+function readText(attributes: Attributes, name: string): string {
+  return attributes[name.toLowerCase()]?.trim() ?? '';
+}
+
 function readNumber(attributes: Attributes, name: string): number | undefined {
-  const text = attributes[name.toLowerCase()]?.trim();
+  const text = readText(attributes, name);
   if (!text) return undefined;
   const value = parseDecimal(text);
   if (Number.isNaN(value)) {
@@ -48,6 +58,7 @@ function readNumber(attributes: Attributes, name: string): number | undefined {
 function readDuration(attributes: Attributes, name: string): number {
   const durationSec = readNumber(attributes, name);
   if (durationSec === undefined) throw new FileError(`A step in this workout has no ${name}.`);
+  assertUnambiguousNumber(readText(attributes, name), `A step’s ${name}`);
   return durationSec;
 }
 
