@@ -9,14 +9,18 @@ export interface Odometer {
   distanceM: number;
   counterM: number;
   counterTimestampMs: number;
+  /** The distance by speed since the counter last changed. */
+  uncountedM: number;
 }
 
 export function createOdometer(distanceM = 0): Odometer {
-  return { distanceM, counterM: 0, counterTimestampMs: -Infinity };
+  return { distanceM, counterM: 0, counterTimestampMs: -Infinity, uncountedM: 0 };
 }
 
-function hasWorkingCounter({ counterM, counterTimestampMs }: Odometer, nowMs: number): boolean {
-  return counterM > 0 && nowMs - counterTimestampMs < SENSOR_TIMEOUT_MS;
+function hasWorkingCounter(odometer: Odometer, nowMs: number): boolean {
+  const { counterM, counterTimestampMs, uncountedM } = odometer;
+  const isFrozen = counterM === 0 || uncountedM > MAX_COUNTER_STEP_M;
+  return !isFrozen && nowMs - counterTimestampMs < SENSOR_TIMEOUT_MS;
 }
 
 /** A counter that resets, jumps or advances during a pause only sets the next baseline. */
@@ -36,6 +40,7 @@ export function addCounterReading(
     distanceM: odometer.distanceM + (isRidden ? stepM : 0),
     counterM,
     counterTimestampMs: timestampMs,
+    uncountedM: stepM === 0 ? odometer.uncountedM : 0,
   };
 }
 
@@ -44,6 +49,11 @@ export function addRiddenSecond(
   speedMs: number | null,
   endMs: number,
 ): Odometer {
-  if (!speedMs || hasWorkingCounter(odometer, endMs)) return odometer;
-  return { ...odometer, distanceM: odometer.distanceM + speedMs };
+  if (!speedMs) return odometer;
+  const { distanceM } = odometer;
+  if (!hasWorkingCounter(odometer, endMs)) return { ...odometer, distanceM: distanceM + speedMs };
+  const uncountedM = odometer.uncountedM + speedMs;
+  // Once the counter proves to be frozen, the distance that it missed is added.
+  const missedM = uncountedM > MAX_COUNTER_STEP_M ? uncountedM : 0;
+  return { ...odometer, uncountedM, distanceM: distanceM + missedM };
 }

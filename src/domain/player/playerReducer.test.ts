@@ -112,6 +112,18 @@ describe('distance', () => {
     expect(selectRideHeader(player.state).distanceM).toBe(expectedDistanceM);
   });
 
+  it.each([
+    ['is frozen', 1_000_000],
+    ['advances in steps of 100 m', 100],
+  ])('is complete when the counter %s', (_description, resolutionM) => {
+    const player = createSteadyPlayer();
+    for (let riddenM = 0; riddenM <= 2000; riddenM += 10) {
+      const distanceM = 5000 + riddenM - (riddenM % resolutionM);
+      player.sendReading({ speedMs: 10, distanceM }, riddenM === 0 ? 0 : 1000);
+    }
+    expect(selectRideHeader(player.state).distanceM).toBe(2000);
+  });
+
   it('follows the counter, except across a reset, a jump and a pause', () => {
     const player = createSteadyPlayer();
     const sendCounters = (...countersM) =>

@@ -30,7 +30,7 @@ export type PlayerInput =
   | { type: 'rate_effort'; effortRating: EffortRating | null };
 
 /** `timestampMs` is monotonic time. */
-export type PlayerEvent = PlayerInput & { timestampMs: number };
+type PlayerEvent = PlayerInput & { timestampMs: number };
 
 function applyReading(state: PlayerState, reading: SensorReading): PlayerState {
   const nextState = {

@@ -20,11 +20,11 @@ export type PauseReason = 'manual' | 'auto' | 'trainer_drop' | 'interrupted';
 export const FINISH_REASONS = ['completed', 'rider', 'exhausted', 'time_limit'] as const;
 export type FinishReason = (typeof FINISH_REASONS)[number];
 
-/** `uncontrolled`: connected, but it does not hold targets. */
+/** `uncontrolled`: connected, but it rejects targets. */
 export type TrainerStatus = 'absent' | 'uncontrolled' | 'controlled';
 
 /** What is fixed when a ride starts. */
-export interface RideSetup {
+interface RideSetup {
   rideId: string;
   startedAt: string;
   localDate: LocalDate;

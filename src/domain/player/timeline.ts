@@ -2,7 +2,7 @@ import { type Lap, MAX_LAP_COUNT, MAX_RIDE_DURATION_SEC } from '../ride/ride';
 import { interpolateSegmentPct } from '../workout/targetPower';
 import { MAX_SEGMENT_COUNT, MAX_WORKOUT_DURATION_SEC, type Segment } from '../workout/workout';
 
-export const EXTENSION_SEC = 300;
+const EXTENSION_SEC = 300;
 
 /** The rider's path through a workout. In this module, `t` is the timer second in progress. */
 export interface Timeline {

@@ -27,6 +27,10 @@ describe('calculateRideMetrics', () => {
     expect(tss !== null).toBe(hasTss);
   });
 
+  it('treats an omitted powerW as a missing reading', () => {
+    expect(calculateRideMetrics([{ powerW: 200 }, {}], 250).avgPowerW).toBe(200);
+  });
+
   it('has no NP before one 30-second window is complete', () => {
     expect(calculateRideMetrics(createSamples([29, { powerW: 200 }]), 250)).toMatchObject({
       avgPowerW: 200,

@@ -5,11 +5,11 @@ import type { Sample } from './ride';
 export const MIN_TSS_DURATION_SEC = 300;
 
 export function calculateRideMetrics(
-  samples: readonly Pick<Sample, 'powerW'>[],
+  samples: readonly Partial<Pick<Sample, 'powerW'>>[],
   ftpW: number,
 ): PowerMetrics {
   const accumulator = createPowerAccumulator(ftpW);
-  for (const sample of samples) accumulator.addPower(sample.powerW);
+  for (const sample of samples) accumulator.addPower(sample.powerW ?? null);
   const metrics = accumulator.getMetrics();
   return samples.length < MIN_TSS_DURATION_SEC ? { ...metrics, tss: null } : metrics;
 }

@@ -16,7 +16,7 @@ export interface PowerMetrics {
   highIntensitySec: number;
 }
 
-export interface PowerAccumulator {
+interface PowerAccumulator {
   /** Adds one second. Null is dropped, which joins its neighbours; zero counts. */
   addPower: (powerW: number | null) => void;
   getMetrics: () => PowerMetrics;

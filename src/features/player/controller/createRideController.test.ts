@@ -3,6 +3,7 @@ import { relaunchApp, startRideFixture } from '@test/ride/rideFixture';
 import { describe, expect, it, vi } from 'vitest';
 import { MS_PER_DAY } from '@/domain/calendar';
 import { FREE_RIDE_PROGRAM } from '@/domain/player/rideProgram';
+import { needsBackgroundExecution } from './rideController';
 
 const program = createProgram({ durationSec: 60 }, { durationSec: 60, startPct: 100 });
 
@@ -42,6 +43,14 @@ describe('recovery', () => {
       pauses: [{ t: 30, durationSec: 100 }],
     });
     expect(await repository.findUnfinishedRide()).toBeNull();
+  });
+
+  it('releases the trainer at the next launch, before the ride is recovered', async () => {
+    const first = await startRideFixture();
+    await first.clock.advance(5000);
+    const { clock, trainer } = await relaunchApp(first);
+    await clock.advance(1000);
+    expect(trainer.appliedMode).toEqual({ kind: 'released' });
   });
 
   it('returns to the Summary of a finished ride, with its rating', async () => {
@@ -98,6 +107,17 @@ describe('failing storage', () => {
     await clock.advance(2000);
     expect(getRide().hasStorageFailure).toBe(false);
     expect((await repository.findUnfinishedRide()).samples).toHaveLength(40);
+  });
+
+  it('keeps the app running until a finished ride is written', async () => {
+    const { clock, controller, storage, getRide } = await startRideFixture();
+    storage.isFailing = true;
+    await clock.advance(5000);
+    controller.finishRide();
+    expect(needsBackgroundExecution(getRide())).toBe(true);
+    storage.isFailing = false;
+    await clock.advance(2000);
+    expect(needsBackgroundExecution(getRide())).toBe(false);
   });
 
   it('keeps the ride after a failed save, so that saving can be tried again', async () => {

@@ -135,6 +135,8 @@ export function createRideController(options: RideControllerOptions): RideContro
     async findInterruptedRide() {
       const ride = await repository.findUnfinishedRide();
       if (session) return;
+      // The trainer still holds the target that it had when the app was terminated.
+      if (ride) deviceManager.requestTrainerMode({ kind: 'released' });
       const interruptedRide = ride && {
         ...ride,
         summary: summarizeState(restoreState(ride), ride.samples),

@@ -72,6 +72,11 @@ export function isRideActive({ status }: LiveRide): boolean {
   return status === 'riding' || status === 'paused';
 }
 
+/** A finished ride qualifies while it exists only in memory. */
+export function needsBackgroundExecution(state: RideState): boolean {
+  return isRideActive(state) || state.hasStorageFailure;
+}
+
 export interface RideEvents {
   /** Once per drop, when the metric's value becomes null. */
   sensorDropped: (metric: LiveMetric) => void;

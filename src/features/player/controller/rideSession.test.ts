@@ -50,6 +50,29 @@ describe('trainer control', () => {
     expect(getRide().isLoadReleased).toBe(false);
   });
 
+  it('releases the load in a stall that follows a long time below the target', async () => {
+    const { clock, rider, trainer, getDeviceState } = await startRideFixture();
+    rider.scriptPower([165]);
+    await clock.advance(40_000);
+    expect(getDeviceState().ergStatus).toBe('ignored');
+    rider.scriptPower([90]);
+    rider.setCadence(35);
+    await clock.advance(5000);
+    expect(trainer.appliedMode).toEqual({ kind: 'released' });
+  });
+
+  it('ends five fast difficulty taps at the newest target, behind a slow handshake', async () => {
+    const { clock, controller, trainer } = await startRideFixture({
+      trainerQuirks: { indicationDelayMs: 1100 },
+    });
+    for (let tapCount = 0; tapCount < 5; tapCount += 1) {
+      controller.changeDifficulty(1);
+      await clock.advance(100);
+    }
+    await clock.advance(4000);
+    expect([listTargets(trainer), trainer.overlapCount]).toEqual([[250], 0]);
+  });
+
   it('pauses when the trainer drops, and restores the target within 3 s of its return', async () => {
     const { clock, trainer, getRide } = await startRideFixture({
       deviceTypes: ['trainer', 'power'],
@@ -141,6 +164,13 @@ describe('live metrics', () => {
     }
     expect(getRide()).toMatchObject({ status: 'riding', powerW: null, cadence: 90 });
     expect(droppedMetrics).toEqual(['powerW']);
+  });
+
+  it('records power and crank cadence from a meter alone', async () => {
+    const { clock, getRide } = await startRideFixture({ deviceTypes: ['power'] });
+    await clock.advance(3000);
+    expect(getRide()).toMatchObject({ isTargetsOnly: true, cadence: 90 });
+    expect(getRide().samples.at(-1)).toMatchObject({ powerW: expect.any(Number), cadence: 90 });
   });
 
   it('updates a tile within the notification, also while paused', async () => {

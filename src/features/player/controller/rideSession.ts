@@ -31,7 +31,8 @@ export interface RideSession {
 
 function getTrainerStatus({ ergStatus }: DeviceState): TrainerStatus {
   if (ergStatus === 'no_trainer') return 'absent';
-  return ergStatus === 'ready' || ergStatus === 'pending' ? 'controlled' : 'uncontrolled';
+  // A trainer that is off target or does not answer may still load the rider into a stall.
+  return ergStatus === 'unsupported' || ergStatus === 'refused' ? 'uncontrolled' : 'controlled';
 }
 
 /** Runs one ride: feeds the reducer from sensors, timers and commands, and applies the effects. */

@@ -17,7 +17,7 @@ interface RideWriterOptions {
   reportResult: (hasFailed: boolean) => void;
 }
 
-export interface RideWriter {
+interface RideWriter {
   /** Starts writing whatever storage lacks, unless a write or the delay after one is in progress. */
   requestWrite: () => void;
   setEnabled: (isEnabled: boolean) => void;

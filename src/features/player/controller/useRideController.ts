@@ -7,9 +7,9 @@ import { getRideRepository } from '@/services/rideStorage';
 import { defineSingleton, useServices } from '@/services/services';
 import { useProfileStore } from '@/storage/profileStore';
 import { createRideController } from './createRideController';
-import { isRideActive, type RideController, type RideState } from './rideController';
+import { needsBackgroundExecution, type RideController, type RideState } from './rideController';
 
-export const getRideController = defineSingleton((services) => {
+const getRideController = defineSingleton((services) => {
   const controller = createRideController({
     clock: services.clock,
     deviceManager: getDeviceManager(services),
@@ -21,9 +21,9 @@ export const getRideController = defineSingleton((services) => {
 
   let stopBackgroundExecution: (() => void) | null = null;
   controller.store.subscribe((state, previousState) => {
-    if (isRideActive(state) === isRideActive(previousState)) return;
+    if (needsBackgroundExecution(state) === needsBackgroundExecution(previousState)) return;
     stopBackgroundExecution?.();
-    stopBackgroundExecution = isRideActive(state) ? startBackgroundExecution() : null;
+    stopBackgroundExecution = needsBackgroundExecution(state) ? startBackgroundExecution() : null;
   });
   return controller;
 });
