@@ -13,9 +13,24 @@ export default defineConfig({
     },
   },
   test: {
-    include: ['{src,server,dev,test}/**/*.test.ts'],
     setupFiles: ['test/vitestSetup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'app', include: ['{src,test}/**/*.test.ts'], exclude: ['test/server/**'] },
+      },
+      {
+        extends: true,
+        // Each file has a server and a database of its own. Sharing modules saves importing the
+        // server and training the chat's classifier for every file.
+        test: {
+          name: 'server',
+          include: ['{server,dev,test/server}/**/*.test.ts'],
+          isolate: false,
+        },
+      },
+    ],
   },
 });

@@ -39,7 +39,7 @@ function getDatabaseIdentifier(databaseUrl: string): string {
 }
 
 /** Runs one statement on a connection of its own. */
-export async function executeStatement(databaseUrl: string, statement: string) {
+async function executeStatement(databaseUrl: string, statement: string) {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {

@@ -9,7 +9,7 @@ import { buildActivityUpload } from './activityUpload';
 
 type Upload = typeof uploads.$inferSelect;
 
-export interface AttemptResult {
+interface AttemptResult {
   changes: Partial<Upload>;
   /** Set if the service has said when to try again. */
   retryAfterSec?: number;

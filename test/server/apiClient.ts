@@ -24,7 +24,7 @@ export function createCaller(serverUrl: string, sessionToken?: string) {
   };
 }
 
-export interface Consent {
+interface Consent {
   /** The test login to choose; null presses Cancel. */
   athleteId: string | null;
   untickedScopes?: string[];
