@@ -81,3 +81,17 @@ test('explains a link to an unknown workout', async ({ page }) => {
   await page.getByRole('button', { name: 'Open the library' }).click();
   await expect(page.getByTestId('workout-count')).toBeVisible();
 });
+
+test('the list stays virtualized and keeps its position behind a workout', async ({ page }) => {
+  await page.goto('/');
+  const rows = page.getByTestId('workout-row');
+  const row = page.getByText(workouts[38].name, { exact: true }).first();
+  await rows.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await row.click();
+  await expect(page.getByTestId('ride-button')).toBeVisible();
+  expect(await rows.count()).toBeLessThan(60);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(row).toBeInViewport();
+});

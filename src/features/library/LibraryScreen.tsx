@@ -1,14 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router/react-navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
 import { StatusView } from '@/components/ui/StatusView';
-import type { Workout } from '@/domain/workout/workout';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { ImportWorkoutsButton } from '@/features/imports/ImportWorkoutsButton';
 import { useOwnWorkouts } from '@/features/imports/ownWorkouts';
 import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
@@ -29,8 +27,6 @@ export function LibraryScreen() {
   const [filter, setFilter] = useState(INITIAL_FILTER);
   // As a key, this clears the text that the search field holds.
   const [resetCount, setResetCount] = useState(0);
-  const listRef = useRef<FlashListRef<Workout>>(null);
-  useScrollToTop(listRef);
   const workouts = selectWorkouts(ownWorkouts, filter);
 
   function resetFilter() {
@@ -41,14 +37,12 @@ export function LibraryScreen() {
   return (
     <Screen title="Library" maxWidth="wide" isScrollable={false} actions={<ImportWorkoutsButton />}>
       <Column fill style={styles.list}>
-        <FlashList
-          ref={listRef}
+        <VirtualList
           data={workouts}
           numColumns={columnCount}
           drawDistance={DRAW_DISTANCE / columnCount}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <WorkoutRow workout={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode={Platform.select({ native: 'on-drag' })}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{

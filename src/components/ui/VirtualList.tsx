@@ -1,0 +1,23 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { Activity, useRef } from 'react';
+import { Platform } from 'react-native';
+
+/** The main list of a tab. Pressing the tab again scrolls it to the top. */
+export function VirtualList<Item>(props: FlashListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  // On web a covered screen has `display: none`. FlashList would measure each row as 0 high and
+  // mount them all; a hidden Activity runs no layout effects.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={listRef}
+        // By default an item that is added at the top would be left above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </Activity>
+  );
+}
