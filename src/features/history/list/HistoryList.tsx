@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { router, useIsFocused } from 'expo-router';
-import { Activity, type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { LocalDate } from '@/domain/calendar';
 import { formatClockTime, formatCount } from '@/domain/units';
 import { useToday } from '@/services/useToday';
@@ -19,7 +18,7 @@ import {
   type HistoryRide,
   type WeekTotals,
 } from './historyItems';
-import { SwipeableRideRow } from './SwipeableRideRow';
+import { RideRow } from './RideRow';
 
 const WIDE_COLUMN_COUNT = 3;
 
@@ -39,18 +38,16 @@ function WeekHeading({ week, today }: { week: WeekTotals; today: LocalDate }) {
 const getItemKey = (item: HistoryItem) =>
   item.kind === 'week' ? item.week.weekStartDate : item.ride.id;
 
-interface HistoryListProps {
+export interface HistoryListProps {
   rides: HistoryRide[];
   notices: ReactElement;
+  RowComponent?: typeof RideRow;
 }
 
-export function HistoryList({ rides, notices }: HistoryListProps) {
+export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryListProps) {
   const today = useToday();
   const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
   const bottomClearance = useBottomClearance();
-  // On web a covered screen has `display: none`. FlashList would measure each row as 0 high and
-  // mount them all; a hidden Activity runs no layout effects.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
 
   const renderItem = ({ item }: { item: HistoryItem }) =>
@@ -58,7 +55,7 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
       <WeekHeading week={item.week} today={today} />
     ) : (
       <View style={styles.cell}>
-        <SwipeableRideRow
+        <RowComponent
           ride={item.ride}
           today={today}
           onOpen={() => router.push(`/history/${item.ride.id}`)}
@@ -68,29 +65,25 @@ export function HistoryList({ rides, notices }: HistoryListProps) {
     );
 
   return (
-    <GestureHandlerRootView style={styles.list}>
-      <Activity mode={isCovered ? 'hidden' : 'visible'}>
-        <FlashList
-          key={columnCount}
-          data={groupRidesByWeek(rides)}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-          getItemType={({ kind }) => kind}
-          numColumns={columnCount}
-          overrideItemLayout={(layout, { kind }) => {
-            layout.span = kind === 'week' ? columnCount : 1;
-          }}
-          ListHeaderComponent={notices}
-          ListHeaderComponentStyle={styles.notices}
-          // By default a ride that is added at the top would be left above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomClearance }}
-        />
-      </Activity>
+    <View style={styles.list}>
+      <VirtualList
+        key={columnCount}
+        data={groupRidesByWeek(rides)}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={({ kind }) => kind}
+        numColumns={columnCount}
+        overrideItemLayout={(layout, { kind }) => {
+          layout.span = kind === 'week' ? columnCount : 1;
+        }}
+        ListHeaderComponent={notices}
+        ListHeaderComponentStyle={styles.notices}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
+      />
       {rideToDelete && (
         <DeleteRideSheet ride={rideToDelete} onClose={() => setRideToDelete(null)} />
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

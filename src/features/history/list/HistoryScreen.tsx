@@ -7,18 +7,21 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingView, StatusView } from '@/components/ui/StatusView';
+import { InterruptedRideBanner } from '@/features/player/controller/InterruptedRideBanner';
 import { useIsSubscriber } from '@/features/subscription/useEntitlement';
 import { StorageErrorView } from '../StorageErrorView';
 import { useHistoryRides } from '../useHistoryRides';
 import { CorruptRidesNotice } from './CorruptRidesNotice';
-import { HistoryList } from './HistoryList';
+import { useListComponent } from './useListComponent';
 
 export function HistoryScreen() {
   const { rides, deviceQuery, accountQuery } = useHistoryRides();
   const isSubscriber = useIsSubscriber();
+  const { List } = useListComponent();
 
   const notices = (
     <Column gap="sm">
+      <InterruptedRideBanner />
       <CorruptRidesNotice rideIds={deviceQuery.data?.corruptRideIds ?? []} />
       {accountQuery.isError && (
         <Notice
@@ -40,7 +43,7 @@ export function HistoryScreen() {
   function renderStatus() {
     if (deviceQuery.isError)
       return <StorageErrorView title="Could not load your rides" onRetry={deviceQuery.refetch} />;
-    if (deviceQuery.isPending || accountQuery.isLoading)
+    if (!List || deviceQuery.isPending || accountQuery.isLoading)
       return <LoadingView label="Loading your rides…" />;
     return (
       <StatusView
@@ -69,8 +72,8 @@ export function HistoryScreen() {
         )
       }
     >
-      {hasRides ? (
-        <HistoryList rides={rides} notices={notices} />
+      {hasRides && List ? (
+        <List rides={rides} notices={notices} />
       ) : (
         <>
           {notices}
