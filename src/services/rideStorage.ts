@@ -1,6 +1,10 @@
 import { createRideRepository } from '@/storage/rides/createRideRepository';
 import type { RideRepository } from '@/storage/rides/rideRepository';
-import { acquireStorageLock, requestPersistentStorage } from '@/storage/sqlite/storageAccess';
+import {
+  acquireStorageLock,
+  canDatabaseExist,
+  requestPersistentStorage,
+} from '@/storage/sqlite/storageAccess';
 import { defineSingleton, useServices } from './services';
 
 /** SQLite and Drizzle load with the first operation, so they are not part of the first screen. */
@@ -13,14 +17,19 @@ async function openDeviceTables() {
   return openRideTables(await openExpoConnection());
 }
 
-export const getRideRepository = defineSingleton(() => {
+export const getRideRepository = defineSingleton((): RideRepository => {
   const repository = createRideRepository(openDeviceTables);
   // A browser may ask the rider about this, so it waits until there is a ride to keep.
   const unsubscribe = repository.subscribeToChanges(() => {
     unsubscribe();
     requestPersistentStorage();
   });
-  return repository;
+  return {
+    ...repository,
+    // This runs at every launch, and must not make a first visit download SQLite.
+    findUnfinishedRide: async () =>
+      (await canDatabaseExist()) ? repository.findUnfinishedRide() : null,
+  };
 });
 
 export function useRideRepository(): RideRepository {

@@ -6,3 +6,8 @@ export const acquireStorageLock: (onBlocked?: () => void) => Promise<void> = () 
 
 /** Asks the platform not to evict the database when space runs low. */
 export function requestPersistentStorage() {}
+
+/** Opening the database costs little on a phone, so it is not worth looking for its file. */
+export function canDatabaseExist(): Promise<boolean> {
+  return Promise.resolve(true);
+}

@@ -32,3 +32,9 @@ export async function acquireStorageLock(onBlocked?: () => void): Promise<void> 
 export function requestPersistentStorage() {
   void navigator.storage.persist();
 }
+
+/** False while the origin private file system, where expo-sqlite keeps its files, is empty. */
+export async function canDatabaseExist(): Promise<boolean> {
+  const rootDirectory = await navigator.storage.getDirectory();
+  return !(await rootDirectory.keys().next()).done;
+}
