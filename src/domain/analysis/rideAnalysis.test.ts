@@ -1,10 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createSamples, createSummary } from '@test/ride/rideData';
+import { compareWithTarget, listIntervalResults } from '../ride/intervalResults';
 import { findBundledWorkout } from '../workout/library';
 import { analyseRide } from './rideAnalysis';
 import { measureRideSignals } from './rideSignals';
 
 const NO_BASELINE = { bestPowersW: [null, null, null, null], similarEfficiencyFactors: [] };
+const WORK_SEGMENT = findBundledWorkout('sweet-spot-3x12-60').segments.find(
+  ({ role }) => role === 'work',
+);
 const OUTLOOK = {
   today: '2026-01-05',
   nextItem: { name: 'Steady Base', date: '2026-01-06', durationSec: 3600 },
@@ -130,6 +134,38 @@ describe('analyseRide', () => {
     );
     expect(analyseSamples(createDrift(900)).decouplingPct).toBeNull();
     expect(analyseWorkout('vo2max-5x3-45').decouplingPct).toBeNull();
+  });
+
+  it('does not report decoupling when power and heart rate fall together', () => {
+    const samples = createSamples(
+      [2400, { powerW: 200, hr: 147 }],
+      [1800, { powerW: 183, hr: 142 }],
+    );
+    expect(analyseSamples(samples).decouplingPct).toBeNull();
+  });
+
+  it.each([
+    [30, true],
+    [300, false],
+  ])(
+    'agrees with compareWithTarget on an interval of %i s at 90 %% of its target',
+    (durationSec, isOnTarget) => {
+      const samples = createSamples([600, { powerW: 270, targetPowerW: 300 }]);
+      const laps = [{ segment: { ...WORK_SEGMENT, durationSec }, startT: 0, durationSec }];
+      const [result] = listIntervalResults(createSummary(samples, { laps }).laps);
+      expect(compareWithTarget(result)).toEqual({ deviationPct: -10, isOnTarget });
+      expect(analyseSamples(samples, { laps }).wentWell.includes('on target')).toBe(isOnTarget);
+    },
+  );
+
+  it('counts an interval that an undone skip split in two as one complete interval', () => {
+    const laps = [
+      { segment: { ...WORK_SEGMENT, durationSec: 600 }, startT: 0, durationSec: 200 },
+      { segment: { ...WORK_SEGMENT, durationSec: 400 }, startT: 200, durationSec: 400 },
+    ];
+    expect(
+      analyseSamples(createSamples([600, { powerW: 225, targetPowerW: 225 }]), { laps }).wentWell,
+    ).toContain('the main effort on target');
   });
 
   it('compares records and efficiency with earlier rides', () => {

@@ -1,4 +1,9 @@
 import { calculateRampTestFtp, RAMP_TEST_PROGRAM } from '../player/rampTest';
+import {
+  compareWithTarget,
+  listIntervalResults,
+  type IntervalResult,
+} from '../ride/intervalResults';
 import { BEST_POWER_DURATIONS_SEC, type RideSummary } from '../ride/ride';
 import { findBundledWorkout } from '../workout/library';
 import type { RideSignals } from './rideSignals';
@@ -9,9 +14,6 @@ export const MAX_PLAUSIBLE_HOUR_IF = 1.05;
 export const GOOD_DECOUPLING_PCT = 5;
 const MIN_FTP_EXCESS = 1.03;
 const MIN_COMPLETED_FRACTION = 0.9;
-/** A trainer needs up to ten seconds to reach a target, which weighs on a short interval. */
-const SHORT_INTERVAL_SEC = 60;
-const TARGET_TOLERANCE = { long: 0.05, short: 0.15 };
 
 /** What the rider's earlier rides say. */
 export interface RideBaseline {
@@ -28,7 +30,7 @@ export interface RideEvidence {
   maxHr: number | null;
 }
 
-export interface IntervalResult {
+interface JudgedInterval {
   /** Counts from 1. */
   number: number;
   powerW: number;
@@ -38,33 +40,26 @@ export interface IntervalResult {
   outcome: 'on_target' | 'under' | 'over' | 'cut_short';
 }
 
-function listIntervalResults({ laps, workoutId }: RideSummary): IntervalResult[] {
+function judgeInterval(result: IntervalResult): JudgedInterval['outcome'] {
+  if (result.riddenSec < result.plannedSec * MIN_COMPLETED_FRACTION) return 'cut_short';
+  const { deviationPct, isOnTarget } = compareWithTarget(result)!;
+  if (isOnTarget) return 'on_target';
+  return deviationPct < 0 ? 'under' : 'over';
+}
+
+function listJudgedIntervals({ laps, workoutId }: RideSummary): JudgedInterval[] {
   // A ramp test ends in failure by design.
   if (workoutId === RAMP_TEST_PROGRAM.id) return [];
-  return laps
-    .filter(
-      (lap) =>
-        lap.segment.role === 'work' &&
-        !lap.segment.isFreeRide &&
-        lap.avgTargetPowerW &&
-        lap.avgPowerW !== null,
-    )
-    .map(({ segment, durationSec, avgPowerW, avgTargetPowerW, avgCadence }, index) => {
-      const deviation = avgPowerW! / avgTargetPowerW! - 1;
-      const tolerance =
-        TARGET_TOLERANCE[segment.durationSec < SHORT_INTERVAL_SEC ? 'short' : 'long'];
-      const powerOutcome =
-        Math.abs(deviation) <= tolerance ? 'on_target' : deviation < 0 ? 'under' : 'over';
-      return {
-        number: index + 1,
-        powerW: avgPowerW!,
-        targetPowerW: avgTargetPowerW!,
-        cadence: avgCadence,
-        cadenceTarget: segment.cadenceTarget,
-        outcome:
-          durationSec < segment.durationSec * MIN_COMPLETED_FRACTION ? 'cut_short' : powerOutcome,
-      };
-    });
+  return listIntervalResults(laps.filter(({ segment }) => !segment.isFreeRide))
+    .filter((result) => compareWithTarget(result) !== null)
+    .map((result, index) => ({
+      number: index + 1,
+      powerW: result.avgPowerW!,
+      targetPowerW: result.avgTargetPowerW!,
+      cadence: result.avgCadence,
+      cadenceTarget: result.cadenceTarget,
+      outcome: judgeInterval(result),
+    }));
 }
 
 /** Counts the work segments that the rider never started. Only bundled workouts are known. */
@@ -105,7 +100,7 @@ export function deriveRideFacts(evidence: RideEvidence) {
     usualEfficiencyFactor,
     efficiencyChange:
       efficiencyFactor && usualEfficiencyFactor ? efficiencyFactor / usualEfficiencyFactor - 1 : 0,
-    intervals: hasPower ? listIntervalResults(ride) : [],
+    intervals: hasPower ? listJudgedIntervals(ride) : [],
     unriddenIntervalCount: countUnriddenIntervals(ride),
     isEasyWorkout: ride.workoutCategory === 'recovery' || ride.workoutCategory === 'z2',
     isRampTest,

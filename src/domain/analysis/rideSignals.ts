@@ -7,7 +7,8 @@ const MIN_DECOUPLING_DURATION_SEC = 3600;
 const DEFAULT_WARM_UP_SEC = 600;
 const MIN_READING_COVERAGE = 0.8;
 export const MAX_STEADY_VARIABILITY = 1.06;
-const MAX_STEADY_POWER_CHANGE = 0.1;
+/** Heart rate is not proportional to power, so a larger change would look like decoupling. */
+const MAX_STEADY_POWER_CHANGE = 0.04;
 
 /** The figures of an analysis that need samples. Each compares the halves of the ride's main part. */
 export interface RideSignals {

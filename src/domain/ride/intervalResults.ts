@@ -3,13 +3,26 @@ import type { LapResult } from './ride';
 /** A visit that was left sooner was a mis-tap, or on the way to another segment. */
 const MIN_ATTEMPT_SEC = 5;
 
-type AverageField = 'avgTargetPowerW' | 'avgPowerW' | 'avgHr';
+/** A trainer needs up to ten seconds to reach a target, which weighs on a short interval. */
+const SHORT_INTERVAL_SEC = 60;
+const TARGET_TOLERANCES_PCT = { long: 5, short: 15 };
+
+type AverageField = 'avgTargetPowerW' | 'avgPowerW' | 'avgHr' | 'avgCadence';
 
 /** One attempt at a work segment. */
 export interface IntervalResult extends Pick<LapResult, AverageField | 'startT'> {
   label: string;
   plannedSec: number;
   riddenSec: number;
+  cadenceTarget: number | null;
+}
+
+/** Returns null for an interval without power or without a target. */
+export function compareWithTarget({ avgPowerW, avgTargetPowerW, plannedSec }: IntervalResult) {
+  if (avgPowerW === null || !avgTargetPowerW) return null;
+  const deviationPct = Math.round((100 * avgPowerW) / avgTargetPowerW - 100);
+  const tolerancePct = TARGET_TOLERANCES_PCT[plannedSec < SHORT_INTERVAL_SEC ? 'short' : 'long'];
+  return { deviationPct, isOnTarget: Math.abs(deviationPct) <= tolerancePct };
 }
 
 /** After an undone skip, a lap plays exactly the rest of the earlier lap's segment. */
@@ -48,6 +61,8 @@ export function listIntervalResults(laps: readonly LapResult[]): IntervalResult[
       avgTargetPowerW: averageLaps(attempt, 'avgTargetPowerW'),
       avgPowerW: averageLaps(attempt, 'avgPowerW'),
       avgHr: averageLaps(attempt, 'avgHr'),
+      avgCadence: averageLaps(attempt, 'avgCadence'),
+      cadenceTarget: attempt[0].segment.cadenceTarget,
     }))
     .filter(({ plannedSec, riddenSec }) => riddenSec >= Math.min(plannedSec, MIN_ATTEMPT_SEC));
 }

@@ -5,14 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { MISSING_VALUE } from '@/components/ui/Figure';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { type IntervalResult, listIntervalResults } from '@/domain/ride/intervalResults';
+import {
+  compareWithTarget,
+  type IntervalResult,
+  listIntervalResults,
+} from '@/domain/ride/intervalResults';
 import type { LapResult } from '@/domain/ride/ride';
 import { formatClockTime, formatSignedInteger } from '@/domain/units';
 import { SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const COLLAPSED_ROW_COUNT = 6;
-const ON_TARGET_TOLERANCE_PCT = 5;
 
 const formatPower = (powerW: number | null) => (powerW === null ? MISSING_VALUE : `${powerW} W`);
 
@@ -21,10 +24,10 @@ function describeAttempt({ riddenSec, plannedSec, avgHr }: IntervalResult): stri
   return `${formatClockTime(riddenSec)}${plannedText}${avgHr === null ? '' : ` · ${avgHr} bpm`}`;
 }
 
-function DeviationText({ avgPowerW, avgTargetPowerW }: IntervalResult) {
-  if (avgPowerW === null || !avgTargetPowerW) return null;
-  const deviationPct = Math.round((100 * avgPowerW) / avgTargetPowerW - 100);
-  const isOnTarget = Math.abs(deviationPct) <= ON_TARGET_TOLERANCE_PCT;
+function DeviationText(interval: IntervalResult) {
+  const comparison = compareWithTarget(interval);
+  if (!comparison) return null;
+  const { deviationPct, isOnTarget } = comparison;
   return (
     <Text variant="caption" tone={isOnTarget ? 'success' : 'warning'}>
       {isOnTarget ? 'On target' : `${formatSignedInteger(deviationPct)} %`}
