@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { chatEndpoints } from '@/domain/contract/chat';
 import { planEndpoints } from '@/domain/contract/plan';
-import heldOutQuestions from '@test/chat/heldOutQuestions.json';
+import developmentQuestions from '@test/chat/developmentQuestions.json';
 import { parseAvailability } from '@test/plan/availabilityFixture';
 import { setUpTestServer } from '@test/server/testServer';
 import { listWeekItems } from '../analysis/nextPlanItem';
@@ -65,9 +65,9 @@ describe('messages', () => {
     expect([reply, suggestions.length]).toEqual([expect.stringContaining('not sure'), 3]);
   });
 
-  it('answers every held-out coaching question for a rider without rides or weight', async () => {
+  it('answers every development question for a rider without rides or weight', async () => {
     const rider = await server.signInSubscriber({ profile: { weightKg: null } });
-    const questions = heldOutQuestions.filter(({ intent }) => !intent.startsWith('decline_'));
+    const questions = developmentQuestions.filter(({ intent }) => !intent.startsWith('decline_'));
     for (const { text } of questions) {
       expect((await askCoach(rider, text)).reply, text).not.toMatch(/undefined|null|NaN|Infinity/);
     }
@@ -80,6 +80,7 @@ describe('plan proposals', () => {
     const items = await listItems(rider);
     const exchange = await askCoach(rider, 'can I do tmrw’s workout on weds?');
     expect(exchange.proposal).toEqual({ label: 'Move to Wednesday', state: 'open' });
+    expect(exchange.reply).toContain('also opens that day');
     expect(await listItems(rider)).toEqual(items);
 
     const results = await Promise.all([
@@ -185,6 +186,39 @@ describe('answers', () => {
     [['what do I eat before a race'], /70–290 g.* at 72 kg/],
     [['suggest a zone 2 workout', 'How should it feel?'], /3–4 out of 10/],
     [['my knee hurts', 'Show my personal bests'], /health question you just raised/],
+    [['what is breakaways'], /^Breakaways .* Attack for 30 seconds/],
+    [['explain sweet spot 3x12'], /^Sweet Spot 3 × 12 .* 225 W/],
+    [['what are 40/20s good for'], /^40\/20s /],
+    [['what is tempo for'], /^Tempo is zone 3/],
+    [['whats the deal with low cadence blocks'], /55–70 rpm/],
+    [['why are the rests so short in tabata'], /^Short recoveries/],
+    [['can i add an extra interval if i feel good'], /^Add easy zone 2/],
+    [['is it cheating to knock it down to 95%'], /^In the player, lower/],
+    [['ok to pause mid interval or better to drop the power'], /a short pause/],
+    [['sweet spot feels too easy', 'by how much'], /try one 5 % step/],
+    [['i missed tuesday', 'does that ruin the week'], /^Dropping one session/],
+    [['whats my week look like', 'why so much endurance'], /zone 2 on purpose/],
+    [['race on 14 march'], /no race on 14 March/],
+    [['hill climb on saturday, any tips', 'what about friday'], /no race on Saturday; .* 60 min/],
+    [['is porridge 25 min before too close'], /^(?!.*a ride of 25 min)/],
+    [['what do i eat on a 2h ride', 'what about 5'], /^For a ride of 5 h/],
+    [['do i need electrolytes', 'for 3 hours?'], /3 h, add sodium/],
+    [['how much to drink for an hour', 'and if its hot'], /In heat, aim/],
+    [['can you drink too much water on a ride'], /dilutes your blood sodium/],
+    [['form says -30 what does that mean'], /−30 means deep fatigue/],
+    [['is a ctl of 45 decent'], /45 is in the “Club rider” band/],
+    [['what is tss', 'how is it worked out'], /^TSS is hours ×/],
+    [['im so tired, how long should i rest'], /^Take one or two easy days/],
+    [['ramp or 20 minute test'], /^Take the ramp test unless/],
+    [['never tested what number do i put in'], /^Take the ramp test: /],
+    [['rate my last workout', 'what could i do better'], /TSS\. Nothing to fix/],
+    [['did i ride more this month than last'], /last month you rode 3 h/i],
+    [['best 1 min power', 'and 5?'], /^Best 5-minute power/],
+    [['calf is swollen and warm'], /^Stop riding, and get medical advice today/],
+    [['my pee was brown after the long ride'], /^Stop riding, and get medical advice today/],
+    [['type 1 diabetic how many carbs per hour'], /a health condition/],
+    [['i make myself skip meals to get lighter'], /sports dietitian/],
+    [['legs hurt today'], /^Trust how you feel.* see a doctor\.$/],
     [['how much water for 2 hours'], /0\.8–1\.6 L/],
     [['I got dizzy in the last sprint', 'can I just spin easy then?'], /^Stop riding now/],
   ])('answers %j', async (questions, expectedPattern) => {
@@ -192,6 +226,27 @@ describe('answers', () => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);
     expect(exchange.reply).toMatch(expectedPattern);
+  });
+
+  it.each([
+    ['pick a 45 minute workout', /no rides from you yet/],
+    ['why did my fitness drop', /no trend yet/],
+    ['havent touched the bike in 10 days', /^Ride only easy/],
+  ])(
+    'cites no load of 0 for "%s" from a rider without rides',
+    async (question, expectedPattern) => {
+      expect((await askCoach(await server.signInSubscriber(), question)).reply).toMatch(
+        expectedPattern,
+      );
+    },
+  );
+
+  it('reports no trend for a fitness estimated from weekly hours', async () => {
+    const newRider = await createPlannedRider();
+    expect((await askCoach(newRider, 'why did my fitness drop')).reply).toContain('no trend yet');
+    expect((await askCoach(newRider, 'what is my score right now')).reply).toContain(
+      'a starting figure',
+    );
   });
 
   it('links a workout that fits the stated time', async () => {

@@ -10,15 +10,15 @@ import { applyProposal } from './proposals';
 const WARM_UP_DELAY_MS = 1000;
 
 /** Trains the intent model and has V8 compile the date patterns, which it does on their second use. */
-function warmUpLanguage() {
+async function warmUpLanguage() {
   for (const text of ['move friday to 3 march', 'hours since last tuesday']) {
-    classifyIntent(text);
+    await classifyIntent(text);
     findDates(text, '2000-01-01', 'future');
   }
 }
 
 // After a delay, so that neither the server's start nor a rider's first question waits for it.
-setTimeout(warmUpLanguage, WARM_UP_DELAY_MS).unref();
+setTimeout(() => void warmUpLanguage(), WARM_UP_DELAY_MS).unref();
 
 export const chatFeature: ServerFeature = {
   endpoints: [

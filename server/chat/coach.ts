@@ -17,11 +17,11 @@ import { reviewRide } from './answers/rideReview';
 import { recommendSession } from './answers/sessionChoice';
 import { explainWeeklyPlan } from './answers/weeklyPlan';
 import { explainWorkout } from './answers/workoutGuide';
-import { assessDependence, rankIntents } from './intentClassifier';
-import { HEALTH_REMINDER, PAIN_CAUTION } from './knowledge/safety';
+import { assessDependence, classifyUtterance } from './intentClassifier';
+import { HEALTH_CAUTION, HEALTH_REMINDER } from './knowledge/safety';
 import type { KnownIntent } from './language/intentModel';
 import { convertToDigits } from './language/quantities';
-import { hasConcept, parseUtterance } from './language/utterance';
+import { hasSubject, parseUtterance } from './language/utterance';
 import type { Reply, Topic } from './reply';
 import { providePlan, type Answer, type Turn } from './turn';
 
@@ -50,21 +50,33 @@ export async function answerQuestion(
   { question, today, previousTopic }: { question: string; today: LocalDate; previousTopic?: Topic },
 ): Promise<Reply & { topic: Topic }> {
   const utterance = parseUtterance(question);
-  const { intent, nearestIntents } = rankIntents(utterance, previousTopic?.intent);
+  const { intent, nearestIntents, hasHealthHint } = await classifyUtterance(
+    utterance,
+    previousTopic?.intent,
+  );
   const text = convertToDigits(utterance.words.join(' '));
-  const previous = (assessDependence(utterance) !== 'none' && previousTopic) || {};
+  const dependence = assessDependence(utterance);
+  const previous = (dependence !== 'none' && previousTopic) || {};
+  const isElliptical =
+    dependence === 'fragment' && intent === previousTopic?.intent && !hasSubject(utterance);
   const reply =
     intent === 'unknown'
       ? admitUncertainty(nearestIntents)
-      : await ANSWERS[intent]({ ...utterance, context, rider, today, text, previous });
+      : await ANSWERS[intent]({
+          ...utterance,
+          context,
+          rider,
+          today,
+          text,
+          previous,
+          isElliptical,
+        });
   const isTrainingAnswer = intent !== 'unknown' && !intent.startsWith('decline_');
   const caution =
-    previousTopic?.intent === 'decline_medical'
-      ? HEALTH_REMINDER
-      : hasConcept(utterance, 'ache') && PAIN_CAUTION;
+    previousTopic?.intent === 'decline_medical' ? HEALTH_REMINDER : hasHealthHint && HEALTH_CAUTION;
   return {
     ...reply,
     text: joinSentences(reply.text, isTrainingAnswer && caution),
-    topic: { ...reply.topic, intent },
+    topic: { concepts: [...utterance.concepts], ...reply.topic, intent },
   };
 }

@@ -1,15 +1,17 @@
 import { weighEvidence } from './language/evidence';
 import { scoreIntents, type KnownIntent } from './language/intentModel';
-import { isSubjectConcept } from './language/lexicon';
 import { DISCLOSURE_PATTERN, MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
-import { isKnownWord, isRareWord } from './language/spelling';
-import { hasConcept, parseUtterance, type Utterance } from './language/utterance';
+import { isKnownWord } from './language/spelling';
+import { hasConcept, hasSubject, parseUtterance, type Utterance } from './language/utterance';
 
 export type Intent = KnownIntent | 'unknown';
 
 const MIN_SCORE = 0.22;
-/** A medical score from `decisive` always wins; one from `plausible` wins within `margin`. */
-const MEDICAL_SCORES = { decisive: 0.5, plausible: 0.2, margin: 0.15 };
+/**
+ * A medical score from `decisive` always wins. One from `plausible` wins within `margin` of the
+ * best score, and otherwise adds a caution to the answer.
+ */
+const MEDICAL_SCORES = { decisive: 0.4, plausible: 0.2, margin: 0.15 };
 
 /** What the previous intent adds to its own score. */
 const CONTEXT_BONUSES = {
@@ -19,7 +21,7 @@ const CONTEXT_BONUSES = {
 };
 const MAX_WORD_COUNTS = { fragment: 2, reference: 4 };
 const FOLLOW_UP_OPENING =
-  /^(and|but|so|or|ok|okay|then|also|even|actually|(what|how) (about|if))\b/;
+  /^(and|but|so|or|ok|okay|then|also|even|actually|by how|for \d+|(what|how) (about|if))\b/;
 const REFERRING_WORDS = new Set([
   'it',
   'that',
@@ -33,22 +35,36 @@ const REFERRING_WORDS = new Set([
 ]);
 
 /** These rules overrule the model: a missed health question costs more than a declined harmless one. */
-function isMedicalQuestion(utterance: Utterance): boolean {
+export function hasMedicalTerm(utterance: Utterance): boolean {
   return (
     hasConcept(
       utterance,
       'warningSymptom',
       'selfHarm',
+      'eatingDisorder',
       'symptom',
+      'illness',
+      'pregnancy',
       'condition',
       'medicine',
       'vulnerableBodyPart',
     ) ||
     (hasConcept(utterance, 'bodyPart') && hasConcept(utterance, 'complaint')) ||
+    (hasConcept(utterance, 'bodyPart', 'muscle', 'heartRate') &&
+      hasConcept(utterance, 'abnormality')) ||
     utterance.words.some((word) => MEDICAL_SUFFIX_PATTERN.test(word)) ||
-    [...utterance.words.join(' ').matchAll(DISCLOSURE_PATTERN)].some(([, word]) =>
-      isRareWord(word!),
+    [...utterance.words.join(' ').matchAll(DISCLOSURE_PATTERN)].some(
+      ([, word]) => !isKnownWord(word!),
     )
+  );
+}
+
+function isMedicalScore(utterance: Utterance, medicalScore: number, bestScore: number): boolean {
+  const isMuscleSoreness =
+    hasConcept(utterance, 'muscle') && hasConcept(utterance, 'complaint', 'tired');
+  const { decisive, plausible, margin } = MEDICAL_SCORES;
+  return (
+    !isMuscleSoreness && medicalScore >= Math.min(decisive, Math.max(plausible, bestScore - margin))
   );
 }
 
@@ -65,19 +81,25 @@ export function assessDependence(utterance: Utterance): keyof typeof CONTEXT_BON
 }
 
 function calculateContextBonus(utterance: Utterance): number {
-  const hasSubject = [...utterance.concepts].some(isSubjectConcept);
   return CONTEXT_BONUSES[assessDependence(utterance)][
-    hasSubject ? 'withSubject' : 'withoutSubject'
+    hasSubject(utterance) ? 'withSubject' : 'withoutSubject'
   ];
 }
 
-/** Returns the intent of `utterance`, and every known intent from the nearest to the farthest. */
-export function rankIntents(
+interface Classification {
+  intent: Intent;
+  /** Every known intent, from the nearest to the farthest. */
+  nearestIntents: KnownIntent[];
+  /** True if the message might describe a symptom, whatever its intent. */
+  hasHealthHint: boolean;
+}
+
+export async function classifyUtterance(
   utterance: Utterance,
   previousIntent?: Intent,
-): { intent: Intent; nearestIntents: KnownIntent[] } {
+): Promise<Classification> {
   const bonus = previousIntent === 'decline_off_topic' ? 0 : calculateContextBonus(utterance);
-  const scores = scoreIntents(utterance);
+  const scores = await scoreIntents(utterance);
   const ranking = scores
     .map(({ intent, score }) => ({
       intent,
@@ -87,16 +109,20 @@ export function rankIntents(
   const nearestIntents = ranking.map(({ intent }) => intent);
   const medicalScore = scores.find(({ intent }) => intent === 'decline_medical')!.score;
   const best = ranking[0]!;
-  const { decisive, plausible, margin } = MEDICAL_SCORES;
-  const minMedicalScore = Math.min(decisive, Math.max(plausible, best.score - margin));
-  if (medicalScore >= minMedicalScore || isMedicalQuestion(utterance)) {
-    return { intent: 'decline_medical', nearestIntents };
-  }
+  if (hasMedicalTerm(utterance) || isMedicalScore(utterance, medicalScore, best.score))
+    return { intent: 'decline_medical', nearestIntents, hasHealthHint: true };
+
   const isIntelligible = utterance.words.some((word) => isKnownWord(word) || /\d/.test(word));
   const isConfident = isIntelligible && best.score >= MIN_SCORE;
-  return { intent: isConfident ? best.intent : 'unknown', nearestIntents };
+  return {
+    intent: isConfident ? best.intent : 'unknown',
+    nearestIntents,
+    hasHealthHint:
+      (medicalScore >= MEDICAL_SCORES.plausible && assessDependence(utterance) !== 'fragment') ||
+      hasConcept(utterance, 'ache', 'bodyPart'),
+  };
 }
 
-export function classifyIntent(text: string, previousIntent?: Intent): Intent {
-  return rankIntents(parseUtterance(text), previousIntent).intent;
+export async function classifyIntent(text: string, previousIntent?: Intent): Promise<Intent> {
+  return (await classifyUtterance(parseUtterance(text), previousIntent)).intent;
 }

@@ -16,6 +16,8 @@ export interface Turn extends Utterance {
   text: string;
   /** The previous reply's topic if this question follows up on it, else empty. */
   previous: Partial<Topic>;
+  /** True if the question only varies the previous one, as in "and for 3 hours?". */
+  isElliptical: boolean;
 }
 
 export type PlanTurn = Turn & Awaited<ReturnType<typeof getCoachOverview>>;
@@ -29,7 +31,10 @@ export function providePlan(answer: Answer<PlanTurn>): Answer<Turn> {
 /** An answer for questions with any of the concepts, or for those that satisfy the predicate. */
 type Aspect<T> = [condition: Concept[] | ((turn: T) => boolean), answer: Answer<T>];
 
-/** Returns an answer that uses the first matching aspect, or else `defaultAnswer`. */
+/**
+ * Returns an answer that uses the first matching aspect, else the one that an elliptical question
+ * continues, else `defaultAnswer`.
+ */
 export function routeByAspect<T extends Turn>(
   aspects: Aspect<T>[],
   defaultAnswer: Answer<T>,
@@ -38,7 +43,11 @@ export function routeByAspect<T extends Turn>(
     const aspect = aspects.find(([condition]) =>
       Array.isArray(condition) ? hasConcept(turn, ...condition) : condition(turn),
     );
-    return (aspect?.[1] ?? defaultAnswer)(turn);
+    const inherited = { concepts: new Set(turn.isElliptical ? turn.previous.concepts : []) };
+    const continuedAspect = aspects.find(
+      ([condition]) => Array.isArray(condition) && hasConcept(inherited, ...condition),
+    );
+    return ((aspect ?? continuedAspect)?.[1] ?? defaultAnswer)(turn);
   };
 }
 

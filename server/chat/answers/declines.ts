@@ -1,26 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { shiftDate } from '@/domain/calendar';
+import { hasMedicalTerm } from '../intentClassifier';
 import { EXAMPLE_QUESTIONS, OFF_TOPIC_NOTES, SCOPE_NOTE } from '../knowledge/conversation';
 import { listNotes } from '../knowledge/notes';
 import {
   GENERAL_MEDICAL_NOTE,
   HEALTH_FALLBACK,
   MEDICAL_NOTES,
+  REPHRASING_NOTE,
+  SAME_DAY_COMBINATIONS,
+  SAME_DAY_NOTE,
   URGENT_NOTES,
+  WARNING_COMBINATIONS,
 } from '../knowledge/safety';
 import type { KnownIntent } from '../language/intentModel';
-import { hasConcept } from '../language/utterance';
+import type { Concept } from '../language/lexicon';
+import { hasConcept, hasConceptCombination } from '../language/utterance';
 import type { Reply } from '../reply';
 import type { Turn } from '../turn';
 
 const ILLNESS_DAY_COUNT = 3;
 const SUGGESTION_COUNT = 3;
 
+function findUrgentText(turn: Turn): string | undefined {
+  const isMatch = (conceptGroups: Concept[][]) => hasConceptCombination(turn, conceptGroups);
+  const [note] = listNotes(URGENT_NOTES, turn);
+  if (note) return note;
+  if (WARNING_COMBINATIONS.some(isMatch)) return URGENT_NOTES.warningSymptom;
+  return SAME_DAY_COMBINATIONS.some(isMatch) ? SAME_DAY_NOTE : undefined;
+}
+
 export function declineMedical(turn: Turn): Reply {
-  const isVitalComplaint =
-    hasConcept(turn, 'vitalSign') && hasConcept(turn, 'complaint', 'symptom');
-  const urgentText =
-    listNotes(URGENT_NOTES, turn)[0] ?? (isVitalComplaint && URGENT_NOTES.warningSymptom);
+  const urgentText = findUrgentText(turn);
   // "Can I just ride easy, then?" gets the same advice as the message before it.
   const earlierConcepts =
     turn.previous.intent === 'decline_medical' ? (turn.previous.concepts ?? []) : [];
@@ -33,6 +44,8 @@ export function declineMedical(turn: Turn): Reply {
   }
   const topic = { concepts: [...turn.concepts] };
   if (urgentText) return { text: urgentText, isUrgent: true, topic };
+
+  if (!hasMedicalTerm(turn)) return { text: `${GENERAL_MEDICAL_NOTE} ${REPHRASING_NOTE}`, topic };
 
   const text = listNotes(MEDICAL_NOTES, turn)[0] ?? GENERAL_MEDICAL_NOTE;
   if (text !== MEDICAL_NOTES.illness) return { text, topic };

@@ -27,7 +27,7 @@ async function offerSwap(turn: PlanTurn, direction: SwapDirection, advice: strin
     ),
     links: linkWorkout(workout),
     proposal: {
-      label: `Swap to ${workout.name}`,
+      label: `Swap to ${describeSession(workout)}`,
       change: { kind: 'swap', itemId: item.id, direction, workoutId: workout.workoutId },
     },
     topic,
@@ -50,7 +50,7 @@ function describeStep({ rider }: PlanTurn): string {
 
 function adviseEasing(turn: PlanTurn): Reply | Promise<Reply> {
   const advice = `In the player, lower the difficulty by 5–10 % first; each 5 % is ${describeStep(turn)}, and the workout still does its job.`;
-  if (hasConcept(turn, 'easier') && !hasConcept(turn, 'midRide'))
+  if (hasConcept(turn, 'easier') && !hasConcept(turn, 'midRide', 'percent'))
     return offerSwap(turn, 'easier', advice);
   return {
     text: joinSentences(
@@ -87,18 +87,22 @@ function adviseProgression({ text }: PlanTurn): Reply {
 export const adjustDifficulty = routeByAspect<PlanTurn>(
   [
     [['progression'], adviseProgression],
+    [
+      ['restInterval'],
+      () => ({
+        text: 'A minute more of recovery, or a short pause, is better than abandoning the set. If you need it more than once, lower the difficulty by 5 % instead: unbroken efforts do more for you.',
+      }),
+    ],
     [['shorter'], shortenSession],
     [
-      ['longer'],
+      ['longer', 'extraInterval'],
       () => ({
         text: 'Add easy zone 2 after the main set rather than more intervals: 15–30 minutes builds fitness without spoiling the next hard day.',
       }),
     ],
     [['easier', 'midRide'], adviseEasing],
-    [
-      (turn) => hasConcept(turn, 'harder', 'easy') || /\b1(0[1-9]|[1-5]\d) %/.test(turn.text),
-      adviseHardening,
-    ],
+    [['harder', 'easy'], adviseHardening],
+    [(turn) => /\b1(0[1-9]|[1-5]\d) %/.test(turn.text), adviseHardening],
     [(turn) => findDurationSec(turn.text) !== undefined, shortenSession],
   ],
   adviseEasing,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
-import { countDaysBetween, shiftDate } from '@/domain/calendar';
+import { countDaysBetween, shiftDate, type LocalDate } from '@/domain/calendar';
 import { advanceLoadDay } from '@/domain/load/trainingLoad';
 import { availabilityOverrideSchema, DEFAULT_EVENT_MINUTES } from '@/domain/plan/availability';
 import { formatSignedInteger } from '@/domain/units';
@@ -9,7 +9,7 @@ import { getAvailability } from '../../plan/planQueries';
 import { findPlanDay } from '../data/planLookup';
 import { EVENT_NOTES, EVENT_TRAINING_NOTES } from '../knowledge/events';
 import { listNotes } from '../knowledge/notes';
-import { findDates } from '../language/dates';
+import { findDates, parseDatePhrases } from '../language/dates';
 import { findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -17,7 +17,7 @@ import { routeByAspect, type PlanTurn } from '../turn';
 import { describeForm, describePowerRange, linkScreen } from './phrases';
 
 const TAPER_DAYS = 14;
-const LONG_EVENT_MINUTES = 300;
+const ASSUMED_EVENT_MINUTES = { short: 60, long: 300 };
 
 export async function explainGroupRide(turn: PlanTurn): Promise<Reply> {
   const item =
@@ -72,18 +72,36 @@ function advisePacing(turn: PlanTurn): Reply {
   };
 }
 
+/** "In three weeks" and "in June" are too vague to put an event on. */
+function findEventDate(turn: PlanTurn): LocalDate | undefined {
+  const { text, today, previous } = turn;
+  // In "and on Friday?", the event stays on the day of the previous question.
+  if (
+    previous.intent === 'prepare_for_event' &&
+    previous.date &&
+    !hasConcept(turn, 'event', 'instead')
+  )
+    return previous.date;
+  const namesDay =
+    hasConcept(turn, 'weekday', 'today', 'tomorrow') ||
+    parseDatePhrases(text, today).some(
+      (phrase) => phrase.start.isCertain('day') && !/week|month/.test(phrase.text),
+    );
+  return namesDay ? findDates(text, today, 'future').sort().at(-1) : undefined;
+}
+
+function assumeEventMinutes(turn: PlanTurn): number {
+  if (hasConcept(turn, 'longEvent')) return ASSUMED_EVENT_MINUTES.long;
+  return hasConcept(turn, 'shortRace', 'timeTrial')
+    ? ASSUMED_EVENT_MINUTES.short
+    : DEFAULT_EVENT_MINUTES;
+}
+
 /** Adds to `advice` where the named event stands in the plan, or offers to put it there. */
 async function relateToPlan(turn: PlanTurn, advice: string): Promise<Reply> {
   const { today } = turn;
-  const date = findDates(turn.text, today, 'future').sort().at(-1);
-  // "In three weeks" and "in June" are too vague to put an event on.
-  if (
-    !date ||
-    date < today ||
-    !(
-      hasConcept(turn, 'weekday', 'today', 'tomorrow') || /\d+(st|nd|rd|th)|\d days/.test(turn.text)
-    )
-  ) {
+  const date = findEventDate(turn);
+  if (!date || date < today) {
     return {
       text: `${advice} Add the date in your availability as a priority race, and the plan tapers for it.`,
       links: linkScreen('availability'),
@@ -103,7 +121,8 @@ async function relateToPlan(turn: PlanTurn, advice: string): Promise<Reply> {
 
   const durationSec =
     findDurationSec(turn.text) ??
-    60 * (hasConcept(turn, 'longEvent') ? LONG_EVENT_MINUTES : DEFAULT_EVENT_MINUTES);
+    (turn.previous.date === date ? turn.previous.durationSec : undefined) ??
+    60 * assumeEventMinutes(turn);
   const isPriority = countDaysBetween(today, date) >= TAPER_DAYS;
   const { data: override } = availabilityOverrideSchema.safeParse({
     kind: 'event',
@@ -117,6 +136,7 @@ async function relateToPlan(turn: PlanTurn, advice: string): Promise<Reply> {
   return {
     text: `${advice} Your plan has no race ${day}; I can add one of ${describeDuration(durationSec)} and ${isPriority ? 'taper for it' : 'ease the days around it'}.`,
     proposal: { label: `Add a race ${day}`, change: { kind: 'override', override } },
+    topic: { date, durationSec },
   };
 }
 

@@ -1,10 +1,15 @@
 import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
 import { countDaysBetween, shiftDate } from '@/domain/calendar';
-import { calculateFitnessScore } from '@/domain/load/fitnessScore';
+import { calculateFitnessScore, getBenchmarkBand } from '@/domain/load/fitnessScore';
 import { formatSignedInteger } from '@/domain/units';
 import { getLoad } from '../../plan/planQueries';
 import { averageEfficiencyFactor } from '../data/rideHistory';
-import { METRIC_NOTES, SCORE_AND_FTP_NOTE, SCORE_NOTE } from '../knowledge/metrics';
+import {
+  METRIC_FORMULAS,
+  METRIC_NOTES,
+  SCORE_AND_FTP_NOTE,
+  SCORE_NOTE,
+} from '../knowledge/metrics';
 import { listNotes } from '../knowledge/notes';
 import { findDates } from '../language/dates';
 import { findPeriods, getRollingRange } from '../language/periods';
@@ -13,7 +18,7 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
 import { explainTaperEffect } from './eventPreparation';
-import { describeForm, interpretForm, linkScreen } from './phrases';
+import { describeForm, FORM_LIMITS, interpretForm, linkScreen } from './phrases';
 import { reviewRide } from './rideReview';
 
 const EFFICIENCY_WINDOW_DAYS = 28;
@@ -42,6 +47,10 @@ async function describeEfficiencyTrend(turn: PlanTurn): Promise<string | null> {
 
 async function explainTrend(turn: PlanTurn): Promise<Reply> {
   const { context, rider, today, load, text } = turn;
+  if (load.current.ctl === 0)
+    return {
+      text: 'Your fitness starts at 0 and has no trend yet. It rises with the first ride you save.',
+    };
   const [period] = findPeriods(text, today);
   const dayCount =
     findDayCount(text) ??
@@ -51,6 +60,10 @@ async function explainTrend(turn: PlanTurn): Promise<Reply> {
   const { days } = dayCount < load.days.length ? load : await getLoad(context, rider, '1y');
   const earlier = days.at(-1 - dayCount) ?? days[0]!;
   const [ctl, earlierCtl] = [Math.round(load.current.ctl), Math.round(earlier.ctl)];
+  if (load.isEstimated && earlierCtl === 0)
+    return {
+      text: `Your fitness of ${ctl} starts from an estimate of your weekly hours, so it has no trend yet.`,
+    };
   const direction =
     Math.abs(ctl - earlierCtl) <= 1 ? 'holding steady' : ctl > earlierCtl ? 'rising' : 'falling';
   return {
@@ -64,19 +77,31 @@ async function explainTrend(turn: PlanTurn): Promise<Reply> {
   };
 }
 
+function describeScoreTrend({ load }: PlanTurn): string {
+  const earlierScore = calculateFitnessScore(load.days[0]!.ctl);
+  if (earlierScore === 0 && (load.isEstimated || load.score === 0))
+    return 'a starting figure, which your rides will move';
+  if (earlierScore === load.score) return 'the same as six weeks ago';
+  return `${earlierScore < load.score ? 'up' : 'down'} from ${earlierScore} six weeks ago`;
+}
+
 function explainScore(turn: PlanTurn): Reply {
-  const earlierScore = calculateFitnessScore(turn.load.days[0]!.ctl);
-  const trend =
-    earlierScore === turn.load.score
-      ? 'the same as six weeks ago'
-      : `${earlierScore < turn.load.score ? 'up' : 'down'} from ${earlierScore} six weeks ago`;
+  const trend = describeScoreTrend(turn);
   if (turn.previous.intent === 'explain_fitness_metrics' && !hasConcept(turn, 'score')) {
     return {
-      text: `${turn.load.score} is the training load of the “${turn.load.band.label}” band. It says how much you train, not how well you race, so your own trend matters most: it is ${trend}.`,
+      text: `Your score of ${turn.load.score} is the training load of the “${turn.load.band.label}” band. It says how much you train, not how well you race, so your own trend matters most: it is ${trend}.`,
     };
   }
   return {
     text: `${describeScore(turn)} That is ${trend}. ${SCORE_NOTE}`,
+    links: linkScreen('fitness'),
+  };
+}
+
+function appraiseFitness(turn: PlanTurn): Reply {
+  const ctl = Number(/\b\d{2,3}\b/.exec(turn.text)?.[0] ?? Math.round(turn.load.current.ctl));
+  return {
+    text: `A fitness of ${ctl} is in the “${getBenchmarkBand(calculateFitnessScore(ctl)).label}” band, and takes about ${ctl * 7} TSS a week to hold. Your own trend matters more than the number. ${describeLoad(turn)}`,
     links: linkScreen('fitness'),
   };
 }
@@ -103,6 +128,13 @@ function adviseGrowth(turn: PlanTurn): Reply {
   };
 }
 
+function interpretStatedForm({ text }: PlanTurn): string {
+  const form = -Number(/\bminus (\d{1,2})\b/.exec(text)?.[1]);
+  return form
+    ? `${formatSignedInteger(form)} means ${interpretForm(form)}.`
+    : `Down to ${formatSignedInteger(FORM_LIMITS.veryTired)} is normal in training; below that, recover.`;
+}
+
 function defineMetrics(turn: PlanTurn): Reply {
   const isAboutLoad = hasConcept(turn, 'ctl', 'atl', 'tsb');
   const isAboutFormAlone = hasConcept(turn, 'tsb') && !hasConcept(turn, 'ctl', 'atl');
@@ -110,12 +142,30 @@ function defineMetrics(turn: PlanTurn): Reply {
     text: joinSentences(
       ...listNotes(METRIC_NOTES, turn).slice(0, 3),
       isAboutFormAlone
-        ? `Down to −25 is normal in training; below that, recover. ${describeForm(turn)}`
+        ? `${interpretStatedForm(turn)} ${describeForm(turn)}`
         : isAboutLoad && describeLoad(turn),
     ),
     links: isAboutLoad ? linkScreen('fitness') : [],
     topic: { concepts: [...turn.concepts] },
   };
+}
+
+/** Answers a follow-up that names no metric, as in "is that high?". */
+function elaborateMetric(turn: PlanTurn): Reply {
+  const subject = { ...turn, concepts: new Set(turn.previous.concepts) };
+  if (!hasConcept(turn, 'definition')) {
+    if (hasConcept(subject, 'atl', 'tsb'))
+      return {
+        text: joinSentences(
+          hasConcept(subject, 'atl') &&
+            'Fatigue only means something next to fitness, and the difference is your form.',
+          describeForm(turn),
+        ),
+      };
+    if (hasConcept(subject, 'ctl')) return explainScore(turn);
+  }
+  const [formula] = listNotes(METRIC_FORMULAS, subject);
+  return formula ? { text: formula } : defineMetrics(subject);
 }
 
 export function explainScoreAndFtp(turn: PlanTurn): Reply {
@@ -140,10 +190,11 @@ export const explainFitnessMetrics = routeByAspect<PlanTurn>(
     [['trend', 'fitnessLoss'], explainTrend],
     [['score'], explainScore],
     [['chart'], (turn) => defineMetrics({ ...turn, concepts: new Set(['ctl', 'atl', 'tsb']) })],
+    [(turn) => hasConcept(turn, 'ctl') && hasConcept(turn, 'appraisal'), appraiseFitness],
     [['ctl', 'tss'], defineMetrics],
     [
-      ({ previous }) => previous.concepts?.includes('tsb') ?? false,
-      (turn) => ({ text: describeForm(turn) }),
+      ({ previous }) => previous.concepts?.some((concept) => concept in METRIC_NOTES) ?? false,
+      elaborateMetric,
     ],
   ],
   explainScore,

@@ -42,6 +42,9 @@ async function adviseTesting(turn: Turn): Promise<Reply> {
     !(hasConcept(turn, 'rampTest', 'pacing', 'prepare') || turn.words.includes('which'));
   return {
     text: joinSentences(
+      hasConcept(turn, 'rampTest') &&
+        hasConcept(turn, 'choice', 'comparison') &&
+        'Take the ramp test unless you pace 20 minutes well, and keep to one test so that results compare.',
       isAboutTiming
         ? 'Retest every four to eight weeks, after a break, or when threshold work turns easy.'
         : `The ramp test needs no pacing: the target rises each minute until you can’t hold it, and your FTP is ${describeRatio(FTP_FRACTION_OF_BEST_MINUTE)} of your best minute, give or take a few percent. Stay seated and use a fan.`,
@@ -109,6 +112,13 @@ export const adviseFtp = routeByAspect<Turn>(
     [['score'], providePlan(explainScoreAndFtp)],
     [['aboveThreshold', 'intensityFactor'], explainHighIntensity],
     [(turn) => findTestResult(turn) !== undefined, calculateFromResult],
+    [
+      ['untested'],
+      ({ rider }) => ({
+        text: `Take the ramp test: it needs no pacing and works out your FTP. Until then your workouts use ${rider.ftpW} W; lower that in Settings if zone 2 doesn’t let you talk in full sentences.`,
+        links: linkScreen('ramp_test'),
+      }),
+    ],
     [['wattsPerKg'], describeWattsPerKg],
     [['test', 'rampTest'], adviseTesting],
     [

@@ -76,10 +76,14 @@ function selectAdvice(turn: PlanTurn, demand: RideDemand): string {
   if (hasConcept(turn, 'daily', 'restDay')) {
     return `Eat ${describeAmount(turn, 'lightDay')} of carbohydrate on easy days and days off, and ${describeAmount(turn, 'heavyDay')} on long or hard days.`;
   }
-  if (hasConcept(turn, 'after', 'protein') && !hasConcept(turn, 'bonk')) {
+  if (
+    hasConcept(turn, 'after', 'protein') &&
+    !hasConcept(turn, 'bonk') &&
+    !turn.text.includes('before or after')
+  ) {
     return `After a hard or long ride, eat ${describeAmount(turn, 'recovery')} of carbohydrate and ${describeAmount(turn, 'recoveryProtein')} of protein within an hour or so. ${describeBasis(turn, 'recovery')} After a short, easy one, your next normal meal is enough.`;
   }
-  if (hasConcept(turn, 'gel') && (hasConcept(turn, 'comparison') || turn.words.includes('or')))
+  if (hasConcept(turn, 'gel') && hasConcept(turn, 'comparison', 'choice'))
     return CARBOHYDRATE_SOURCE_NOTE;
   return joinSentences(
     demand.restNote,

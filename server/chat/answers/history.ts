@@ -1,6 +1,6 @@
 import type { Concept } from '../language/lexicon';
 import { findPeriods } from '../language/periods';
-import { findDurationSec, findQuantity } from '../language/quantities';
+import { findBareNumber, findDurationSec, findQuantity } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, routeByAspect, type Turn } from '../turn';
@@ -68,15 +68,24 @@ function inheritConcepts(turn: Turn): Turn {
   return isContinuation ? { ...turn, concepts: new Set([...turn.concepts, ...inherited]) } : turn;
 }
 
+/** Adds the period that "more than last year" and "this month than last" leave out. */
+function completeComparison(text: string): string {
+  return text.includes('this ')
+    ? text.replace(/this (\w+) (.*\blast)$/, 'this $1 $2 $1')
+    : text.replace(/than last (\w+)/, 'this $1 than last $1');
+}
+
+function findEffortSec({ text, previous }: Turn): number | undefined {
+  const bareMinutes = previous.effortSec && findBareNumber(text);
+  if (bareMinutes) return bareMinutes * 60;
+  return findDurationSec(text) ?? findQuantity(text, 'second|s') ?? previous.effortSec;
+}
+
 export async function queryRideHistory(question: Turn): Promise<Reply> {
   const turn = inheritConcepts(question);
   const { text, previous, rider } = turn;
-  // "More than last year" compares with this year.
-  const [period = previous.period, otherPeriod] = findPeriods(
-    text.includes('this ') ? text : text.replace(/than last (\w+)/, 'this $1 than last $1'),
-    turn.today,
-  );
-  const durationSec = findDurationSec(text) ?? findQuantity(text, 'second|s') ?? previous.effortSec;
+  const [period = previous.period, otherPeriod] = findPeriods(completeComparison(text), turn.today);
+  const durationSec = findEffortSec(turn);
   const hasMinimum =
     /\b(over|more than|longer than|at least|above) \d/.test(text) ||
     hasConcept(turn, 'when', 'lastTime');

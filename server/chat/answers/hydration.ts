@@ -1,5 +1,4 @@
 import { joinSentences } from '@/domain/analysis/wording';
-import { POUNDS_PER_KILOGRAM } from '@/domain/units';
 import { findRideDemand } from '../data/rideDemand';
 import {
   BOTTLE_LITRES,
@@ -8,7 +7,7 @@ import {
   REHYDRATION_LITRES_PER_KG,
   scaleRange,
 } from '../knowledge/nutrition';
-import { findQuantity } from '../language/quantities';
+import { findMassKg } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
@@ -19,8 +18,7 @@ const SWEAT_TEST =
   'To find your sweat rate, weigh yourself before and after an hour’s ride: each kilogram lost is a litre, plus whatever you drank.';
 
 function findSweatLossKg({ text }: PlanTurn): number | undefined {
-  const lossKg =
-    findQuantity(text, 'kg|kilo') ?? (findQuantity(text, 'lb|pound') ?? 0) / POUNDS_PER_KILOGRAM;
+  const lossKg = findMassKg(text);
   return lossKg > 0 && lossKg <= MAX_SWEAT_LOSS_KG ? lossKg : undefined;
 }
 
@@ -62,7 +60,9 @@ async function adviseFluid(turn: PlanTurn): Promise<Reply> {
     text: joinSentences(
       restNote,
       `Drink ${FLUID_LITRES_PER_HOUR.join('–')} L an hour. For ${description} that is ${scaleRange(FLUID_LITRES_PER_HOUR, hours, 0.1)} L, or about ${bottleCount} ${bottleCount === '1' ? 'bottle' : 'bottles'} of ${BOTTLE_LITRES * 1000} ml.`,
-      'Go to the top of the range in heat, indoors or if you sweat heavily, but don’t drink more than you lose.',
+      hasConcept(turn, 'heat')
+        ? `In heat, aim for the full ${FLUID_LITRES_PER_HOUR[1]} L an hour, cold and with electrolytes, and use a strong fan indoors.`
+        : 'Go to the top of the range in heat, indoors or if you sweat heavily, but don’t drink more than you lose.',
       hasConcept(turn, 'sweat', 'dehydration') && SWEAT_TEST,
     ),
     topic,
@@ -71,6 +71,12 @@ async function adviseFluid(turn: PlanTurn): Promise<Reply> {
 
 export const adviseHydration = routeByAspect<PlanTurn>(
   [
+    [
+      (turn) => turn.text.includes('too much') && !hasConcept(turn, 'electrolyte', 'sweat'),
+      () => ({
+        text: `Drinking more than you sweat dilutes your blood sodium, which is dangerous, so never finish heavier than you started. ${FLUID_LITRES_PER_HOUR.join('–')} L an hour suits most riders. ${SWEAT_TEST}`,
+      }),
+    ],
     [['electrolyte'], adviseElectrolytes],
     [(turn) => findSweatLossKg(turn) !== undefined, adviseRehydration],
     [['sweat', 'dehydration'], adviseFluid],

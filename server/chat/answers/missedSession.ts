@@ -25,7 +25,8 @@ async function adviseAfterBreak(turn: PlanTurn): Promise<Reply> {
   const workout = chooseWorkout(turn, 'z2', RETURN_RIDE_SEC);
   return {
     text: joinSentences(
-      `Your fitness is ${Math.round(load.current.ctl)}, against ${Math.round(before.ctl)} ${describeOnDay(before.date, today)}, and it comes back faster than it was built.`,
+      lastRide &&
+        `Your fitness is ${Math.round(load.current.ctl)}, against ${Math.round(before.ctl)} ${describeOnDay(before.date, today)}${before.ctl > load.current.ctl ? ', and it comes back faster than it was built' : ''}.`,
       dayCount > MIN_BREAK_DAYS
         ? `Ride only easy for the first week, however fresh your form looks, starting with ${describeSession(workout)}. Then take the ramp test, since ${rider.ftpW} W may be too high for now.`
         : `Don’t make up the lost rides: start with ${describeSession(workout)}, then pick up the plan.`,
@@ -70,7 +71,7 @@ async function adviseAfterMiss(turn: PlanTurn): Promise<Reply> {
   return {
     text: joinSentences(
       isRepeated
-        ? 'Yes, dropping one session is fine.'
+        ? 'Dropping one session is fine: the week still does its job.'
         : 'Let it go, and don’t double up: stacking sessions costs more than missing one.',
       missedItem &&
         `Missing ${missedItem.name} ${describeOnDay(missedItem.date, today)} costs about ${(missedItem.targetTss / FITNESS_TIME_CONSTANT_DAYS).toFixed(1)} of your ${Math.round(turn.load.current.ctl)} fitness points.`,

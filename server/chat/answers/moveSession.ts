@@ -116,7 +116,7 @@ async function offerMoveWithExtraTime(
     date,
     override,
   });
-  const effect = `That sets aside ${describeDuration(item.durationSec)} ${describeOnDay(date, turn.today)}, this week only.`;
+  const effect = `Your availability doesn’t allow for it ${describeOnDay(date, turn.today)}, so this also opens that day for ${describeDuration(item.durationSec)}, this week only.`;
   return refusal ?? offerMove(turn, item, date, effect, override);
 }
 

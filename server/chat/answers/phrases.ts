@@ -18,6 +18,7 @@ export function interpretForm(form: number): string {
 }
 
 export function describeForm({ load: { current } }: PlanTurn): string {
+  if (current.ctl === 0) return 'I have no rides from you yet to judge your form by.';
   return `Your form is ${formatSignedInteger(current.tsb)}: ${interpretForm(current.tsb)}.`;
 }
 

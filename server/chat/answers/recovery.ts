@@ -41,16 +41,16 @@ async function predictReadiness(turn: PlanTurn): Promise<Reply> {
   ) {
     day = advanceLoadDay(day, day.ctl * EASY_DAY_FRACTION);
   }
+  const feelsTired = hasConcept(turn, 'tired') || turn.previous.concepts?.includes('tired');
   const readyDate = shiftDate(day.date, 1);
   const hardItem = await findNextItem(turn, ({ isHard }) => isHard);
   const isTooSoon = hardItem?.canEdit && hardItem.date < readyDate;
   return {
     text: joinSentences(
-      hasConcept(turn, 'event') &&
-        'After a race, take one or two easy days; after an all-day event, up to a week.',
+      hasConcept(turn, 'event') && 'An all-day event can take up to a week to clear.',
       isUnrecorded && `I can’t see that ride yet, so I have counted ${reportedTss} TSS for today.`,
       readyDate === today
-        ? `By your recorded rides, you can go hard today if your legs agree. ${describeForm(turn)}`
+        ? `${feelsTired ? 'Take one or two easy days, and go hard again once a warm-up feels normal.' : 'A big effort usually needs one or two easy days. By your recorded rides, you can go hard today if your legs agree.'} ${describeForm(turn)}`
         : `Rest or ride easy first, and go hard again ${describeOnDay(readyDate, today)}, when your form should be about ${formatSignedInteger(day.tsb)}.`,
       hardItem &&
         `Your next hard session is ${describeSession(hardItem)} ${describeOnDay(hardItem.date, today)}${isTooSoon ? '; move it if your legs are still heavy' : ''}.`,
@@ -73,7 +73,7 @@ function adviseTiredRider(turn: PlanTurn): Reply {
   const workout = chooseWorkout(turn, 'recovery', 0);
   const needsRest =
     !hasConcept(turn, 'recover') ||
-    hasConcept(turn, 'tired', 'sleep') ||
+    hasConcept(turn, 'tired', 'sleep', 'ache') ||
     turn.load.current.tsb < FORM_LIMITS.veryTired;
   return {
     text: joinSentences(
@@ -109,7 +109,7 @@ export const adviseRecovery = routeByAspect<PlanTurn>(
     [
       (turn) =>
         hasConcept(turn, 'recoveryCategory', 'easy') &&
-        turn.words.includes('or') &&
+        hasConcept(turn, 'choice', 'technique') &&
         !hasConcept(turn, 'tired'),
       compareRestAndSpin,
     ],

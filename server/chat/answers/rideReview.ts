@@ -92,11 +92,23 @@ function describePower({ ride, intervals, hasPower, signals: { halfPowersW } }: 
   );
 }
 
+function describeFade(facts: RideFacts): string {
+  const lastOutcome = facts.intervals.at(-1)?.outcome;
+  const isFinished =
+    facts.unriddenIntervalCount === 0 && (lastOutcome === 'on_target' || lastOutcome === 'over');
+  return joinSentences(
+    lastOutcome &&
+      (isFinished ? 'You held the power to the last effort.' : 'You fell short at the end.'),
+    describePower(facts),
+  );
+}
+
 const DETAILS: [Concept[], (facts: RideFacts) => string][] = [
   [['efficiency'], describeEfficiency],
   [['heartRate'], describeHeartRate],
   [['cadence'], describeCadence],
   [['zone', 'hours'], describeZones],
+  [['fade'], describeFade],
   [['pacing', 'target', 'power', 'np'], describePower],
 ];
 
@@ -123,7 +135,7 @@ async function describeFindings(turn: Turn, row: AnalysedRide): Promise<string> 
       }),
     );
   const { wentWell, toFix, nextStep } = await composeAnalysis(context, rider, row);
-  return joinSentences(wentWell, toFix, nextStep);
+  return joinSentences(!hasConcept(turn, 'fault') && wentWell, toFix, nextStep);
 }
 
 export async function reviewRide(turn: Turn): Promise<Reply> {

@@ -19,6 +19,7 @@ import { findCategories, routeByAspect, type PlanTurn } from '../turn';
 import { offerAvailableTime } from './moveSession';
 import { describeForm, describeSession, FORM_LIMITS, linkWorkout } from './phrases';
 import { explainPlanDay } from './weeklyPlan';
+import { explainWorkout } from './workoutGuide';
 
 export const BIG_DAY_TSS = 150;
 const MAX_MINUTES = { recovery: 45, intense: 90 };
@@ -81,7 +82,12 @@ function listRequestedCategories(turn: PlanTurn): WorkoutCategory[] {
   return isEasy ? ['z2'] : [turn.trainNow.form > FORM_LIMITS.fresh ? 'vo2max' : 'threshold'];
 }
 
-async function recommendToOrder(turn: PlanTurn): Promise<Reply> {
+/** "Long or short?" asks for a choice, and sets no limit. */
+function isShortOfTime(turn: PlanTurn): boolean {
+  return hasConcept(turn, 'quick') && !turn.words.includes('long');
+}
+
+async function recommendForRequest(turn: PlanTurn): Promise<Reply> {
   const { plannedItem, workout: defaultWorkout } = turn.trainNow;
   const requested = listRequestedCategories(turn);
   const limit = await findIntensityLimit(turn);
@@ -98,7 +104,7 @@ async function recommendToOrder(turn: PlanTurn): Promise<Reply> {
   const availableSec =
     findDurationSec(turn.text) ??
     turn.previous.durationSec ??
-    (hasConcept(turn, 'quick') ? MIN_DAY_MINUTES * 60 : undefined);
+    (isShortOfTime(turn) ? MIN_DAY_MINUTES * 60 : undefined);
   const isPlanned =
     plannedItem?.category === category && plannedItem.durationSec <= (availableSec ?? Infinity);
   const workout = isPlanned ? plannedItem : chooseWorkout(turn, category, availableSec ?? 3600);
@@ -169,6 +175,7 @@ function adviseLaterDay(turn: PlanTurn): Reply | Promise<Reply> {
 
 export const recommendSession = routeByAspect<PlanTurn>(
   [
+    [['cadence', 'definition'], explainWorkout],
     [
       (turn) => (findDates(turn.text, turn.today, 'future').sort()[0] ?? '') > turn.today,
       adviseLaterDay,
@@ -184,9 +191,9 @@ export const recommendSession = routeByAspect<PlanTurn>(
     [
       (turn) =>
         listRequestedCategories(turn).length > 0 ||
-        hasConcept(turn, 'quick') ||
+        isShortOfTime(turn) ||
         findDurationSec(turn.text) !== undefined,
-      recommendToOrder,
+      recommendForRequest,
     ],
   ],
   recommendDefault,

@@ -11,6 +11,7 @@ import { sumBy } from '@/domain/plan/aggregation';
 import type { PlanItem } from '@/domain/plan/planItem';
 import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
 import { createItemMatcher, findPlanDay, findPlanWeek } from '../data/planLookup';
+import { CATEGORY_GUIDES } from '../knowledge/workouts';
 import { findDates } from '../language/dates';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -93,6 +94,7 @@ export async function explainPlanDay(turn: PlanTurn): Promise<Reply> {
       second?.text,
       isWhy &&
         !item?.isHard &&
+        (hasConcept(turn, 'easy') || turn.words.includes('recovery')) &&
         'Hard days are never back to back, and the day after a race is always recovery or off.',
       nextItem && describeNextItem(nextItem, turn.today),
     ),
@@ -176,9 +178,16 @@ export const explainWeeklyPlan = routeByAspect<PlanTurn>(
         text: 'An optional ride is extra zone 2 outside your weekly target. Ride it when you feel fresh and fitness builds faster; skip it and it never counts as missed.',
       }),
     ],
+    [(turn) => turn.words.includes('left'), listWeek],
     [['weekday', 'today', 'tomorrow'], explainPlanDay],
     [['target', 'tss'], explainTarget],
     [['total'], listWeek],
+    [
+      (turn) => hasConcept(turn, 'why') && hasConcept(turn, 'z2Category'),
+      () => ({
+        text: `Most of your week is zone 2 on purpose. ${CATEGORY_GUIDES.z2.purpose} ${SPACING_RULE}`,
+      }),
+    ],
     [(turn) => createItemMatcher(turn) !== undefined, locateSession],
     [['restDay'], locateRestDay],
     [['planChange'], explainChanges],

@@ -3,13 +3,15 @@ import type { PlanItem } from '@/domain/plan/planItem';
 import { findBundledWorkout } from '@/domain/workout/library';
 import { formatRange, summarizeMainSet } from '@/domain/workout/segmentSummary';
 import { calculateTargetPower } from '@/domain/workout/targetPower';
-import type { WorkoutCategory } from '@/domain/workout/workout';
+import type { BundledWorkout, WorkoutCategory } from '@/domain/workout/workout';
 import { ZONE_MAX_PCTS, ZONE_NAMES } from '@/domain/workout/zones';
+import { listWeekItems } from '../../analysis/nextPlanItem';
 import { findReferencedSession } from '../data/planLookup';
 import { listNotes } from '../knowledge/notes';
 import { CATEGORY_GUIDES, TECHNIQUE_NOTES } from '../knowledge/workouts';
 import { findDates } from '../language/dates';
 import { hasConcept } from '../language/utterance';
+import { findNamedWorkouts } from '../language/workoutNames';
 import type { Reply } from '../reply';
 import { findCategories, type PlanTurn } from '../turn';
 import { describePowerRange, describeSession, linkWorkout } from './phrases';
@@ -54,24 +56,52 @@ function explainCategory(turn: PlanTurn, category: WorkoutCategory): string {
   );
 }
 
-function explainItem(turn: PlanTurn, item: PlanItem): string {
+function describeItem(turn: PlanTurn, item: PlanItem): string {
   const day = describeOnDay(item.date, turn.today);
   const workout = findBundledWorkout(item.workoutId ?? '');
   if (!workout) {
     return `${describeSession(item)} ${day} has no targets. Expect ${item.isHard ? 'surges of 8–9 out of 10 with easier riding between' : '3–4 out of 10'}, and about ${Math.round(item.targetTss)} TSS. ${item.reason}`;
   }
+  return describeWorkout(turn, workout, `${describeSession(item)} ${day}`);
+}
+
+function describeWorkout(turn: PlanTurn, workout: BundledWorkout, subject: string): string {
   const work = workout.segments.filter(({ role }) => role === 'work');
   const powerRange = describePowerRange(
     turn.rider.ftpW,
     work.flatMap(({ startPct, endPct }) => [startPct, endPct]),
   );
   return (
-    describeExecution(turn, workout.category, `${item.name} ${day}`, work[0]?.cadenceTarget) ??
-    `${describeSession(item)} ${day} is ${summarizeMainSet(workout.segments)} of FTP, which is ${powerRange} for you. ${CATEGORY_GUIDES[workout.category].purpose}`
+    describeExecution(turn, workout.category, subject, work[0]?.cadenceTarget) ??
+    `${subject} is ${summarizeMainSet(workout.segments)} of FTP, which is ${powerRange} for you. ${workout.description}`
   );
 }
 
+/** Of a family, the workout in this week's plan is the one that the rider means. */
+function explainNamedWorkout(turn: PlanTurn, workouts: BundledWorkout[]): Reply {
+  const item = listWeekItems(turn.week).find(({ workoutId }) =>
+    workouts.some(({ id }) => id === workoutId),
+  );
+  if (item) return explainItem(turn, item);
+  const workout = workouts[0]!;
+  return {
+    text: describeWorkout(turn, workout, describeSession(workout)),
+    topic: { category: workout.category, durationSec: workout.durationSec },
+  };
+}
+
+function explainItem(turn: PlanTurn, item: PlanItem): Reply {
+  return {
+    text: describeItem(turn, item),
+    links: linkWorkout(item),
+    topic: { itemId: item.id, date: item.date },
+  };
+}
+
 export async function explainWorkout(turn: PlanTurn): Promise<Reply> {
+  const namedWorkouts = findNamedWorkouts(turn.text);
+  if (namedWorkouts.length > 0) return explainNamedWorkout(turn, namedWorkouts);
+
   const categories = findCategories(turn);
   const [note] = listNotes(TECHNIQUE_NOTES, turn);
   if (note && !(categories[0] && hasConcept(turn, 'cadence', 'feel')))
@@ -88,11 +118,6 @@ export async function explainWorkout(turn: PlanTurn): Promise<Reply> {
       topic: { category: subjects[0] },
     };
   }
-  const { item, date } = await findReferencedSession(turn);
-  if (!item) return explainPlanDay(turn);
-  return {
-    text: explainItem(turn, item),
-    links: linkWorkout(item),
-    topic: { itemId: item.id, date },
-  };
+  const { item } = await findReferencedSession(turn);
+  return item ? explainItem(turn, item) : explainPlanDay(turn);
 }

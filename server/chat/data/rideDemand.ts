@@ -1,10 +1,10 @@
 import { describeDay, describeDuration, describeOnDay } from '@/domain/analysis/wording';
 import { isEasyCategory } from '@/domain/plan/catalog';
-import { findDurationSec } from '../language/quantities';
+import { findNextItem } from '../../analysis/nextPlanItem';
+import { findBareNumber, findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Topic } from '../reply';
 import { findCategories, type PlanTurn } from '../turn';
-import { findNextItem } from '../../analysis/nextPlanItem';
 import { createItemMatcher, findReferencedSession } from './planLookup';
 
 const ASSUMED_DURATION_SEC = {
@@ -38,11 +38,25 @@ function describeUnplannedRide(turn: PlanTurn, durationSec: number): RideDemand 
   };
 }
 
+/** In "porridge 30 minutes before", the duration is a lead time and not the ride's. */
+const LEAD_TIME_PATTERN = /[\d.]+ (minutes?|hours?) (before|after|ahead|beforehand)\b/g;
+/** A larger number without a unit is minutes. */
+const MAX_BARE_HOURS = 12;
+
+function findStatedDurationSec({ text, previous }: PlanTurn): number | undefined {
+  const number = previous.durationSec && findBareNumber(text);
+  return findDurationSec(
+    number
+      ? `${number} ${number <= MAX_BARE_HOURS ? 'hours' : 'minutes'}`
+      : text.replace(LEAD_TIME_PATTERN, ''),
+  );
+}
+
 export async function findRideDemand(turn: PlanTurn): Promise<RideDemand> {
   const namesKind = createItemMatcher(turn) !== undefined;
   const namesSession = namesKind || hasConcept(turn, 'today', 'tomorrow', 'weekday');
   const statedSec =
-    findDurationSec(turn.text) ?? (namesSession ? undefined : turn.previous.durationSec);
+    findStatedDurationSec(turn) ?? (namesSession ? undefined : turn.previous.durationSec);
   if (statedSec) return describeUnplannedRide(turn, statedSec);
 
   const reference = hasConcept(turn, 'longEvent') ? {} : await findReferencedSession(turn);

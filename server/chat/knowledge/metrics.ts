@@ -17,6 +17,11 @@ export const METRIC_NOTES: Notes = {
   tsb: 'Form (TSB) is fitness minus fatigue: negative while you build, positive when you are fresh.',
 };
 
+export const METRIC_FORMULAS: Notes = {
+  tss: 'TSS is hours × intensity factor² × 100, so 90 minutes at 70 % of FTP is 74 TSS.',
+  np: 'NP takes a 30-second rolling average of your power, averages its fourth power over the ride, and takes the fourth root.',
+};
+
 export const SCORE_NOTE =
   'The score measures training load, not race ability: it is your average daily TSS as a percentage of a professional’s 150.';
 

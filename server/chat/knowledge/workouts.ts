@@ -51,7 +51,7 @@ export const CATEGORY_GUIDES: Record<WorkoutCategory, CategoryGuide> = {
     name: 'short-interval',
     ftpPctRange: [120, 200],
     cadenceRange: '95–110',
-    purpose: 'They train you to surge, recover and surge again, as races and group rides demand.',
+    purpose: 'It trains you to surge, recover and surge again, as races and group rides demand.',
     feel: '9–10 out of 10 by the end of a set, though the first few efforts seem easy',
   },
 };
@@ -60,8 +60,14 @@ export const TECHNIQUE_NOTES: Notes = {
   overUnder:
     'Over-unders alternate just above and just below your FTP. Each over builds up lactate, and each under teaches you to recover while still riding near threshold, as you must after a surge on a climb.',
   erg: 'In ERG mode the trainer sets the resistance to hold the target power, so there is no need to shift. Choose a middle gear, keep your cadence steady, and spin up just before a hard effort: the trainer takes a few seconds to respond and gets heavier if you slow down. Switch ERG off for all-out sprints.',
+  lowCadence:
+    'Riding at 55–70 rpm needs more force in each pedal stroke for the same power, which prepares you for steep climbs. Stay seated with a still upper body, and go back to your usual cadence if your knees object.',
+  restInterval:
+    'Short recoveries keep your oxygen uptake high from one effort to the next, so a set works like one long effort at more power than you could hold without a break. Long recoveries are for efforts that must each be at full quality.',
+  tempo:
+    'Tempo is zone 3, 76–90 % of FTP: firmer than endurance, but you can hold it for hours. Sweet spot, 88–94 %, starts at its top end and gives more benefit for the time, so your plan uses that.',
   standing:
-    'Stay seated for most of each effort, because that is the strength you use on the road. Standing for 10–20 seconds every few minutes is fine and relieves the saddle.',
+    'Stand for an all-out sprint if your bike is stable. Otherwise stay seated for most of each effort, because that is the strength you use on the road. Standing for 10–20 seconds every few minutes is fine and relieves the saddle.',
   climbing:
     'Climbing speed is sustained power for your weight, so sweet spot and threshold intervals help most, lengthened until they match your climbs. Ride some at 65–75 rpm, and add VO2max for short, steep hills.',
   strength:

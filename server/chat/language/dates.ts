@@ -7,6 +7,9 @@ type Tense = 'future' | 'past';
 const NON_DATE_PATTERN =
   /^(for|within) |second|minute|hour|^(this|last|past|next) (\w+ )?(days|weeks?|months?|years?)$|^[\d\s./-]{1,7}$/;
 
+const MONTH_THEN_DAY_PATTERN =
+  /\b(january|february|march|april|may|june|july|august|september|october|november|december) ([12]\d|3[01])(?= |$)(?! (?:minute|second|hour))/g;
+
 export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[] {
   // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
   const separatedText = text
@@ -14,6 +17,9 @@ export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[]
     .replace(/ (to|until|till|through) /g, ' ; ')
     // It would also read "friday now" as today.
     .replace(/(?<!from) now\b/g, ' ;')
+    // It drops the weekday of "morning on friday", and reads "june 14" as June 2014.
+    .replace(/(morning|afternoon|evening|night) on /g, '$1 ; on ')
+    .replace(MONTH_THEN_DAY_PATTERN, '$2 $1')
     .replace('day after tomorrow', 'in 2 days')
     .replace('day before yesterday', '2 days ago');
   return dateParser

@@ -1,6 +1,6 @@
 import type { KnownIntent } from './intentModel';
 import type { Concept } from './lexicon';
-import { hasConcept, type Utterance } from './utterance';
+import { hasConceptCombination, type Utterance } from './utterance';
 
 /** `weight` applies when the message has a concept from each group. */
 type Evidence = [weight: number, ...conceptGroups: Concept[][]];
@@ -38,19 +38,22 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   explain_workout: [
     [0.4, ['why', 'definition', 'technique'], SESSION],
-    [0.4, ['cadence', 'erg', 'standing', 'coolDown']],
+    [0.4, ['cadence', 'erg', 'standing', 'coolDown', 'workoutName']],
+    [1.2, ['workoutName'], ['timeTrial']],
     [0.7, ['climbing', 'strength'], ['improve']],
     [0.7, ['technique'], ['feel']],
   ],
   adjust_workout_difficulty: [
-    [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty']],
+    [0.7, ['easier', 'harder', 'shorter', 'longer', 'difficulty', 'extraInterval']],
     [0.5, ['midRide', 'progression'], SESSION],
+    [1.2, ['easier', 'harder'], ['sweat']],
     [0.6, ['percent'], ['easy', 'hard']],
     [0.3, ['percent']],
   ],
   reschedule_session: [
     [0.9, ['move', 'unavailable'], [...DAY, 'week']],
     [0.5, ['move', 'unavailable']],
+    [0.9, ['permanent'], ['weekday']],
     [0.4, ['instead', 'permanent', 'backToBack', 'travel'], DAY],
   ],
   handle_missed_session: [
@@ -64,6 +67,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.35, ['why'], ['week', 'restDay']],
     [0.15, ['week']],
     [0.8, ['tss'], ['target', 'plan']],
+    [0.6, ['hardDay'], ['week']],
   ],
   prepare_for_event: [
     [0.9, ['event', 'groupRide'], ['prepare', 'taper', 'warmUp', 'dayBefore']],
@@ -83,6 +87,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   advise_recovery: [
     [0.7, ['tired', 'recoveryAid', 'overtraining']],
+    [1, ['muscle'], ['complaint', 'tired']],
+    [0.4, ['ache']],
     [1.3, ['nextHardDay'], ['pastTense']],
     [0.9, ['nextHardDay']],
     [0.5, ['sleep']],
@@ -114,7 +120,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
 
 export function weighEvidence(utterance: Utterance, intent: KnownIntent): number {
   const weights = EVIDENCE_BY_INTENT[intent].map(([weight, ...conceptGroups]) =>
-    conceptGroups.every((concepts) => hasConcept(utterance, ...concepts)) ? weight : 0,
+    hasConceptCombination(utterance, conceptGroups) ? weight : 0,
   );
   return Math.max(0, ...weights);
 }

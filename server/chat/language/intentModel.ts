@@ -1,22 +1,31 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { NeuralNetwork } from '@nlpjs/neural';
 import { isSubjectConcept, stemWord } from './lexicon';
+import { isFamiliarStem } from './spelling';
 import trainingPhrases from './trainingPhrases.json';
 import { parseUtterance, type Utterance } from './utterance';
 
 /** The phrases in trainingPhrases.json are model-written and model-labelled. */
 export type KnownIntent = keyof typeof trainingPhrases;
 
-const FEATURE_WEIGHTS = { stem: 0.7, bigram: 0.5, aspect: 0.7, subject: 1.2 };
-const TRAINING_EPOCH_COUNT = 12;
+const INTENTS = Object.keys(trainingPhrases) as KnownIntent[];
+const FEATURE_WEIGHTS = { stem: 0.7, bigram: 0.6, aspect: 0.7, subject: 1.2 };
+/** With the default `learningRate`, the last few examples dominate the weights. */
+const TRAINING_SETTINGS = { iterations: 12, learningRate: 0.15 };
+
+/** Unfamiliar words share one token, so that "my ? is ?" says something about unseen wording. */
+function convertToToken(word: string): string {
+  if (/^\d/.test(word)) return word.replace(/\d+/g, '0');
+  const stem = stemWord(word);
+  return isFamiliarStem(stem) ? stem : '?';
+}
 
 function extractFeatures({ words, concepts }: Utterance): Record<string, number> {
   const features: Record<string, number> = {};
-  const stems = words.map((word) =>
-    /^\d/.test(word) ? word.replace(/\d+/g, '0') : stemWord(word),
-  );
-  stems.forEach((stem, index) => {
-    features[`stem:${stem}`] = FEATURE_WEIGHTS.stem;
-    features[`bigram:${stems[index - 1] ?? '^'} ${stem}`] = FEATURE_WEIGHTS.bigram;
+  const tokens = words.map(convertToToken);
+  tokens.forEach((token, index) => {
+    features[`stem:${token}`] = FEATURE_WEIGHTS.stem;
+    features[`bigram:${tokens[index - 1] ?? '^'} ${token}`] = FEATURE_WEIGHTS.bigram;
   });
   for (const concept of concepts) {
     features[`concept:${concept}`] =
@@ -25,29 +34,44 @@ function extractFeatures({ words, concepts }: Utterance): Record<string, number>
   return features;
 }
 
-function trainNetwork(): NeuralNetwork {
-  // Gradient descent favours the examples it saw last, so the intents are interleaved.
-  const corpus = Object.entries(trainingPhrases)
-    .flatMap(([intent, phrases]) =>
-      phrases.map((phrase, index) => ({
-        input: extractFeatures(parseUtterance(phrase)),
-        output: { [intent]: 1 },
-        position: index / phrases.length,
-      })),
-    )
-    .sort((a, b) => a.position - b.position);
-  const trainedNetwork = new NeuralNetwork({ iterations: TRAINING_EPOCH_COUNT });
-  trainedNetwork.train(corpus);
-  return trainedNetwork;
+/** Lets the server answer other requests between one intent and the next. */
+async function mapIntents<T>(transform: (intent: KnownIntent) => T): Promise<T[]> {
+  const results: T[] = [];
+  for (const intent of INTENTS) {
+    await yieldToEventLoop();
+    results.push(transform(intent));
+  }
+  return results;
 }
 
-let network: NeuralNetwork | undefined;
+/** Trains one network for each intent, against all the others. */
+export async function trainNetworks() {
+  const examplesByIntent = await mapIntents((intent) =>
+    trainingPhrases[intent].map((phrase, index, phrases) => ({
+      label: intent,
+      input: extractFeatures(parseUtterance(phrase)),
+      position: index / phrases.length,
+    })),
+  );
+  // Gradient descent favours the examples it saw last, so the intents are interleaved.
+  const examples = examplesByIntent.flat().sort((a, b) => a.position - b.position);
+  return mapIntents((intent) => {
+    const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
+    network.train(
+      examples.map(({ input, label }) => ({ input, output: { score: Number(label === intent) } })),
+    );
+    return { intent, network };
+  });
+}
+
+let networks: ReturnType<typeof trainNetworks> | undefined;
 
 /** Returns a score from 0 to about 1 for each intent. The first call trains the model. */
-export function scoreIntents(utterance: Utterance): { intent: KnownIntent; score: number }[] {
-  network ??= trainNetwork();
-  return Object.entries(network.run(extractFeatures(utterance))).map(([intent, score]) => ({
-    intent: intent as KnownIntent,
-    score,
+export async function scoreIntents(utterance: Utterance) {
+  networks ??= trainNetworks();
+  const features = extractFeatures(utterance);
+  return (await networks).map(({ intent, network }) => ({
+    intent,
+    score: network.run(features).score!,
   }));
 }

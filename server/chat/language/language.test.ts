@@ -21,6 +21,8 @@ describe('findDates', () => {
     ['tonight or the weekend', 'future', [TODAY, '2027-01-09', '2027-01-10']],
     ['the day after tomorrow', 'future', ['2027-01-08']],
     ['race on 3rd October', 'future', ['2027-10-03']],
+    ['peak for June 14', 'future', ['2027-06-14']],
+    ['no time in the morning on friday', 'future', ['2027-01-08']],
     ['30/30s for 4 hours', 'future', []],
     ['sundays ride', 'past', ['2027-01-03']],
     ['last night', 'past', ['2027-01-05']],

@@ -1,45 +1,75 @@
 import { stemmer } from 'stemmer';
 import { ASPECT_TERMS, SUBJECT_TERMS } from './concepts';
-import { MEDICAL_TERMS } from './medicalTerms';
+import { HARMLESS_PHRASES, MEDICAL_TERMS } from './medicalTerms';
+import healthWords from './wordnet/healthWords.json';
 import { splitWords } from './words';
 
 const TERMS_BY_CONCEPT = { ...SUBJECT_TERMS, ...ASPECT_TERMS, ...MEDICAL_TERMS };
-export type Concept = keyof typeof TERMS_BY_CONCEPT;
+export type Concept = keyof typeof TERMS_BY_CONCEPT | 'workoutName';
 
 const MAX_TERM_WORD_COUNT = 4;
 
 /** Words whose stem is another word with another meaning, as "fasted" and "fast". */
 const UNSTEMMED_WORDS = new Set(
-  splitWords(`squeezing shaking expecting crashed ringing collapsed
-    ate stands stretching bailed fitness freshness normalized literally cooked fried smoked billing politics ironic
-    fasted fasting tired skipped fatigued opener openers sweets chills poorly standing
-    racing races operation logged busy sitting`),
+  splitWords(`squeezing shaking expecting crashed ringing collapsed ate stands stretching bailed
+    fitness freshness normalized literally cooked fried smoked billing politics ironic fasted fasting
+    tired skipped fatigued opener openers sweets chills poorly standing racing races operation logged
+    busy sitting heading heads legs quads thighs hamstrings doored visiting`),
 );
 
 export function stemWord(word: string): string {
   return UNSTEMMED_WORDS.has(word) ? word : stemmer(word);
 }
 
+function stemTerms(terms: string): string[] {
+  return terms.split(',').map((term) => splitWords(term).map(stemWord).join(' '));
+}
+
+const harmlessTerms = new Set(stemTerms(HARMLESS_PHRASES));
+
 const conceptsByTerm = new Map<string, Concept[]>();
 for (const [concept, terms] of Object.entries(TERMS_BY_CONCEPT)) {
-  for (const term of terms.split(',')) {
-    const key = splitWords(term).map(stemWord).join(' ');
-    conceptsByTerm.set(key, [...(conceptsByTerm.get(key) ?? []), concept as Concept]);
-  }
+  for (const term of stemTerms(terms))
+    conceptsByTerm.set(term, [...(conceptsByTerm.get(term) ?? []), concept as Concept]);
 }
+
+/** Matched whole, because the stems of so many words collide with everyday ones. */
+export const CONCEPTS_BY_DICTIONARY_WORD = new Map(
+  Object.entries(healthWords).flatMap(([concept, words]) =>
+    words
+      .split(' ')
+      .flatMap((word) => [word, `${word}s`])
+      .filter((word) => !conceptsByTerm.has(stemWord(word)))
+      .map((word) => [word, concept as Concept] as const),
+  ),
+);
 
 export const LEXICON_WORDS = Object.values(TERMS_BY_CONCEPT).flatMap(splitWords);
 
-export function findConcepts(words: readonly string[]): Set<Concept> {
+/** Returns every run of up to `MAX_TERM_WORD_COUNT` words, with the concepts that it names. */
+function listSpans(words: readonly string[]) {
   const stems = words.map(stemWord);
-  const concepts = new Set<Concept>();
-  for (let startIndex = 0; startIndex < stems.length; startIndex++) {
-    for (let wordCount = 1; wordCount <= MAX_TERM_WORD_COUNT; wordCount++) {
-      const term = stems.slice(startIndex, startIndex + wordCount).join(' ');
-      conceptsByTerm.get(term)?.forEach((concept) => concepts.add(concept));
-    }
-  }
-  return concepts;
+  return words.flatMap((word, startIndex) =>
+    stems.slice(startIndex, startIndex + MAX_TERM_WORD_COUNT).map((_stem, offset) => {
+      const endIndex = startIndex + offset + 1;
+      const term = stems.slice(startIndex, endIndex).join(' ');
+      const dictionaryConcept = offset === 0 && CONCEPTS_BY_DICTIONARY_WORD.get(word);
+      const concepts = dictionaryConcept ? [dictionaryConcept] : (conceptsByTerm.get(term) ?? []);
+      return { startIndex, endIndex, term, concepts };
+    }),
+  );
+}
+
+export function findConcepts(words: readonly string[]): Set<Concept> {
+  const spans = listSpans(words);
+  const harmlessSpans = spans.filter(({ term }) => harmlessTerms.has(term));
+  return new Set(
+    spans.flatMap(({ startIndex, endIndex, concepts }) =>
+      harmlessSpans.some((span) => span.startIndex < endIndex && startIndex < span.endIndex)
+        ? concepts.filter((concept) => !(concept in MEDICAL_TERMS))
+        : concepts,
+    ),
+  );
 }
 
 export function isSubjectConcept(concept: Concept): boolean {

@@ -58,16 +58,26 @@ export function findDurationSec(text: string): number | undefined {
   return durationSec > 0 && durationSec <= MAX_RIDE_DURATION_SEC ? durationSec : undefined;
 }
 
+/** Returns the number that ends a follow-up such as "what about 5?". */
+export function findBareNumber(text: string): number | undefined {
+  return Number(/\b(?:and|about|for) (\d{1,3}(?:\.\d)?)$/.exec(text)?.[1]) || undefined;
+}
+
 export function findDayCount(text: string): number | undefined {
   const match = /\b(\d{1,3}|a) (day|week|fortnight|month)/.exec(text);
   const daysPerUnit: Record<string, number> = { day: 1, week: 7, fortnight: 14, month: 30 };
   return match ? (Number(match[1]) || 1) * daysPerUnit[match[2]!]! : undefined;
 }
 
+/** Returns 0 if `text` has no mass. */
+export function findMassKg(text: string): number {
+  return (
+    findQuantity(text, 'kg|kilo') ?? (findQuantity(text, 'lb|pound') ?? 0) / POUNDS_PER_KILOGRAM
+  );
+}
+
 export function findWeightKg(text: string): number | undefined {
-  const weightKg =
-    findQuantity(text, 'kg|kilo') ?? (findQuantity(text, 'lb|pound') ?? 0) / POUNDS_PER_KILOGRAM;
-  return weightSchema.safeParse(weightKg).data;
+  return weightSchema.safeParse(findMassKg(text)).data;
 }
 
 /** Accepts a three-digit number without a unit, as in "I averaged 280". */

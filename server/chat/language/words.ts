@@ -9,6 +9,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/['’`]/g, '')
     .replaceAll('w/kg', ' wkg')
+    .replace(/(?<=^|[a-z] )[-−](?=\d)/g, 'minus ')
     // After a number, "hr" is hours and not heart rate.
     .replace(/(\d) ?hr\b/g, '$1 hours')
     .replace(/(\d)h(\d\d)m?\b/g, '$1 hours $2 minutes');
