@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import express, { Router } from 'express';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
+import { purchaseSourceSchema } from '@/domain/contract/entitlement';
 import type { PurchaseEvent } from '@server/entitlement/entitlements';
 import { validateInput } from '@server/http/validation';
 import { FAKE_OFFERS, storeOrderSchema, type StoreOrder } from '../server/devApi';
@@ -68,7 +69,8 @@ export function createFakeStore({ publicUrl, getEpochMs }: FakeEnvironment) {
     response.sendStatus(204);
   });
   routes.post('/lapses', async (request, response) => {
-    await endSubscription(validateInput(storeOrderSchema, request.body, 'body'));
+    const order = validateInput(storeOrderSchema, request.body, 'body');
+    for (const source of purchaseSourceSchema.options) await endSubscription({ ...order, source });
     response.sendStatus(204);
   });
   routes.all('/checkout', async (request, response) => {

@@ -20,7 +20,7 @@ export const FAKE_OFFERS: Offer[] = [
   { plan: 'yearly', price: 89.99, currency: 'USD' },
 ];
 
-/** `POST /dev/store/purchases` starts a subscription and `POST /dev/store/lapses` ends it. */
+/** `POST /dev/store/purchases` starts a subscription; `POST /dev/store/lapses` ends every source's. */
 export const storeOrderSchema = z.object({
   customerReference: z.uuid(),
   plan: subscriptionPlanSchema.default('monthly'),

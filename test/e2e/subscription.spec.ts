@@ -1,5 +1,6 @@
+import { removeConnections } from '@server/connections/revocation';
 import { expectAccessiblePage } from './support/accessibility';
-import { callApi, signIn } from './support/account';
+import { callApi, setServerFaults, signIn } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 
@@ -16,6 +17,10 @@ test('the coach is locked until a purchase succeeds, and again after a lapse', a
   await expect(paywall.getByRole('radio')).toHaveText([/Monthly.*\$9\.99/, /Yearly.*Save 24 %/]);
   await expectAccessiblePage(page);
 
+  await setServerFaults(page, { refusalStatus: 500 });
+  await getButton(page, 'Restore purchase').click();
+  await expect(paywall.getByRole('alert')).toContainText('went wrong on our side');
+  await setServerFaults(page, {});
   await getButton(page, 'Restore purchase').click();
   await expect(paywall).toContainText('No subscription found');
   await purchaseWithOutcome(page, 'Cancels');
@@ -31,4 +36,16 @@ test('the coach is locked until a purchase succeeds, and again after a lapse', a
   await page.request.post('/dev/store/lapses', { data: { customerReference } });
   await page.reload();
   await expect(paywall).toBeVisible();
+});
+
+test('revoked Strava access locks the coach and keeps the session', async ({ page, appServer }) => {
+  await signIn(page, { isSubscriber: true });
+  await expect(page.getByText('Fitness score', { exact: true })).toBeVisible();
+  const { userId } = await callApi(page, 'GET', '/account');
+  await removeConnections(appServer.getContext(), userId);
+
+  await page.reload();
+  await expect(page.getByText('Strava access was removed')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Signed in', { exact: true })).toBeVisible();
 });

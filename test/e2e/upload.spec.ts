@@ -37,7 +37,8 @@ test('a ride from before sign-in is offered, retried, and kept after account del
   await getButton(page, 'Save').click();
   await page.getByTestId('ride-row').click();
   await expect(page.getByTestId('upload-card')).toContainText('Not uploaded');
-  await connectAccount(page, await createLogin(page));
+  const loginLabel = await createLogin(page);
+  await connectAccount(page, loginLabel);
   await getButton(page, 'Add to my account').click();
   await expect.poll(async () => (await callApi(page, 'GET', '/rides')).rides).toHaveLength(1);
 
@@ -48,7 +49,13 @@ test('a ride from before sign-in is offered, retried, and kept after account del
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('link', { name: 'View on Strava' })).toBeVisible();
 
+  // This deletion bypasses the app, like one on another device.
+  await callApi(page, 'DELETE', '/account-data');
   await page.goto('/settings');
+  await connectAccount(page, loginLabel);
+  await page.getByRole('dialog').getByRole('button', { name: 'Add to my account' }).click();
+  await expect.poll(async () => (await callApi(page, 'GET', '/rides')).rides).toHaveLength(1);
+
   await getButton(page, 'Delete account data').click();
   await getButton(page, 'Delete permanently').click();
   await expect(page.getByText('Not connected')).toBeVisible();
