@@ -19,6 +19,8 @@ it('registers each schedule, and runs its job when it is due', async () => {
   server.advanceTime(500 * MS_PER_DAY);
   await rider.startSubscription();
 
+  // A schedule fires once per minute, and one can have been due when the server started.
+  await server.queryRows('delete from pgboss.job where singleton_on is not null');
   // The scheduler reads the system clock, by which this expression is always due.
   for (const { name } of schedules) await jobQueue.schedule(name, '* * * * *', {});
   await waitUntilPassing(async () => {
