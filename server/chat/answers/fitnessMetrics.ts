@@ -49,7 +49,7 @@ async function explainTrend(turn: PlanTurn): Promise<Reply> {
   const { context, rider, today, load, text } = turn;
   if (load.current.ctl === 0)
     return {
-      text: 'Your fitness starts at 0 and has no trend yet. It rises with the first ride you save.',
+      text: 'Your fitness is 0 and has no trend yet. It rises with the first ride you save.',
     };
   const [period] = findPeriods(text, today);
   const dayCount =

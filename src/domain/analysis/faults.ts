@@ -1,5 +1,11 @@
+import { calculateTargetPower } from '../workout/targetPower';
 import { ZONE_MAX_PCTS } from '../workout/zones';
-import { GOOD_DECOUPLING_PCT, isEasyWorkoutOverdone, type RideFacts } from './rideFacts';
+import {
+  GOOD_DECOUPLING_PCT,
+  isEasyWorkoutOverdone,
+  type JudgedInterval,
+  type RideFacts,
+} from './rideFacts';
 import { describeCount, describeDuration, describeRatio } from './wording';
 
 const MIN_FINISHED_FRACTION = 0.8;
@@ -30,12 +36,34 @@ const checkEasyIntensity: FaultRule = (facts) => {
   if (!isEasyWorkoutOverdone(facts)) return null;
   const { workoutCategory, ftpW, npW, intensityFactor } = facts.ride;
   const isRecovery = workoutCategory === 'recovery';
-  const ceilingW = Math.round((ftpW * ZONE_MAX_PCTS[isRecovery ? 0 : 1]) / 100);
+  const ceilingW = calculateTargetPower(ftpW, ZONE_MAX_PCTS[isRecovery ? 0 : 1]);
   return {
     observation: `At ${npW} W, ${describeRatio(intensityFactor!)} of FTP, this was too hard for ${isRecovery ? 'a recovery ride: it added fatigue instead of clearing it' : 'zone 2, and takes freshness from your hard days'}.`,
     remedy: `Stay under ${ceilingW} W on your next ${isRecovery ? 'recovery' : 'zone 2'} ride.`,
   };
 };
+
+const checkZone2Floor: FaultRule = ({ ride: { workoutCategory, ftpW, npW }, intervals }) => {
+  const floorW = calculateTargetPower(ftpW, ZONE_MAX_PCTS[0]);
+  if (
+    workoutCategory !== 'z2' ||
+    !intervals.some(({ outcome }) => outcome === 'under') ||
+    npW! >= floorW
+  )
+    return null;
+  return {
+    observation: `At ${npW} W this was a recovery ride, too easy to build much endurance.`,
+    remedy: `Stay above ${floorW} W on your next zone 2 ride, or rest if you are too tired to.`,
+  };
+};
+
+const checkZeroPower: FaultRule = ({ ride, hasPower }) =>
+  hasPower && ride.npW === 0
+    ? {
+        observation: 'Power read 0 W for the whole ride.',
+        remedy: 'Check your trainer or power meter before the next one.',
+      }
+    : null;
 
 const checkEasyHeartRate: FaultRule = ({ ride: { workoutCategory, avgHr }, hasPower, maxHr }) => {
   if (hasPower || !avgHr || !maxHr || (workoutCategory !== 'recovery' && workoutCategory !== 'z2'))
@@ -72,6 +100,18 @@ const checkFtp: FaultRule = ({ inferredFtpW, ride }) =>
         remedy: 'Take the ramp test when you are rested, or check your power meter’s calibration.',
       };
 
+function adviseAfterFade(first: JudgedInterval): string {
+  return first.outcome === 'over'
+    ? 'You paid for starting above the target, so ride the first interval as written.'
+    : 'Eat before and during the next one, and drop the difficulty by 5 % as soon as the power slips.';
+}
+
+function adviseAfterMiss({ outcome, powerW, targetPowerW }: JudgedInterval): string {
+  if (outcome === 'over') return 'Ride the targets as written; if they feel easy, retest your FTP.';
+  const difficultyPct = powerW < targetPowerW * 0.9 ? 90 : 95;
+  return `Start the next one at ${difficultyPct} % difficulty; if that is also out of reach, retest your FTP.`;
+}
+
 const checkTargets: FaultRule = ({ intervals, isEasyWorkout }) => {
   const misses = intervals.filter(({ outcome }) => outcome === 'under' || outcome === 'over');
   if (isEasyWorkout || misses.length === 0) return null;
@@ -81,12 +121,7 @@ const checkTargets: FaultRule = ({ intervals, isEasyWorkout }) => {
   const isFade = intervals[0]!.outcome !== 'under' && intervals.at(-1)!.outcome === 'under';
   return {
     observation: `${isFade ? 'You faded: ' : ''}${misses.length} of ${describeCount(intervals.length, 'interval')} missed the target, and number ${worst.number} was furthest off at ${worst.powerW} W against ${worst.targetPowerW} W.`,
-    remedy:
-      worst.outcome === 'over'
-        ? 'Ride the targets as written; if they feel easy, retest your FTP.'
-        : isFade
-          ? 'Eat before and during the next one, and drop the difficulty by 5 % as soon as the power slips.'
-          : 'Start the next one at 95 % difficulty; if that is also out of reach, retest your FTP.',
+    remedy: isFade ? adviseAfterFade(intervals[0]!) : adviseAfterMiss(worst),
   };
 };
 
@@ -181,8 +216,10 @@ const checkPowerSource: FaultRule = ({ ride }) => {
 
 /** In order of importance. */
 const FAULT_RULES = [
+  checkZeroPower,
   checkTest,
   checkEasyIntensity,
+  checkZone2Floor,
   checkEasyHeartRate,
   checkCompletion,
   checkFtp,

@@ -92,6 +92,25 @@ describe('analyseRide', () => {
     expect(analysis.toFix).toMatch(/You faded: 1 of 3 .* number 3 .* 200 W against 225 W/);
   });
 
+  it.each([
+    [[270, 225, 205], 'starting above the target'],
+    [[190, 190, 190], '90 % difficulty'],
+    [[210, 210, 210], '95 % difficulty'],
+  ])('fits the remedy to intervals at %j W against 225 W', (powersW, expectedText) => {
+    const getReadings = (number) => ({ powerW: powersW[number - 1] });
+    expect(analyseWorkout('sweet-spot-3x12-60', { getReadings }).nextStep).toContain(expectedText);
+  });
+
+  it('reports a zone 2 workout ridden in zone 1', () => {
+    expect(
+      analyseWorkout('steady-base-60', { getReadings: () => ({ powerW: 95 }) }).toFix,
+    ).toContain('too easy');
+  });
+
+  it('reports a power source that read 0 W throughout', () => {
+    expect(analyseSamples(createSamples([4000, { powerW: 0 }])).toFix).toContain('read 0 W');
+  });
+
   it('detects a cadence drop while ERG holds the power', () => {
     const analysis = analyseWorkout('sweet-spot-3x12-60', {
       getReadings: (number) => ({ cadence: 100 - number * 7 }),

@@ -30,7 +30,7 @@ export interface RideEvidence {
   maxHr: number | null;
 }
 
-interface JudgedInterval {
+export interface JudgedInterval {
   /** Counts from 1. */
   number: number;
   powerW: number;
