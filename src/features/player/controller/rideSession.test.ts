@@ -173,6 +173,14 @@ describe('live metrics', () => {
     expect(getRide().samples.at(-1)).toMatchObject({ powerW: expect.any(Number), cadence: 90 });
   });
 
+  it('publishes a notification only if it changes the ride', async () => {
+    const { controller, trainer } = await startRideFixture();
+    const publishedPowersW = [];
+    controller.store.subscribe(({ powerW }) => publishedPowersW.push(powerW));
+    for (const powerW of [200, 200, 230]) trainer.sendMeasurement({ powerW });
+    expect(publishedPowersW).toEqual([200, 210]);
+  });
+
   it('updates a tile within the notification, also while paused', async () => {
     const { clock, controller, trainer, getRide } = await startRideFixture();
     trainer.isStreaming = false;
