@@ -29,6 +29,12 @@ test('player in a workout', async ({ page }) => {
   await captureScreen(page, 'player-options');
 });
 
+test('player in 15-second efforts', async ({ page }) => {
+  await startSimulatedRide(page, { ...WORKOUT_RIDE, workoutId: '15-15s-3x20-60' });
+  await advanceSimulation(page, 1207);
+  await captureScreen(page, 'player-short-efforts');
+});
+
 test('player conditions', async ({ page }) => {
   async function captureCondition(name, settings, durationSec) {
     await configureSimulator(page, { cadence: 90, ...settings });

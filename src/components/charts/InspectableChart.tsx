@@ -10,6 +10,7 @@ import { ChartFrame } from './ChartFrame';
 import { ChartInspector } from './ChartInspector';
 import type { ChartProfile } from './geometry/chartProfile';
 import type { Readout } from './readouts';
+import { REFERENCE_LABEL_WIDTH } from './ReferenceLabel';
 import { StaticPlot } from './StaticPlot';
 
 interface InspectableChartProps {
@@ -60,21 +61,27 @@ export function InspectableChart({
         </Text>
       </Column>
       <ChartFrame height={height}>
-        {(size) => (
-          <ChartInspector
-            label={summary}
-            valueText={readout ? `${readout.title}, ${readout.detail}` : 'Start'}
-            width={size.width}
-            value={fraction}
-            stepFraction={Math.max(30 / durationSec, 1 / 240)}
-            onChange={setFraction}
-          >
-            <StaticPlot profile={profile} size={size} />
-            {fraction !== null && (
-              <ChartCursor x={fraction * size.width} height={size.height - AXIS_HEIGHT} />
-            )}
-          </ChartInspector>
-        )}
+        {(size) => {
+          const plotSize = {
+            width: size.width - REFERENCE_LABEL_WIDTH,
+            height: size.height - AXIS_HEIGHT,
+          };
+          return (
+            <ChartInspector
+              label={summary}
+              valueText={readout ? `${readout.title}, ${readout.detail}` : 'Start'}
+              width={plotSize.width}
+              value={fraction}
+              stepFraction={Math.max(30 / durationSec, 1 / 240)}
+              onChange={setFraction}
+            >
+              <StaticPlot profile={profile} {...plotSize} />
+              {fraction !== null && (
+                <ChartCursor x={fraction * plotSize.width} height={plotSize.height} />
+              )}
+            </ChartInspector>
+          );
+        }}
       </ChartFrame>
     </Column>
   );

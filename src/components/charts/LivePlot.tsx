@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { LiveLine, LiveTranslation } from '../live/liveElements';
-import { AXIS_HEIGHT, AxisLabels } from './AxisLabels';
+import { AXIS_HEIGHT, AxisLabels, isLabelWithin } from './AxisLabels';
 import { ChartCursor } from './ChartCursor';
 import type { ChartProfile } from './geometry/chartProfile';
 import {
@@ -26,32 +27,24 @@ import { ReferenceLabel } from './ReferenceLabel';
 import { ChartSurface } from './surface/ChartSurface';
 import { useChartColors } from './useChartColors';
 
-interface LivePlotProps extends Size {
-  store: StoreApi<LiveProgress>;
-  /** The visible duration, at most that of the profile. */
-  windowSec: number;
-  /** Adds the ridden lines, the FTP line and the time axis. */
-  isDetailed: boolean;
-}
-
 interface LayerProps {
+  store: StoreApi<LiveProgress>;
   profile: ChartProfile;
   viewport: Viewport;
 }
 
-function SegmentLayer({ profile, viewport }: LayerProps) {
+function SegmentLayer({ profile, viewport }: Omit<LayerProps, 'store'>) {
   const shapes = buildSegmentShapes(profile, viewport, useChartColors());
   return <ChartSurface shapes={shapes} width={viewport.width} height={viewport.height} />;
 }
 
-function DetailedLayers({ profile, viewport, store }: LayerProps & Pick<LivePlotProps, 'store'>) {
+function DetailedLayers({ store, profile, viewport }: LayerProps) {
   const colors = useChartColors();
   const size = { width: viewport.width, height: viewport.height };
   return (
     <>
       <ChartSurface shapes={buildDetailedShapes(profile, viewport, colors)} {...size} />
-      <AxisLabels labels={buildTimeLabels(viewport)} width={size.width} />
-      {listRiddenLines(profile.ftpW, viewport, colors).map((line) => (
+      {listRiddenLines(profile, viewport, colors).map((line) => (
         <LiveLine
           key={line.metric}
           store={store}
@@ -63,6 +56,32 @@ function DetailedLayers({ profile, viewport, store }: LayerProps & Pick<LivePlot
       ))}
     </>
   );
+}
+
+interface TimeAxisProps extends Omit<LayerProps, 'profile'> {
+  selectWindowX: (progress: LiveProgress) => number;
+  windowWidth: number;
+}
+
+/** Omits the labels that an edge of the window would cut. */
+function TimeAxis({ store, viewport, selectWindowX, windowWidth }: TimeAxisProps) {
+  const labels = useMemo(() => buildTimeLabels(viewport), [viewport]);
+  const visibleLabels = useStore(
+    store,
+    useShallow((progress) => {
+      const windowX = selectWindowX(progress);
+      return labels.filter((label) => isLabelWithin(label, [windowX, windowX + windowWidth]));
+    }),
+  );
+  return <AxisLabels labels={visibleLabels} width={viewport.width} />;
+}
+
+interface LivePlotProps extends Size {
+  store: StoreApi<LiveProgress>;
+  /** The visible duration, at most that of the profile. */
+  windowSec: number;
+  /** Adds the ridden lines, the time axis and the FTP line, labelled to the right of `width`. */
+  isDetailed: boolean;
 }
 
 /**
@@ -77,30 +96,45 @@ export function LivePlot({ store, windowSec, isDetailed, width, height }: LivePl
     [profile, windowSec, width, plotHeight],
   );
 
-  const selectCanvasX = (progress: LiveProgress) =>
-    -viewport.toX(calculateWindowStart(getCursorSec(progress), windowSec, profile.durationSec));
-  const selectCursorX = (progress: LiveProgress) =>
-    clampToRange(selectCanvasX(progress) + viewport.toX(getCursorSec(progress)), [1, width - 1]);
+  function selectWindowX(progress: LiveProgress) {
+    const startSec = calculateWindowStart(getCursorSec(progress), windowSec, profile.durationSec);
+    return viewport.toX(startSec);
+  }
+
+  function selectCursorX(progress: LiveProgress) {
+    const cursorX = viewport.toX(getCursorSec(progress)) - selectWindowX(progress);
+    return clampToRange(Math.round(cursorX), [1, width - 1]);
+  }
 
   return (
-    <View testID={isDetailed ? 'main-plot' : 'strip-plot'} style={[styles.window, { height }]}>
-      <LiveTranslation
-        store={store}
-        selectValue={(progress) => Math.round(selectCanvasX(progress))}
+    <View>
+      <View
+        testID={isDetailed ? 'main-plot' : 'strip-plot'}
+        style={[styles.window, { width, height }]}
       >
-        {isDetailed ? (
-          <DetailedLayers profile={profile} viewport={viewport} store={store} />
-        ) : (
-          <SegmentLayer profile={profile} viewport={viewport} />
-        )}
-      </LiveTranslation>
-      {isDetailed && <ReferenceLabel side="right" {...findReference(profile, viewport)} />}
-      <LiveTranslation
-        store={store}
-        selectValue={(progress) => Math.round(selectCursorX(progress))}
-      >
-        <ChartCursor x={0} height={plotHeight} />
-      </LiveTranslation>
+        <LiveTranslation
+          store={store}
+          selectValue={(progress) => -Math.round(selectWindowX(progress))}
+        >
+          {isDetailed ? (
+            <>
+              <DetailedLayers store={store} profile={profile} viewport={viewport} />
+              <TimeAxis
+                store={store}
+                viewport={viewport}
+                selectWindowX={selectWindowX}
+                windowWidth={width}
+              />
+            </>
+          ) : (
+            <SegmentLayer profile={profile} viewport={viewport} />
+          )}
+        </LiveTranslation>
+        <LiveTranslation store={store} selectValue={selectCursorX}>
+          <ChartCursor x={0} height={plotHeight} />
+        </LiveTranslation>
+      </View>
+      {isDetailed && <ReferenceLabel {...findReference(profile, viewport)} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { AXIS_HEIGHT, AxisLabels } from './AxisLabels';
+import { AxisLabels } from './AxisLabels';
 import { findCeilingPct, type ChartProfile } from './geometry/chartProfile';
 import { buildDetailedShapes, findReference } from './geometry/profileShapes';
 import type { Range } from './geometry/scale';
@@ -9,17 +9,17 @@ import { ReferenceLabel } from './ReferenceLabel';
 import { ChartSurface } from './surface/ChartSurface';
 import { useChartColors } from './useChartColors';
 
-export function StaticPlot({ profile, size }: { profile: ChartProfile; size: Size }) {
+/** The time axis is below `height`, and the reference label to the right of `width`. */
+export function StaticPlot({ profile, width, height }: Size & { profile: ChartProfile }) {
   const colors = useChartColors();
   const timeRange: Range = [0, profile.durationSec];
-  const plotSize = { width: size.width, height: size.height - AXIS_HEIGHT };
-  const viewport = createViewport(timeRange, findCeilingPct(profile, timeRange), plotSize);
-  const reference = findReference(profile, viewport);
+  const size = { width, height };
+  const viewport = createViewport(timeRange, findCeilingPct(profile, timeRange), size);
   return (
     <>
-      <ChartSurface shapes={buildDetailedShapes(profile, viewport, colors)} {...plotSize} />
-      <ReferenceLabel {...reference} />
-      <AxisLabels labels={buildTimeLabels(viewport)} width={size.width} />
+      <ChartSurface shapes={buildDetailedShapes(profile, viewport, colors)} {...size} />
+      <ReferenceLabel {...findReference(profile, viewport)} />
+      <AxisLabels labels={buildTimeLabels(viewport)} width={width} />
     </>
   );
 }

@@ -13,6 +13,21 @@ const LAYER_STYLE: CSSProperties = {
   alignContent: 'start',
 };
 
+const LINE_LAYER_STYLE: CSSProperties = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  contain: 'strict',
+};
+
+// Hidden zeros give tabular digits their size. The visible text is then a layout root, so that new
+// digits lay out none of its ancestors.
+const LIVE_TEXT_CSS = `
+  [data-sizing-text] { display: inline-block; position: relative; white-space: pre }
+  [data-sizing-text]::before { content: attr(data-sizing-text); visibility: hidden }
+  [data-sizing-text] > span { position: absolute; inset: 0; contain: size layout }
+`;
+
 function useLiveElement<State, Value>(
   { store, selectValue }: LiveProps<State, Value>,
   applyValue: (element: HTMLElement, value: Value) => void,
@@ -32,6 +47,9 @@ function useLiveElement<State, Value>(
 }
 
 function applyText(element: HTMLElement, text: string) {
+  const { dataset } = element.parentElement!;
+  const sizingText = text.replace(/\d/g, '0');
+  if (dataset.sizingText !== sizingText) dataset.sizingText = sizingText;
   // Unlike `textContent`, this keeps the text node and its layout object.
   (element.firstChild ?? element.appendChild(new Text())).nodeValue = text;
 }
@@ -46,7 +64,14 @@ function applyPath(element: HTMLElement, path: string) {
 
 export function LiveText<State>(props: LiveProps<State, string>) {
   const elementRef = useLiveElement(props, applyText);
-  return <span ref={elementRef} />;
+  return (
+    <span>
+      <style href="live-text" precedence="default">
+        {LIVE_TEXT_CSS}
+      </style>
+      <span ref={elementRef} />
+    </span>
+  );
 }
 
 export function LiveTranslation<State>({ children, ...props }: LiveTranslationProps<State>) {
@@ -67,7 +92,7 @@ export function LiveLine<State>({
 }: LiveLineProps<State>) {
   const elementRef = useLiveElement(props, applyPath);
   return (
-    <div ref={elementRef} style={LAYER_STYLE}>
+    <div ref={elementRef} style={{ ...LINE_LAYER_STYLE, width, height }}>
       <SvgSurface
         shapes={[{ key: 'line', path: '', color, strokeWidth }]}
         width={width}

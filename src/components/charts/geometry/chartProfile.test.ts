@@ -102,15 +102,20 @@ describe('buildRideProfile', () => {
 
   it('shows average power for a ride without laps, and no block without power', () => {
     const samples = [...createSamples(300, null, 150), ...createSamples(300, null, null)];
-    const { finished } = buildRideProfile([], samples, FTP_W).blocks;
-    expect(finished.at(-1).endSec).toBe(300);
-    expect(new Set(finished.map(({ startPct }) => startPct))).toEqual(new Set([75]));
+    const { solid } = buildRideProfile([], samples, FTP_W).blocks;
+    expect(solid.at(-1).endSec).toBe(300);
+    expect(new Set(solid.map(({ startPct }) => startPct))).toEqual(new Set([75]));
   });
 
   it('raises the ceiling only for a ridden peak inside timeRange', () => {
-    const samples = [...createSamples(1, null, 900), ...createSamples(5999, null, 100)];
-    const profile = buildRideProfile([], samples, FTP_W);
+    const samples = [...createSamples(1, 100, 900), ...createSamples(5999, 100, 100)];
+    const profile = buildRideProfile([{ startT: 0, durationSec: 6000 }], samples, FTP_W);
     expect(findCeilingPct(profile, [0, 6000])).toBeGreaterThanOrEqual(450);
     expect(findCeilingPct(profile, [1, 6000])).toBe(profile.ceilingPct);
+  });
+
+  it('does not let one sprint flatten a ride without targets', () => {
+    const samples = [...createSamples(1, null, 1200), ...createSamples(5999, null, 150)];
+    expect(findCeilingPct(buildRideProfile([], samples, FTP_W), [0, 6000])).toBeLessThan(200);
   });
 });

@@ -2,7 +2,7 @@ import type { Lap, Sample } from '@/domain/ride/ride';
 import type { Segment } from '@/domain/workout/workout';
 import { clipBlocks, findPeakPct, layOutSegments, type Block } from './blocks';
 import { buildAverageBlocks, buildTargetBlocks, findSkippedRanges } from './riddenBlocks';
-import type { Range } from './scale';
+import { clampToRange, type Range } from './scale';
 import type { Timeline } from './trace';
 
 export type BlockStyle = 'solid' | 'upcoming' | 'finished' | 'freeRide' | 'skipped';
@@ -13,8 +13,8 @@ export interface ChartProfile {
   ftpW: number;
   blocks: Partial<Record<BlockStyle, Block[]>>;
   timeline: Timeline;
-  /** False for a ride that has neither targets nor power readings. */
-  hasPower: boolean;
+  /** What the chart shows foremost: the first of these that the ride has. */
+  subject: 'targets' | 'averagePower' | 'heartRate';
   highlightRange: Range | null;
   /** The top of the power axis, unless ridden power exceeds it. */
   ceilingPct: number;
@@ -26,6 +26,8 @@ const HEADROOM_RATIO = 1.08;
 /** Three difficulty steps fit without a change of scale, which would hide the change. */
 const DIFFICULTY_HEADROOM_RATIO = 1.15;
 const AVERAGE_BLOCK_COUNT = 60;
+/** A higher peak ends at the top edge, so that one sprint does not flatten the average power. */
+const MAX_PEAK_RATIO = 1.5;
 /** The axis of a free ride grows in steps of this length, and stays at least half a step ahead. */
 const FREE_RIDE_AXIS_STEP_SEC = 1200;
 /** The height of the strip that stands for the future of a free ride without a target. */
@@ -52,7 +54,7 @@ export function buildWorkoutProfile(segments: readonly Segment[], ftpW: number):
     ftpW,
     blocks: { solid: targetBlocks, freeRide: freeRideBlocks },
     timeline: [],
-    hasPower: true,
+    subject: 'targets',
     highlightRange: null,
     ceilingPct: calculateCeilingPct(findPeakPct(blocks)),
   };
@@ -68,16 +70,16 @@ export function buildRideProfile(
     buildTargetBlocks(samples, [startT, startT + durationSec], ftpW),
   );
   const averageBlockSec = Math.ceil(samples.length / AVERAGE_BLOCK_COUNT);
-  const finished =
-    targetBlocks.length > 0 ? targetBlocks : buildAverageBlocks(samples, averageBlockSec, ftpW);
+  const hasTargets = targetBlocks.length > 0;
+  const blocks = hasTargets ? targetBlocks : buildAverageBlocks(samples, averageBlockSec, ftpW);
   return {
     durationSec: samples.length,
     ftpW,
-    blocks: { finished },
+    blocks: hasTargets ? { finished: blocks } : { solid: blocks },
     timeline: samples,
-    hasPower: finished.length > 0,
+    subject: hasTargets ? 'targets' : blocks.length > 0 ? 'averagePower' : 'heartRate',
     highlightRange: null,
-    ceilingPct: calculateCeilingPct(findPeakPct(finished)),
+    ceilingPct: calculateCeilingPct(findPeakPct(blocks)),
   };
 }
 
@@ -118,7 +120,7 @@ export function buildLiveProfile(ride: WorkoutProgress): ChartProfile {
       freeRide: freeRideBlocks,
     },
     timeline,
-    hasPower: true,
+    subject: 'targets',
     highlightRange: [startSec, endSec],
     ceilingPct: calculateCeilingPct(peakPct),
   };
@@ -155,16 +157,18 @@ export function buildFreeRideProfile(
         ? { upcoming: past, freeRide: future }
         : { upcoming: [...past, ...future] },
     timeline,
-    hasPower: true,
+    subject: 'targets',
     highlightRange: null,
     ceilingPct: calculateCeilingPct(findPeakPct([...past, ...future])),
   };
 }
 
 /** Returns the top of the power axis for `timeRange`: the profile's, or the ridden peak. */
-export function findCeilingPct({ timeline, ftpW, ceilingPct }: ChartProfile, timeRange: Range) {
+export function findCeilingPct(profile: ChartProfile, timeRange: Range) {
+  const { subject, timeline, ftpW, ceilingPct } = profile;
+  const maxPct = subject === 'averagePower' ? ceilingPct * MAX_PEAK_RATIO : Infinity;
   const peakW = timeline
     .slice(...timeRange)
     .reduce((maxW, sample) => Math.max(maxW, sample?.powerW ?? 0), 0);
-  return Math.max(ceilingPct, (peakW * 100 * 1.02) / ftpW);
+  return clampToRange((peakW * 100 * 1.02) / ftpW, [ceilingPct, maxPct]);
 }

@@ -15,14 +15,16 @@ export interface ChartColors {
   heartRate: string;
 }
 
-const ZONE_OPACITIES = { finished: 0.32, upcoming: 0.6, solid: 1 } as const;
+const ZONE_OPACITIES = { finished: 0.32, upcoming: 0.65, solid: 1 } as const;
 /** Heart rate has a fixed axis of its own, on which its line usually runs below that of power. */
 const HEART_RATE_RANGE: Range = [50, 260];
+const HEART_RATE_ONLY_RANGE: Range = [50, 210];
 const REFERENCE_HR = 150;
 
-function createHeartRateScale({ height }: Viewport) {
-  const scale = createLinearScale(HEART_RATE_RANGE, [height, 0]);
-  return (hr: number) => scale(clampToRange(hr, HEART_RATE_RANGE));
+function createHeartRateScale({ subject }: ChartProfile, { height }: Viewport) {
+  const heartRateRange = subject === 'heartRate' ? HEART_RATE_ONLY_RANGE : HEART_RATE_RANGE;
+  const scale = createLinearScale(heartRateRange, [height, 0]);
+  return (hr: number) => scale(clampToRange(hr, heartRateRange));
 }
 
 function buildHighlightPath(highlightRange: Range | null, { timeRange, toX, height }: Viewport) {
@@ -62,24 +64,35 @@ export interface RiddenLine {
 }
 
 export function listRiddenLines(
-  ftpW: number,
+  profile: ChartProfile,
   viewport: Viewport,
   colors: ChartColors,
-): RiddenLine[] {
+): [heartRate: RiddenLine, power: RiddenLine] {
   // A downsampled line fills the band between its extremes, so it needs less weight.
-  const strokeWidth = viewport.toX(4) - viewport.toX(0) < 1 ? 1.1 : 1.75;
-  const toPowerY = (powerW: number) => viewport.toY((powerW * 100) / ftpW);
+  const isDownsampled = viewport.toX(4) - viewport.toX(0) < 1;
+  const strokeWidth = isDownsampled && profile.subject === 'targets' ? 1.1 : 1.75;
+  const toPowerY = (powerW: number) => viewport.toY((powerW * 100) / profile.ftpW);
+  const toHeartRateY = createHeartRateScale(profile, viewport);
   return [
-    { metric: 'hr', toY: createHeartRateScale(viewport), color: colors.heartRate, strokeWidth },
+    { metric: 'hr', toY: toHeartRateY, color: colors.heartRate, strokeWidth },
     { metric: 'powerW', toY: toPowerY, color: colors.foreground, strokeWidth },
   ];
 }
 
 /** Locates the line that gives the plot its scale: FTP, or a heart rate in a ride without power. */
-export function findReference({ ftpW, hasPower }: ChartProfile, viewport: Viewport) {
-  return hasPower
-    ? { y: viewport.toY(100), text: `FTP ${ftpW}` }
-    : { y: createHeartRateScale(viewport)(REFERENCE_HR), text: `${REFERENCE_HR} bpm` };
+export function findReference(profile: ChartProfile, viewport: Viewport) {
+  return profile.subject !== 'heartRate'
+    ? { y: viewport.toY(100), text: `FTP\n${profile.ftpW}` }
+    : { y: createHeartRateScale(profile, viewport)(REFERENCE_HR), text: `${REFERENCE_HR}\nbpm` };
+}
+
+function buildLineShape(
+  { timeline }: ChartProfile,
+  viewport: Viewport,
+  { metric, toY, ...style }: RiddenLine,
+): Shape {
+  const getValue = (timeSec: number) => timeline[timeSec]?.[metric] ?? null;
+  return { key: metric, path: buildTracePath({ getValue, toY }, viewport), ...style };
 }
 
 /** Returns the segments, the reference line and the ridden lines of `profile`. */
@@ -90,12 +103,15 @@ export function buildDetailedShapes(
 ): Shape[] {
   const { y } = findReference(profile, viewport);
   const path = buildLinePath([0, viewport.width].map((x) => ({ x, y })));
-  return [
+  const [heartRateLine, powerLine] = listRiddenLines(profile, viewport, colors);
+  const powerShape = buildLineShape(profile, viewport, powerLine);
+  const shapes = [
     ...buildSegmentShapes(profile, viewport, colors),
     { key: 'reference', path, color: colors.muted, strokeWidth: 1, dashLengths: [2, 4] },
-    ...listRiddenLines(profile.ftpW, viewport, colors).map(({ metric, toY, ...style }) => {
-      const getValue = (timeSec: number) => profile.timeline[timeSec]?.[metric] ?? null;
-      return { key: metric, path: buildTracePath({ getValue, toY }, viewport), ...style };
-    }),
+    buildLineShape(profile, viewport, heartRateLine),
   ];
+  // Power without a target varies so much that its line would hide the blocks.
+  return profile.subject === 'averagePower'
+    ? [{ ...powerShape, opacity: 0.25 }, ...shapes]
+    : [...shapes, powerShape];
 }

@@ -1,39 +1,26 @@
 import type { CanvasKit } from 'canvaskit-wasm';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { createCanvasKitRenderer, type CanvasKitRenderer } from './canvasKitRenderer';
+import { useTheme } from '@/theme/useTheme';
+import { rasterizeShapes } from './rasterizeShapes';
 import { SvgSurface, type SurfaceProps } from './SvgSurface';
 import { useCanvasKit } from './useCanvasKit';
 
-interface WebGlCanvasProps extends SurfaceProps {
-  canvasKit: CanvasKit;
-  onContextLoss: () => void;
-}
-
-// The web build of react-native-skia's <Canvas> requests an animation frame 60 times a second for
-// as long as it is mounted. This canvas drives CanvasKit itself and is idle between changes.
-function WebGlCanvas({ canvasKit, shapes, width, height, onContextLoss }: WebGlCanvasProps) {
+// The web build of react-native-skia's <Canvas> needs WebGL and requests an animation frame 60
+// times a second. This canvas drives CanvasKit itself and is idle between changes.
+function RasterCanvas({
+  canvasKit,
+  shapes,
+  width,
+  height,
+}: SurfaceProps & { canvasKit: CanvasKit }) {
   const elementRef = useRef<HTMLCanvasElement>(null);
-  const rendererRef = useRef<CanvasKitRenderer>(null);
   const { scale: pixelRatio } = useWindowDimensions();
-  const reportContextLoss = useEffectEvent(onContextLoss);
+  const backgroundColor = useTheme().colors.card;
 
   useLayoutEffect(() => {
-    const element = elementRef.current!;
-    const renderer = createCanvasKitRenderer(canvasKit, element);
-    const handleContextLoss = () => reportContextLoss();
-    if (!renderer) handleContextLoss();
-    rendererRef.current = renderer;
-    element.addEventListener('webglcontextlost', handleContextLoss);
-    return () => {
-      element.removeEventListener('webglcontextlost', handleContextLoss);
-      renderer?.dispose();
-    };
-  }, [canvasKit]);
-
-  useLayoutEffect(() => {
-    rendererRef.current?.drawShapes(shapes, pixelRatio);
-  }, [canvasKit, shapes, width, height, pixelRatio]);
+    rasterizeShapes(canvasKit, elementRef.current!, { shapes, backgroundColor, pixelRatio });
+  }, [canvasKit, shapes, backgroundColor, width, height, pixelRatio]);
 
   return (
     <canvas
@@ -46,16 +33,8 @@ function WebGlCanvas({ canvasKit, shapes, width, height, onContextLoss }: WebGlC
   );
 }
 
-/** Draws with SVG while CanvasKit loads, if it cannot load, and without a WebGL context. */
+/** Draws with SVG while CanvasKit loads, and if it cannot load. */
 export function SkiaSurface(props: SurfaceProps) {
   const canvasKit = useCanvasKit();
-  const [hasWebGl, setHasWebGl] = useState(true);
-
-  function handleContextLoss() {
-    console.warn('WebGL is unavailable; the chart is drawn with SVG');
-    setHasWebGl(false);
-  }
-
-  if (!canvasKit || !hasWebGl) return <SvgSurface {...props} />;
-  return <WebGlCanvas {...props} canvasKit={canvasKit} onContextLoss={handleContextLoss} />;
+  return canvasKit ? <RasterCanvas {...props} canvasKit={canvasKit} /> : <SvgSurface {...props} />;
 }

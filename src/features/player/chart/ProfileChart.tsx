@@ -4,6 +4,7 @@ import { ChartFrame } from '@/components/charts/ChartFrame';
 import type { Size } from '@/components/charts/geometry/shapes';
 import { calculateZoomDuration } from '@/components/charts/geometry/zoomWindow';
 import { LivePlot } from '@/components/charts/LivePlot';
+import { REFERENCE_LABEL_WIDTH } from '@/components/charts/ReferenceLabel';
 import { Column } from '@/components/ui/Flex';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRideState } from '../controller/useRideController';
@@ -15,14 +16,15 @@ function LivePlots({ isZoomed, width, height }: Size & { isZoomed: boolean }) {
   const store = useLiveProgressStore();
   const segments = useRideState((state) => state.segments);
   const totalSec = useStore(store, ({ profile }) => profile.durationSec);
-  const zoomSec = Math.min(calculateZoomDuration(segments, width), totalSec);
+  const mainWidth = width - REFERENCE_LABEL_WIDTH;
+  const zoomSec = Math.min(calculateZoomDuration(segments, mainWidth), totalSec);
   return (
     <Column style={{ gap }}>
       <LivePlot
         store={store}
         isDetailed
         windowSec={isZoomed ? zoomSec : totalSec}
-        width={width}
+        width={mainWidth}
         height={height - gap - stripHeight}
       />
       <LivePlot
