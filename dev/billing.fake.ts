@@ -8,9 +8,9 @@ import { FAKE_OFFERS } from './server/devApi';
 const SLOW_PURCHASE_DELAY_MS = 4000;
 
 /** The simulator panel sets how the next purchase ends. */
-export const useFakeBillingStore = create(() => ({
-  outcome: 'succeeds' as 'succeeds' | 'slow' | 'cancels' | 'fails',
-}));
+export const useFakeBillingStore = create<{ outcome: 'succeeds' | 'slow' | 'cancels' | 'fails' }>(
+  () => ({ outcome: 'succeeds' }),
+);
 
 /** Buys from the dev server's fake store, which calls the real, signed webhook. */
 export function createFakeBilling(callEndpoint: CallEndpoint): Billing {
