@@ -1,4 +1,5 @@
 import { getDeviceManager } from '@/features/devices/useDeviceManager';
+import { prefetchHistory } from '@/features/history/prefetchHistory';
 import { startAccountSync } from '@/features/sync/accountSync';
 import type { Services } from '@/services/services';
 
@@ -6,5 +7,6 @@ import type { Services } from '@/services/services';
 export function startBackgroundWork(services: Services): () => void {
   // Creating the device manager reconnects the remembered devices.
   getDeviceManager(services);
+  void prefetchHistory(services);
   return startAccountSync(services);
 }

@@ -1,18 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { HistoryList } from './HistoryList';
 
-const importSwipeableList = () => import('./SwipeableHistoryList');
+/** Swiping needs Gesture Handler and Reanimated, which would add a third to the first web load. */
+export const swipeableListQuery = queryOptions({
+  queryKey: ['device', 'swipeableList'],
+  queryFn: () => import('./SwipeableHistoryList'),
+  staleTime: 'static',
+  meta: { isPersisted: false },
+});
 
-/**
- * Swiping needs Gesture Handler and Reanimated, 213 kB of gzip on web, so they load with History.
- * `List` is undefined meanwhile, and the list without swiping if they cannot be loaded.
- */
+/** `List` is undefined while its code loads, and has no swiping if that fails. */
 export function useListComponent() {
-  const { data, isError } = useQuery({
-    queryKey: ['device', 'swipeableList'],
-    queryFn: importSwipeableList,
-    staleTime: 'static',
-    meta: { isPersisted: false },
-  });
+  const { data, isError } = useQuery(swipeableListQuery);
   return { List: isError ? HistoryList : data?.SwipeableHistoryList };
 }
