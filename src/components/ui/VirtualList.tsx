@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
-import { Activity, useRef } from 'react';
+import { Activity, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 /** The main list of a tab. Pressing the tab again scrolls it to the top. */
@@ -10,13 +10,16 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   // On web a covered screen has `display: none`. FlashList would measure each row as 0 high and
   // mount them all; a hidden Activity runs no layout effects.
   const isCovered = !useIsFocused() && Platform.OS === 'web';
+  // FlashList counts renders without a layout effect as a loop, so a covered list gets no updates.
+  const [frozenProps, setFrozenProps] = useState<FlashListProps<Item> | null>(null);
+  if (isCovered !== (frozenProps !== null)) setFrozenProps(isCovered ? props : null);
   return (
     <Activity mode={isCovered ? 'hidden' : 'visible'}>
       <FlashList
         ref={listRef}
         // By default an item that is added at the top would be left above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
-        {...props}
+        {...(frozenProps ?? props)}
       />
     </Activity>
   );
