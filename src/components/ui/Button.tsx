@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Palette, Tone } from '@/theme/palettes';
 import { MAX_FONT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '@/theme/tokens';
@@ -16,6 +17,9 @@ const VARIANTS: Record<ButtonVariant, { surface?: keyof Palette; tone: Tone }> =
   plain: { tone: 'accent' },
   plainDanger: { tone: 'danger' },
 };
+
+/** The surface of neutral buttons. A tinted container sets one that stands out from its tint. */
+export const NeutralSurfaceContext = createContext(VARIANTS.neutral.surface);
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -39,7 +43,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { surface, tone } = VARIANTS[variant];
+  const neutralSurface = use(NeutralSurfaceContext);
+  const { tone } = VARIANTS[variant];
+  const surface = variant === 'neutral' ? neutralSurface : VARIANTS[variant].surface;
   return (
     <Touchable
       aria-busy={isBusy}

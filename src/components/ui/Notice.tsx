@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { NeutralSurfaceContext } from './Button';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -51,7 +52,7 @@ export function Notice({ severity = 'info', title, message, icon, children, test
         </Column>
         {Boolean(children) && (
           <Row gap="sm" wrap>
-            {children}
+            <NeutralSurfaceContext value="card">{children}</NeutralSurfaceContext>
           </Row>
         )}
       </Column>

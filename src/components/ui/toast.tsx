@@ -1,6 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useTabBarGeometry } from '@/components/navigation/useBottomClearance';
 import { GUTTER, MAX_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Row } from './Flex';
@@ -9,10 +10,17 @@ import { SEVERITIES, type Severity } from './Notice';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
+/** Covers a title bar's two lines of text. */
+const TOAST_MIN_HEIGHT = 56;
 
-const useToastStore = create(() => ({ toasts: [] as { message: string; severity: Severity }[] }));
+interface Toast {
+  message: string;
+  severity: Severity;
+}
 
-/** Shows `message` briefly at the top of the window. A toast never intercepts a touch. */
+const useToastStore = create(() => ({ toasts: [] as Toast[] }));
+
+/** Shows `message` briefly. A toast never intercepts a touch. */
 export function showToast(message: string, severity: Severity = 'info') {
   const toast = { message, severity };
   useToastStore.setState(({ toasts }) => ({
@@ -24,28 +32,34 @@ export function showToast(message: string, severity: Severity = 'info') {
   }, TOAST_DURATION_MS);
 }
 
-export function ToastOutlet() {
+function ToastView({ message, severity }: Toast) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const { toasts } = useToastStore();
+  const { icon, tone, surface } = SEVERITIES[severity];
   return (
-    <View role="status" style={[styles.outlet, { top: insets.top + SPACE.sm }]}>
-      {toasts.map(({ message, severity }) => {
-        const { icon, tone, surface } = SEVERITIES[severity];
-        return (
-          <Row
-            key={message}
-            testID="toast"
-            gap="sm"
-            style={[styles.toast, { backgroundColor: colors[surface], borderColor: colors[tone] }]}
-          >
-            <Icon icon={icon} tone={tone} />
-            <Text variant="label" style={styles.message}>
-              {message}
-            </Text>
-          </Row>
-        );
-      })}
+    <Row
+      testID="toast"
+      gap="sm"
+      style={[styles.toast, { backgroundColor: colors[surface], borderColor: colors[tone] }]}
+    >
+      <Icon icon={icon} tone={tone} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** Problems appear at the top; confirmations above the tab bar or footer, clear of the title. */
+export function ToastOutlet() {
+  const top = useSafeAreaInsets().top + SPACE.xs;
+  const { clearance } = useTabBarGeometry();
+  const { toasts } = useToastStore();
+  const renderToast = (toast: Toast) => <ToastView key={toast.message} {...toast} />;
+  return (
+    <View role="status" style={[styles.outlet, { top, bottom: clearance }]}>
+      {toasts.filter(({ severity }) => severity !== 'info').map(renderToast)}
+      <View style={styles.spacer} />
+      {toasts.filter(({ severity }) => severity === 'info').map(renderToast)}
     </View>
   );
 }
@@ -59,12 +73,15 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     pointerEvents: 'none',
   },
+  spacer: { flex: 1 },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: MAX_WIDTH.dialog,
+    minHeight: TOAST_MIN_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  message: { flexShrink: 1, maxWidth: MAX_WIDTH.dialog },
+  message: { flexShrink: 1 },
 });
