@@ -69,7 +69,7 @@ describe('concurrent rebuilds', () => {
     expect(listViolations({ ...storedWeeks[0], availability })).toEqual([]);
     expect(await rider.call(planEndpoints.getPlan, { query: {} })).toMatchObject({
       targetTss: 368,
-      doneTss: 26,
+      doneTss: 27,
     });
     expect(await listStoredWeeks(rider)).toEqual(storedWeeks);
   });

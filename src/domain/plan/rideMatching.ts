@@ -35,6 +35,11 @@ export function sumRideTss(rides: readonly Pick<PlanRide, 'tss'>[]): number {
   return sumBy(rides, ({ tss }) => tss ?? 0);
 }
 
+/** Rounds each ride, so that a displayed total equals the sum of the displayed rides. */
+export function sumRoundedRideTss(rides: readonly Pick<PlanRide, 'tss'>[]): number {
+  return sumBy(rides, ({ tss }) => Math.round(tss ?? 0));
+}
+
 function isAbovePlan(tss: number, plannedTss: number): boolean {
   const { tss: minTolerance, fraction } = AS_PLANNED_TOLERANCE;
   return tss - plannedTss > Math.max(minTolerance, plannedTss * fraction);

@@ -55,10 +55,18 @@ describe('chooseTrainNow', () => {
     prepareRider(rider);
     expect(chooseAtForm(rider, 0)).toMatchObject({
       workout: { category: 'sweet_spot', durationSec: 1800 },
-      reason:
-        'Your form is 0, which calls for sweet spot or threshold. This is the easiest such workout.',
+      reason: expect.stringContaining(
+        ' 0, which calls for sweet spot or threshold. This is the easiest such workout.',
+      ),
       warning,
       alternative: { category: 'recovery' },
     });
+  });
+
+  it('states that the form precedes a ride of today', () => {
+    const rider = createSimulatedRider('0 0 0 60 0 120 0', 40);
+    expect(chooseAtForm(rider, 0).reason).toMatch(/^Your form is 0,/);
+    rider.addRide({ tss: 30 });
+    expect(chooseAtForm(rider, 0).reason).toMatch(/^Your form before today’s riding was 0,/);
   });
 });

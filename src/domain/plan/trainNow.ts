@@ -142,11 +142,13 @@ export function chooseTrainNow(week: Week): TrainNow {
     : band.conclusion;
   const isRideDue = listRemainingItems(week.items, day.rides).some(({ date }) => date === today);
   const primary = isPlanned ? 'train_now' : 'planned';
+  // Today's rides have already lowered the form on the score card.
+  const formPhrase = day.rides.length > 0 ? 'Your form before today’s riding was' : 'Your form is';
   return {
     date: today,
     form,
     workout,
-    reason: `Your form is ${formatSignedInteger(form)}, ${conclusion}.`,
+    reason: `${formPhrase} ${formatSignedInteger(form)}, ${conclusion}.`,
     warning,
     alternative: needsAlternative
       ? convertToPrescription(findEasiestWorkout(['recovery'], minutes))

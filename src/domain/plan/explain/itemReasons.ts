@@ -118,11 +118,7 @@ export function explainItem(week: Week, item: PlanItem): string {
   if (isSubstituted(item, week.items, day.rides)) {
     return 'Your own ride covered this day’s load. No need to do both.';
   }
-  if (item.isPinned) {
-    return item.movedFromDate
-      ? `You moved this from ${getWeekdayName(item.movedFromDate)}.`
-      : `Your choice. ${CATEGORY_PURPOSES[category]}`;
-  }
+  if (item.isPinned) return `Your choice. ${CATEGORY_PURPOSES[category]}`;
   if (isEasyCategory(category)) return explainEasyWorkout(week, item, day);
 
   const makeUp = week.makeUps.find(({ displacedItem }) => displacedItem.id === item.id);

@@ -1,7 +1,7 @@
 import { getWeekdayName } from '../../calendar';
 import type { PlanNotice } from '../../contract/plan';
 import { findMinBy, sumTargetTss } from '../aggregation';
-import { listRemainingItems, sumRideTss } from '../rideMatching';
+import { listRemainingItems, sumRoundedRideTss } from '../rideMatching';
 import { calculateScheduledTss, type Budget } from '../week/budget';
 import { getDayName } from '../week/dayRules';
 import type { Phase } from '../week/phase';
@@ -38,7 +38,7 @@ function listConsecutiveEventWarnings({ days, today }: Week): PlanNotice[] {
 function explainShortfall(week: Week, budget: Budget): PlanNotice[] {
   const rides = week.days.flatMap((day) => day.rides);
   const projectedTss =
-    Math.round(sumRideTss(rides)) + sumTargetTss(listRemainingItems(week.items, rides));
+    sumRoundedRideTss(rides) + sumTargetTss(listRemainingItems(week.items, rides));
   // A done item counts in full, so that a ride slightly below its plan raises no notice.
   const countedTss = Math.max(projectedTss, calculateScheduledTss(week.items));
   if (week.targetTss - countedTss <= calculateToleranceTss(week.targetTss)) return [];

@@ -4,7 +4,7 @@ import { findEditRefusal } from '../adapt/itemEdit';
 import type { StoredWeek } from '../adapt/storedWeek';
 import { sumTargetTss } from '../aggregation';
 import { isPending, type PlanItem } from '../planItem';
-import { listRemainingItems, matchRides, sumRideTss, type PlanRide } from '../rideMatching';
+import { listRemainingItems, matchRides, sumRoundedRideTss, type PlanRide } from '../rideMatching';
 import { calculateScheduledTss } from '../week/budget';
 import { calculateTargetTss, MIN_TARGET_CTL } from '../week/weekInput';
 import { describeReducedWeek, listFtpNotices, needsWeeklyHours } from './advice';
@@ -88,7 +88,7 @@ export function createPlanWeek(
     targetTss: Math.round(stored.targetTss),
     scheduledTss: calculateScheduledTss(items),
     remainingTss: sumTargetTss(listRemainingItems(items, rides)),
-    doneTss: Math.round(sumRideTss(days.flatMap((day) => day.rides))),
+    doneTss: sumRoundedRideTss(days.flatMap((day) => day.rides)),
     targetReason: explainTarget(stored, period),
     days,
     notices:
