@@ -22,9 +22,9 @@ export function formatClockTime(totalSec: number): string {
     : `${minutes}:${seconds}`;
 }
 
-/** Formats as `90 min`. */
+/** Formats as `90 min` or `<1 min`. */
 export function formatMinutes(totalSec: number): string {
-  return `${Math.round(totalSec / 60)} min`;
+  return `${totalSec > 0 && totalSec < 60 ? '<1' : Math.round(totalSec / 60)} min`;
 }
 
 export function formatDistance(distanceM: number, units: UnitSystem): Quantity {

@@ -67,6 +67,13 @@ test('a manual ride counts in the plan and on the curves until it is removed', a
   await expect(page.getByTestId('week-card')).toContainText(/of 368 TSS2[01]\d more scheduled/);
   await expect(page.getByTestId('train-now')).toContainText(/already ridden today.*Train Now$/);
 
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByTestId('ride-row').click();
+  await expect(page.getByTestId('summary-tss')).toHaveText('≈150');
+  await expect(page.getByTestId('upload-card')).toHaveCount(0);
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Coach' }).click();
+
   await getButton(page, 'Fitness curves').click();
   await page.getByRole('radio', { name: '1 year' }).click();
   const chart = page.getByRole('slider', { name: 'in 365 days' });
@@ -108,5 +115,5 @@ test('a FIT import reports each file, and retries after the server was unreachab
   ]);
   await getButton(page, 'Back').click();
   await page.getByTestId('week-card').click();
-  await expect(getPlanDay(page, 'Monday')).toContainText('30 min · 50 TSS · Unplanned');
+  await expect(getPlanDay(page, 'Monday')).toContainText('30 min · 50 TSS · Done, unplanned');
 });

@@ -44,7 +44,7 @@ test('an hour at FTP ends on a Summary of TSS 100, and Save keeps it in History'
   await page.getByRole('radio', { name: 'Hard' }).click();
   await getButton(page, 'Save').click();
 
-  await expect(page.getByTestId('week-totals')).toHaveText('1 ride · 1:00:00 · 100 TSS');
+  await expect(page.getByTestId('week-totals')).toHaveText('1 ride · 60 min · 100 TSS');
   await page.reload();
   await page.getByTestId('ride-row').click();
   await expect(page.getByTestId('summary-np')).toHaveText('250');

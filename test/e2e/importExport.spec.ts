@@ -54,7 +54,7 @@ test('imports a file, rides it, and keeps the ride after the workout is deleted'
     .getByRole('button', { name: /Push & coast/ })
     .first()
     .click();
-  const { fileName, record } = await downloadFitFile(page, 'Save as FIT file');
+  const { fileName, record } = await downloadFitFile(page, 'Export FIT file');
   expect(fileName).toMatch(/^[\d-]{11}Push-coast\.fit$/);
   expect(record.length).toBeGreaterThanOrEqual(70);
 });

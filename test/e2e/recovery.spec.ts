@@ -36,7 +36,9 @@ test('a ride survives a killed page, in mid-ride and on its Summary', async ({
   await page.goto('/ride/summary');
   await page.getByRole('button', { name: 'Review and save' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByTestId('ride-row')).toContainText(durationText);
+  await page.getByTestId('ride-row').click();
+  await expect(page.getByTestId('summary-duration')).toHaveText(durationText);
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Library' }).click();
   await expect(page.getByTestId('workout-row').first()).toBeVisible();
   await expect(page.getByTestId('recover-ride-button')).toHaveCount(0);

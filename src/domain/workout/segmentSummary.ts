@@ -2,10 +2,15 @@ import { formatClockTime } from '../units';
 import { groupRepeats, type SegmentGroup } from './repeatGroups';
 import type { Segment } from './workout';
 
-/** Formats as `116` or, for a ramp, `45–75`. */
-export function formatRange(startValue: number, endValue: number): string {
+/** Formats as `45–75`, or as `45` if both values round to it. */
+export function formatRange(startValue: number, endValue: number, separator = '–'): string {
   const [start, end] = [Math.round(startValue), Math.round(endValue)];
-  return start === end ? `${start}` : `${start}–${end}`;
+  return start === end ? `${start}` : `${start}${separator}${end}`;
+}
+
+/** Formats as `55→40`, or as `55` for a constant target. */
+export function formatRamp(startValue: number, endValue: number): string {
+  return formatRange(startValue, endValue, '→');
 }
 
 /** Formats as `3:00 at 116 %`. */
@@ -15,7 +20,7 @@ export function formatSegmentTarget({
   endPct,
   isFreeRide,
 }: Segment): string {
-  const target = isFreeRide ? 'free ride' : `at ${formatRange(startPct, endPct)} %`;
+  const target = isFreeRide ? 'free ride' : `at ${formatRamp(startPct, endPct)} %`;
   return `${formatClockTime(durationSec)} ${target}`;
 }
 

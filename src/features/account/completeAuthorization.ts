@@ -1,6 +1,6 @@
 import { describeRequestError } from '@/api/requestError';
 import { authorizationResultSchema, type AuthorizationResult } from '@/domain/contract/auth';
-import { exportEndpoints } from '@/domain/contract/exports';
+import { EXPORT_PROVIDER_NAMES, exportEndpoints } from '@/domain/contract/exports';
 import type { Services } from '@/services/services';
 import { takePendingAuthorization } from './browserAuthorization';
 import { signIn } from './session';
@@ -14,6 +14,8 @@ const FAILURE_MESSAGES = {
 interface AuthorizationOutcome {
   /** The screen on which the rider started. */
   returnPath: string;
+  /** Set for an export provider, since its sheet has closed during a redirect. */
+  confirmation?: string;
   failureMessage?: string;
 }
 
@@ -35,7 +37,12 @@ async function redeemResult(
       await api.callEndpoint(exportEndpoints.completeExportConnection, { params, body: proof });
     }
     void api.queryClient.invalidateQueries();
-    return { returnPath };
+    return result.provider === 'strava'
+      ? { returnPath }
+      : {
+          returnPath,
+          confirmation: `${EXPORT_PROVIDER_NAMES[result.provider]} is connected. You can now export workouts to it.`,
+        };
   } catch (error) {
     return { returnPath, failureMessage: describeRequestError(error) };
   }

@@ -14,7 +14,7 @@ export interface Advice {
 export const DEVICE_TYPE_LABELS: Record<DeviceType, string> = {
   trainer: 'Smart trainer',
   power: 'Power meter',
-  hr: 'Heart rate',
+  hr: 'HR strap',
   cadence: 'Cadence sensor',
 };
 

@@ -27,7 +27,7 @@ export function SaveRideFileButton(props: SaveRideFileButtonProps) {
   if (props.samples.length === 0) return null;
   return (
     <Button
-      label="Save as FIT file"
+      label="Export FIT file"
       icon={Download}
       isBusy={isPending}
       onPress={() => mutate(props)}

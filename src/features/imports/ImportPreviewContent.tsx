@@ -61,7 +61,7 @@ function WorkoutPreview({ workout }: { workout: Workout }) {
         </Text>
       )}
       {segments.some(({ isFreeRide }) => isFreeRide) && (
-        <Notice message="In its free-ride steps ERG turns off, and you set the effort with your gears." />
+        <Notice message="In its free-ride segments ERG turns off, and you set the effort with your gears." />
       )}
     </>
   );

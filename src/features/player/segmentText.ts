@@ -1,13 +1,10 @@
 import { joinDetails } from '@/components/charts/readouts';
 import { formatClockTime } from '@/domain/units';
+import { formatRamp } from '@/domain/workout/segmentSummary';
 import { calculateTargetPower } from '@/domain/workout/targetPower';
 import type { Segment } from '@/domain/workout/workout';
 import { getZoneIndex, type ZoneIndex } from '@/domain/workout/zones';
 import type { LiveRide } from './controller/rideController';
-
-function formatRamp(startValue: number, endValue: number): string {
-  return startValue === endValue ? `${startValue}` : `${startValue}→${endValue}`;
-}
 
 export function selectTargetZone({ targetPowerW, ftpW }: LiveRide): ZoneIndex | null {
   return targetPowerW === null ? null : getZoneIndex((targetPowerW * 100) / ftpW);

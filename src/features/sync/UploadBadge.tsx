@@ -5,6 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { Ride } from '@/domain/ride/ride';
 import { useCurrentUserId } from '@/storage/sessionStore';
 import { useUploadStatus, type SyncedRide } from './useUploadStatus';
 
@@ -16,11 +17,11 @@ export const UPLOAD_BADGES = {
   failed: { label: 'Upload failed', icon: CircleAlert, tone: 'danger' },
 } as const;
 
-/** The upload status in a list row. A rider without an account sees none. */
-export function UploadBadge({ ride }: { ride: SyncedRide }) {
+/** The upload status in a list row. "Not uploaded" needs an account and a ride recorded here. */
+export function UploadBadge({ ride }: { ride: SyncedRide & Pick<Ride, 'source'> }) {
   const { uploadState } = useUploadStatus(ride);
   const isSignedIn = useCurrentUserId() !== null;
-  if (!isSignedIn && uploadState === 'none') return null;
+  if (uploadState === 'none' && (!isSignedIn || ride.source === 'imported')) return null;
   const { label, icon, tone } = UPLOAD_BADGES[uploadState];
   return (
     <Row gap="xs">

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
 import type { UploadStatus } from '@/domain/contract/upload';
@@ -15,7 +16,7 @@ import { useUploadStatus, type SyncedRide } from './useUploadStatus';
 function describeUpload({ uploadState, externalActivityId, failure }: UploadStatus): string {
   return {
     none: 'Send this ride to Strava.',
-    pending: 'It goes to Strava as soon as Crankwise can be reached.',
+    pending: 'It goes to Strava when the connection is back.',
     uploading: 'You can leave this screen.',
     uploaded: `Activity ${externalActivityId}`,
     failed: failure?.message ?? 'The ride itself is safe.',
@@ -41,18 +42,20 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
         <Button
           role="link"
           label="View on Strava"
+          isCompact
           onPress={() => void Linking.openURL(activityUrl)}
         />
       );
     }
     if (userId === null || rideServiceStatus !== 'connected')
-      return <ConnectButton variant="neutral" />;
+      return <ConnectButton variant="neutral" isCompact />;
     if (isOfAnotherAccount) return null;
     return (
       <Button
         label={
           { none: 'Upload', pending: 'Try now', uploading: 'Upload', failed: 'Retry' }[uploadState]
         }
+        isCompact
         isBusy={upload.isPending || uploadState === 'uploading'}
         onPress={() => upload.mutate()}
       />
@@ -60,16 +63,23 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
   }
 
   return (
-    <Card title="Strava" testID="upload-card" aria-live="polite">
-      <MenuRow
-        icon={icon}
-        title={label}
-        detail={
-          isOfAnotherAccount ? 'This ride belongs to another account.' : describeUpload(status)
-        }
-      />
+    <Card testID="upload-card" aria-live="polite">
+      <Row gap="sm" justify="flex-end" wrap>
+        <MenuRow
+          icon={icon}
+          title={label}
+          detail={
+            isOfAnotherAccount ? 'This ride belongs to another account.' : describeUpload(status)
+          }
+          style={styles.status}
+        />
+        {renderAction()}
+      </Row>
       <RequestErrorNotice error={upload.error} />
-      {renderAction()}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexBasis: 150 },
+});

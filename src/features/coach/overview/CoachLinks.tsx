@@ -17,7 +17,7 @@ const LINKS = [
     href: '/coach/fitness',
     icon: ChartLine,
     title: 'Fitness curves',
-    detail: 'Where you are, and where you are heading',
+    detail: 'Fitness, fatigue and form over time',
   },
   {
     href: '/coach/add-ride',

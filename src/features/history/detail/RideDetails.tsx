@@ -4,7 +4,6 @@ import { LoadingView } from '@/components/ui/StatusView';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { convertToSamples } from '@/domain/ride/sampleColumns';
 import { AnalysisCard } from '@/features/analysis/AnalysisCard';
-import { SaveRideFileButton } from '@/features/exports/SaveRideFileButton';
 import { UploadCard } from '@/features/sync/UploadCard';
 import { useRideRepository } from '@/services/rideStorage';
 import { useEndpointQuery } from '@/services/useEndpoint';
@@ -52,12 +51,7 @@ export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
     <RideReport
       ride={ride}
       samples={details.samples}
-      actions={
-        <>
-          <UploadCard ride={listedRide} />
-          <SaveRideFileButton ride={ride} samples={details.samples} />
-        </>
-      }
+      uploadCard={details.samples.length > 0 && <UploadCard ride={listedRide} />}
       effortCard={<SavedEffortCard ride={{ ...ride, ownerUserId }} />}
       analysisCard={<AnalysisCard rideId={rideId} isSynced={isInAccount} />}
     />

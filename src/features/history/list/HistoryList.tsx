@@ -5,8 +5,9 @@ import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { describeDuration } from '@/domain/analysis/wording';
 import type { LocalDate } from '@/domain/calendar';
-import { formatClockTime, formatCount } from '@/domain/units';
+import { formatCount } from '@/domain/units';
 import { useToday } from '@/services/useToday';
 import { SPACE } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
@@ -29,7 +30,8 @@ function WeekHeading({ week, today }: { week: WeekTotals; today: LocalDate }) {
         {formatWeekTitle(week.weekStartDate, today)}
       </Text>
       <Text variant="caption" testID="week-totals">
-        {formatCount(week.rideCount, 'ride')} · {formatClockTime(week.durationSec)} · {week.tss} TSS
+        {formatCount(week.rideCount, 'ride')} · {describeDuration(week.durationSec)} · {week.tss}{' '}
+        TSS
       </Text>
     </Row>
   );

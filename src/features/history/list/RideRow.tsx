@@ -3,8 +3,8 @@ import { TouchableCard } from '@/components/ui/Card';
 import { MISSING_VALUE } from '@/components/ui/Figure';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { describeDuration } from '@/domain/analysis/wording';
 import type { LocalDate } from '@/domain/calendar';
-import { formatClockTime } from '@/domain/units';
 import { UploadBadge } from '@/features/sync/UploadBadge';
 import { ZONE_COLORS } from '@/theme/palettes';
 import { RADIUS, SPACE } from '@/theme/tokens';
@@ -49,7 +49,7 @@ export function RideRow({ ride, today, onOpen, onDelete }: RideRowProps) {
         </Row>
         <Row gap="xs" justify="space-between" wrap>
           <Text variant="detail">
-            {formatRideStart(ride, today)} · {formatClockTime(ride.durationSec)}
+            {formatRideStart(ride, today)} · {describeDuration(ride.durationSec)}
           </Text>
           <UploadBadge ride={ride} />
         </Row>

@@ -46,6 +46,31 @@ export function RideLoadCard({ ride }: { ride: RideSummary }) {
   );
 }
 
+/** A ride without samples has only these two figures. */
+export function ManualEntryCard({ ride }: { ride: RideSummary }) {
+  const explanation = explainTss(ride);
+  return (
+    <Card isTinted>
+      <Row gap="xs" align="flex-start">
+        <Figure
+          testID="summary-tss"
+          label="TSS"
+          term="tss"
+          variant="metric"
+          value={formatTss(ride)}
+        />
+        <Figure
+          testID="summary-duration"
+          label="Time"
+          variant="metric"
+          value={formatClockTime(ride.durationSec)}
+        />
+      </Row>
+      {explanation !== null && <Text variant="detail">{explanation}</Text>}
+    </Card>
+  );
+}
+
 export function RideTotalsCard({ ride }: { ride: RideSummary }) {
   const units = useProfileStore((profile) => profile.units);
   const hasDistance = ride.distanceM > 0;

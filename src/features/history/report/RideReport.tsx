@@ -4,11 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { RAMP_TEST_PROGRAM } from '@/domain/player/rampTest';
 import type { RideSummary, Sample } from '@/domain/ride/ride';
+import { SaveRideFileButton } from '@/features/exports/SaveRideFileButton';
 import { useIsWide } from '@/theme/useIsWide';
 import { BestPowerCard } from './BestPowerCard';
 import { IntervalTableCard } from './IntervalTableCard';
 import { RampTestCard } from './RampTestCard';
-import { RideLoadCard, RideTotalsCard } from './RideFigureCards';
+import { ManualEntryCard, RideLoadCard, RideTotalsCard } from './RideFigureCards';
 import { ZoneTimeCard } from './ZoneTimeCard';
 
 interface RideReportProps {
@@ -16,12 +17,17 @@ interface RideReportProps {
   samples: readonly Sample[];
   effortCard: ReactNode;
   analysisCard?: ReactNode;
-  /** Cards and buttons at the end. */
-  actions?: ReactNode;
+  uploadCard?: ReactNode;
 }
 
 /** The figures of one ride, as Summary and Ride detail both show them. */
-export function RideReport({ ride, samples, effortCard, analysisCard, actions }: RideReportProps) {
+export function RideReport({
+  ride,
+  samples,
+  effortCard,
+  analysisCard,
+  uploadCard,
+}: RideReportProps) {
   const isWide = useIsWide();
   const chartHeight = isWide ? 220 : 130;
   return (
@@ -29,14 +35,23 @@ export function RideReport({ ride, samples, effortCard, analysisCard, actions }:
       first={
         <>
           {ride.workoutId === RAMP_TEST_PROGRAM.id && <RampTestCard ride={ride} />}
-          <RideLoadCard ride={ride} />
-          {samples.length > 0 && (
-            <Card>
-              <RideChart laps={ride.laps} samples={samples} ftpW={ride.ftpW} height={chartHeight} />
-            </Card>
+          {samples.length > 0 ? (
+            <>
+              <RideLoadCard ride={ride} />
+              <Card>
+                <RideChart
+                  laps={ride.laps}
+                  samples={samples}
+                  ftpW={ride.ftpW}
+                  height={chartHeight}
+                />
+              </Card>
+              <RideTotalsCard ride={ride} />
+            </>
+          ) : (
+            <ManualEntryCard ride={ride} />
           )}
-          <RideTotalsCard ride={ride} />
-          {isWide && actions}
+          {uploadCard}
         </>
       }
       second={
@@ -46,7 +61,7 @@ export function RideReport({ ride, samples, effortCard, analysisCard, actions }:
           <ZoneTimeCard timeInZoneSec={ride.timeInZoneSec} />
           <BestPowerCard ride={ride} />
           <IntervalTableCard laps={ride.laps} />
-          {!isWide && actions}
+          <SaveRideFileButton ride={ride} samples={samples} />
         </>
       }
     />

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/Flex';
@@ -20,7 +20,6 @@ export function SummaryFooter({ rideId, onUploadRequested }: SummaryFooterProps)
   const controller = useRideController();
   const rideSync = useRideSync();
   const userId = useCurrentUserId();
-  const { width, height } = useWindowDimensions();
 
   const { mutate, variables, isIdle, isError } = useMutation({
     async mutationFn(action: 'save' | 'upload') {
@@ -53,15 +52,6 @@ export function SummaryFooter({ rideId, onUploadRequested }: SummaryFooterProps)
     onPress: () => mutate(action),
     style: styles.action,
   });
-  const isLandscape = width > height;
-  const discardButton = (
-    <Button
-      label="Discard"
-      variant="plainDanger"
-      disabled={activeAction !== null}
-      onPress={() => void confirmDiscard()}
-    />
-  );
 
   return (
     <>
@@ -72,16 +62,20 @@ export function SummaryFooter({ rideId, onUploadRequested }: SummaryFooterProps)
           message="It is still here. Free up some storage and try again, or keep it as a FIT file."
         />
       )}
-      <Row gap="md">
-        {isLandscape && discardButton}
+      <Row gap="sm" wrap>
+        <Button
+          label="Discard"
+          variant="plainDanger"
+          disabled={activeAction !== null}
+          onPress={() => void confirmDiscard()}
+        />
         {userId !== null && <Button label="Upload" {...getActionProps('upload')} />}
         <Button label="Save" variant="accent" {...getActionProps('save')} />
       </Row>
-      {!isLandscape && discardButton}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
+  action: { flexGrow: 1, minWidth: 100 },
 });

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { RideSummary, Sample } from '@/domain/ride/ride';
-import { SaveRideFileButton } from '@/features/exports/SaveRideFileButton';
 import { isRideActive } from '@/features/player/controller/rideController';
 import { useRideController, useRideState } from '@/features/player/controller/useRideController';
 import { UploadCard } from '@/features/sync/UploadCard';
@@ -50,7 +49,10 @@ function FinishedRideScreen({ summary, samples }: FinishedRide) {
       }
       footer={
         isUploadRequested ? (
-          <Button label="Done" variant="accent" onPress={() => router.dismissTo('/history')} />
+          <>
+            {uploadedRide && <UploadCard ride={uploadedRide} />}
+            <Button label="Done" variant="accent" onPress={() => router.dismissTo('/history')} />
+          </>
         ) : (
           <SummaryFooter rideId={summary.id} onUploadRequested={() => setIsUploadRequested(true)} />
         )
@@ -59,11 +61,9 @@ function FinishedRideScreen({ summary, samples }: FinishedRide) {
       {finishReason === 'time_limit' && (
         <Notice message="A ride can last at most 24 hours, so this one has ended." />
       )}
-      {uploadedRide && <UploadCard ride={uploadedRide} />}
       <RideReport
         ride={summary}
         samples={samples}
-        actions={<SaveRideFileButton ride={summary} samples={samples} />}
         effortCard={
           uploadedRide ? (
             <SavedEffortCard ride={uploadedRide} />

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { groupRepeats, type RepeatGroup, type SegmentGroup } from '@/domain/workout/repeatGroups';
-import { formatRange, formatSegmentTarget } from '@/domain/workout/segmentSummary';
+import { formatRamp, formatSegmentTarget } from '@/domain/workout/segmentSummary';
 import { calculateMeanPct, stripLabelNumber } from '@/domain/workout/steps';
 import { calculateTargetPower } from '@/domain/workout/targetPower';
 import type { Segment } from '@/domain/workout/workout';
@@ -44,7 +44,7 @@ function SegmentRow({ segment, ftpW, repeatCount, label }: SegmentRowProps) {
       </Column>
       {!isFreeRide && (
         <Text variant="label" isTabular>
-          {formatRange(calculateTargetPower(ftpW, startPct), calculateTargetPower(ftpW, endPct))} W
+          {formatRamp(calculateTargetPower(ftpW, startPct), calculateTargetPower(ftpW, endPct))} W
         </Text>
       )}
     </Row>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { WorkoutChart } from '@/components/charts/WorkoutChart';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -17,7 +18,13 @@ export function WorkoutOverview({ workout, ftpW }: { workout: Workout; ftpW: num
     <>
       <Card isTinted>
         <Row gap="sm" align="flex-start">
-          <Figure label="Minutes" variant="metric" value={Math.round(workout.durationSec / 60)} />
+          <Figure
+            label="Time"
+            unit="min"
+            style={styles.time}
+            variant="metric"
+            value={Math.round(workout.durationSec / 60)}
+          />
           <Figure
             label="TSS"
             term="tss"
@@ -38,3 +45,7 @@ export function WorkoutOverview({ workout, ftpW }: { workout: Workout; ftpW: num
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { flex: 1.3 },
+});

@@ -28,7 +28,7 @@ function UnplannedRideEntry({ ride }: { ride: CountedRide }) {
         {formatRideLoad(ride)}
         {separator}
         <Text variant="label" tone="accent">
-          Unplanned
+          Done, unplanned
         </Text>
       </Text>
     </Touchable>

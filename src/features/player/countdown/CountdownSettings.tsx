@@ -11,7 +11,7 @@ export function CountdownSwitches() {
       <SwitchRow
         icon={Volume2}
         title="Countdown sound"
-        detail="Beeps before each step, over your music."
+        detail="Beeps before each segment, over your music."
         value={isSoundEnabled}
         onChange={(value) => updatePlayerSettings({ isSoundEnabled: value })}
       />
