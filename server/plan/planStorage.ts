@@ -1,10 +1,12 @@
-import { and, between, desc, eq, gt, lte, min, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lte, min, sql, type Placeholder } from 'drizzle-orm';
 import { getLocalDate, getWeekStartDate, shiftDate, type LocalDate } from '@/domain/calendar';
 import type { StoredWeek } from '@/domain/plan/adapt/storedWeek';
 import { DEFAULT_AVAILABILITY } from '@/domain/plan/availability';
 import type { PlanRide } from '@/domain/plan/rideMatching';
 import { RIDE_HISTORY_DAYS, type RiderData } from '@/domain/plan/rider/riderPlan';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { aggregateJsonRows } from '../db/jsonRows';
 import { definePreparedQuery } from '../db/preparedQuery';
 import { planSettings, planWeeks } from '../db/schema/plan';
 import { rides } from '../db/schema/rides';
@@ -17,16 +19,31 @@ const RECENT_WEEK_COUNT = 4;
 
 export type PlanSettings = Omit<typeof planSettings.$inferSelect, 'userId'>;
 
+const DEFAULT_PLAN_SETTINGS: PlanSettings = {
+  availability: null,
+  overrides: [],
+  fitnessEstimate: null,
+};
+
 export function getRiderToday(context: ServerContext, rider: Pick<Rider, 'timeZone'>): LocalDate {
   return getLocalDate(context.getEpochMs(), rider.timeZone);
 }
 
-const getSettingsQuery = definePreparedQuery((db) =>
-  db
-    .select()
+const settingsFields = {
+  availability: planSettings.availability,
+  overrides: planSettings.overrides,
+  fitnessEstimate: planSettings.fitnessEstimate,
+};
+
+function selectSettings(db: Database) {
+  return db
+    .select(settingsFields)
     .from(planSettings)
-    .where(eq(planSettings.userId, sql.placeholder('userId')))
-    .prepare('get_plan_settings'),
+    .where(eq(planSettings.userId, sql.placeholder('userId')));
+}
+
+const getSettingsQuery = definePreparedQuery((db) =>
+  selectSettings(db).prepare('get_plan_settings'),
 );
 
 export async function getPlanSettings(
@@ -34,7 +51,7 @@ export async function getPlanSettings(
   userId: string,
 ): Promise<PlanSettings> {
   const [settings] = await getSettingsQuery(db).execute({ userId });
-  return settings ?? { availability: null, overrides: [], fitnessEstimate: null };
+  return settings ?? DEFAULT_PLAN_SETTINGS;
 }
 
 export async function updatePlanSettings(
@@ -48,32 +65,39 @@ export async function updatePlanSettings(
     .onConflictDoUpdate({ target: planSettings.userId, set: changes });
 }
 
-const isRideInRange = and(
-  eq(rides.userId, sql.placeholder('userId')),
-  between(rides.localDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
-);
+function matchRidesFrom(startDate: Placeholder) {
+  return and(
+    eq(rides.userId, sql.placeholder('userId')),
+    between(rides.localDate, startDate, sql.placeholder('endDate')),
+  );
+}
+
+const planRideFields = {
+  id: rides.id,
+  localDate: rides.localDate,
+  workoutId: rides.workoutId,
+  workoutName: rides.workoutName,
+  workoutCategory: rides.workoutCategory,
+  durationSec: rides.durationSec,
+  ftpW: rides.ftpW,
+  difficultyPct: rides.difficultyPct,
+  effortRating: rides.effortRating,
+  intensityFactor: rides.intensityFactor,
+  tss: rides.tss,
+  isTssEstimated: rides.isTssEstimated,
+  highIntensitySec: rides.highIntensitySec,
+};
+
+function selectPlanRides(db: Database) {
+  return db
+    .select(planRideFields)
+    .from(rides)
+    .where(matchRidesFrom(sql.placeholder('startDate')))
+    .orderBy(rides.localDate, rides.startedAt, rides.id);
+}
 
 const getPlanRidesQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: rides.id,
-      localDate: rides.localDate,
-      workoutId: rides.workoutId,
-      workoutName: rides.workoutName,
-      workoutCategory: rides.workoutCategory,
-      durationSec: rides.durationSec,
-      ftpW: rides.ftpW,
-      difficultyPct: rides.difficultyPct,
-      effortRating: rides.effortRating,
-      intensityFactor: rides.intensityFactor,
-      tss: rides.tss,
-      isTssEstimated: rides.isTssEstimated,
-      highIntensitySec: rides.highIntensitySec,
-    })
-    .from(rides)
-    .where(isRideInRange)
-    .orderBy(rides.localDate, rides.startedAt, rides.id)
-    .prepare('list_plan_rides'),
+  selectPlanRides(db).prepare('list_plan_rides'),
 );
 
 /** Both dates are inclusive. */
@@ -86,38 +110,34 @@ export function listPlanRides(
   return getPlanRidesQuery(db).execute({ userId, startDate, endDate });
 }
 
-const getDailyTssQuery = definePreparedQuery((db) =>
-  db
-    .select({ date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` })
-    .from(rides)
-    .where(isRideInRange)
-    .groupBy(rides.localDate)
-    .orderBy(rides.localDate)
-    .prepare('list_daily_tss'),
-);
+const dailyTssFields = { date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` };
 
-function listDailyTss(
-  { db }: ServerContext,
-  userId: string,
-  startDate: LocalDate,
-  endDate: LocalDate,
-) {
-  return getDailyTssQuery(db).execute({ userId, startDate, endDate });
+function selectDailyTss(db: Database) {
+  return db
+    .select(dailyTssFields)
+    .from(rides)
+    .where(matchRidesFrom(sql.placeholder('loadStartDate')))
+    .groupBy(rides.localDate)
+    .orderBy(rides.localDate);
 }
 
-const getStoredWeeksQuery = definePreparedQuery((db) =>
-  db
-    .select({ plan: planWeeks.plan })
+const storedWeekFields = { plan: planWeeks.plan };
+
+function selectStoredWeeks(db: Database) {
+  return db
+    .select(storedWeekFields)
     .from(planWeeks)
     .where(
       and(
         eq(planWeeks.userId, sql.placeholder('userId')),
-        lte(planWeeks.weekStartDate, sql.placeholder('date')),
+        lte(planWeeks.weekStartDate, sql.placeholder('endDate')),
       ),
     )
-    .orderBy(desc(planWeeks.weekStartDate))
-    .limit(sql.placeholder('weekCount'))
-    .prepare('list_stored_weeks'),
+    .orderBy(desc(planWeeks.weekStartDate));
+}
+
+const getStoredWeeksQuery = definePreparedQuery((db) =>
+  selectStoredWeeks(db).limit(sql.placeholder('weekCount')).prepare('list_stored_weeks'),
 );
 
 /** Returns the latest `weekCount` stored weeks that start on or before `date`, newest first. */
@@ -127,7 +147,7 @@ export async function listStoredWeeks(
   date: LocalDate,
   weekCount: number,
 ): Promise<StoredWeek[]> {
-  const rows = await getStoredWeeksQuery(db).execute({ userId, date, weekCount });
+  const rows = await getStoredWeeksQuery(db).execute({ userId, endDate: date, weekCount });
   return rows.map(({ plan }) => plan);
 }
 
@@ -159,20 +179,38 @@ export async function saveStoredWeek(
     });
 }
 
+const getRiderDataQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      settings: aggregateJsonRows(settingsFields, selectSettings(db)),
+      dailyTss: aggregateJsonRows(dailyTssFields, selectDailyTss(db)),
+      rides: aggregateJsonRows(planRideFields, selectPlanRides(db)),
+      weeks: aggregateJsonRows(storedWeekFields, selectStoredWeeks(db).limit(RECENT_WEEK_COUNT)),
+    })
+    .from(sql`(select) as single_row`)
+    .prepare('read_rider_data'),
+);
+
+/** Reads with one statement, and so from one snapshot. */
 export async function readRiderData(context: ServerContext, rider: Rider): Promise<RiderData> {
-  const { id, ftpW } = rider;
   const today = getRiderToday(context, rider);
   const weekStartDate = getWeekStartDate(today);
-  const { availability, overrides, fitnessEstimate } = await getPlanSettings(context, id);
+  const [row] = await getRiderDataQuery(context.db).execute({
+    userId: rider.id,
+    loadStartDate: shiftDate(weekStartDate, -LOAD_HISTORY_DAYS),
+    startDate: shiftDate(weekStartDate, -RIDE_HISTORY_DAYS),
+    endDate: today,
+  });
+  const { settings, weeks, ...history } = row!;
+  const { availability, overrides, fitnessEstimate } = settings[0] ?? DEFAULT_PLAN_SETTINGS;
   return {
-    riderId: id,
-    ftpW,
+    riderId: rider.id,
+    ftpW: rider.ftpW,
     today,
     availability: availability ?? DEFAULT_AVAILABILITY,
     overrides,
     fitnessEstimate,
-    dailyTss: await listDailyTss(context, id, shiftDate(weekStartDate, -LOAD_HISTORY_DAYS), today),
-    rides: await listPlanRides(context, id, shiftDate(weekStartDate, -RIDE_HISTORY_DAYS), today),
-    storedWeeks: (await listStoredWeeks(context, id, today, RECENT_WEEK_COUNT)).reverse(),
+    storedWeeks: weeks.map(({ plan }) => plan).reverse(),
+    ...history,
   };
 }

@@ -17,9 +17,17 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ] as const;
 
+const padNumber = (value: number, digitCount: number) => String(value).padStart(digitCount, '0');
+
 // A date-only ISO string parses as UTC midnight, so this arithmetic is free of DST effects.
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  const shiftedDate = new Date(Date.parse(date) + dayCount * MS_PER_DAY);
+  if (Number.isNaN(shiftedDate.getTime()))
+    throw new RangeError(`Cannot shift date ${date} by dayCount ${dayCount}`);
+  // `toISOString` takes more than twice as long.
+  const month = padNumber(shiftedDate.getUTCMonth() + 1, 2);
+  const day = padNumber(shiftedDate.getUTCDate(), 2);
+  return `${padNumber(shiftedDate.getUTCFullYear(), 4)}-${month}-${day}`;
 }
 
 /** Negative when `endDate` precedes `startDate`. */

@@ -91,7 +91,6 @@ export function createWeek(
     const rides = weekRides.filter(({ localDate }) => localDate === day.date);
     const dayItems = items.filter(({ date }) => date === day.date);
     return {
-      ...day,
       index,
       phase: resolvePhase(input, day.date),
       rides,
@@ -100,6 +99,8 @@ export function createWeek(
       isAfterRace: raceFlags[index]!,
       isBeforeRace: raceFlags[index + 2]!,
       isTwoDaysBeforePriorityRace: listPriorityRaceOffsets(input, day.date).includes(2),
+      // V8 is several times slower at adding new properties after a leading spread.
+      ...day,
     };
   });
 
