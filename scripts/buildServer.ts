@@ -13,4 +13,6 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     external: ['pg-native'],
   });
   await cp('server/db/migrations', join(outputDirectory, 'migrations'), { recursive: true });
+  // The bundle contains WordNet data, whose licence must accompany every copy.
+  await cp('server/chat/language/wordnet/LICENSE', join(outputDirectory, 'WORDNET-LICENSE'));
 }
