@@ -65,6 +65,14 @@ describe('messages', () => {
     expect([reply, suggestions.length]).toEqual([expect.stringContaining('not sure'), 3]);
   });
 
+  it('resolves a relative period against that of the previous answer', async () => {
+    const rider = await server.signInSubscriber();
+    await askCoach(rider, 'km last month');
+    expect((await askCoach(rider, 'and the month before')).reply).toContain('November 2026');
+    expect((await askCoach(rider, 'and the previous month?')).reply).toContain('October 2026');
+    expect((await askCoach(rider, 'and the month after that')).reply).toContain('November 2026');
+  });
+
   it('answers every development question for a rider without rides or weight', async () => {
     const rider = await server.signInSubscriber({ profile: { weightKg: null } });
     const questions = developmentQuestions.filter(({ intent }) => !intent.startsWith('decline_'));

@@ -3,6 +3,7 @@ import { scoreIntents, type KnownIntent } from './language/intentModel';
 import { DISCLOSURE_PATTERN, MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
 import { isKnownWord } from './language/spelling';
 import { hasConcept, hasSubject, parseUtterance, type Utterance } from './language/utterance';
+import { splitWords } from './language/words';
 
 export type Intent = KnownIntent | 'unknown';
 
@@ -33,6 +34,16 @@ const REFERRING_WORDS = new Set([
   'one',
   'though',
 ]);
+
+/** Function words, times and units. No combination of them and numbers describes a symptom. */
+const NEUTRAL_WORDS = new Set(
+  splitWords(`and but so or ok okay also what how about a an the it that this those them one two three
+    four five six for in on at of to from by than since until before after during ago earlier later
+    then now last next past previous following instead today tonight tomorrow yesterday morning
+    afternoon evening night day days week weeks weekend month months year years season minute minutes
+    hour hours km miles monday tuesday wednesday thursday friday saturday sunday january february
+    march april may june july august september october november december`),
+);
 
 /** These rules overrule the model: a missed health question costs more than a declined harmless one. */
 export function hasMedicalTerm(utterance: Utterance): boolean {
@@ -86,6 +97,11 @@ function calculateContextBonus(utterance: Utterance): number {
   ];
 }
 
+/** The model scores "and since then" as medical, because riders date their symptoms with such words. */
+function hasOnlyNeutralWords({ words }: Utterance): boolean {
+  return words.every((word) => NEUTRAL_WORDS.has(word) || /^\d+$/.test(word));
+}
+
 interface Classification {
   intent: Intent;
   /** Every known intent, from the nearest to the farthest. */
@@ -99,7 +115,10 @@ export async function classifyUtterance(
   previousIntent?: Intent,
 ): Promise<Classification> {
   const bonus = previousIntent === 'decline_off_topic' ? 0 : calculateContextBonus(utterance);
-  const scores = await scoreIntents(utterance);
+  const scores = (await scoreIntents(utterance)).map(({ intent, score }) => ({
+    intent,
+    score: intent === 'decline_medical' && hasOnlyNeutralWords(utterance) ? 0 : score,
+  }));
   const ranking = scores
     .map(({ intent, score }) => ({
       intent,

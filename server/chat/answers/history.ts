@@ -1,5 +1,5 @@
 import type { Concept } from '../language/lexicon';
-import { findPeriods } from '../language/periods';
+import { findAdjacentPeriod, findPeriods } from '../language/periods';
 import { findBareNumber, findDurationSec, findQuantity } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -84,7 +84,10 @@ function findEffortSec({ text, previous }: Turn): number | undefined {
 export async function queryRideHistory(question: Turn): Promise<Reply> {
   const turn = inheritConcepts(question);
   const { text, previous, rider } = turn;
-  const [period = previous.period, otherPeriod] = findPeriods(completeComparison(text), turn.today);
+  const adjacentPeriod = previous.period && findAdjacentPeriod(text, previous.period);
+  const [period = previous.period, otherPeriod] = adjacentPeriod
+    ? [adjacentPeriod]
+    : findPeriods(completeComparison(text), turn.today);
   const durationSec = findEffortSec(turn);
   const hasMinimum =
     /\b(over|more than|longer than|at least|above) \d/.test(text) ||

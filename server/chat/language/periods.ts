@@ -10,7 +10,16 @@ type Mention = DateRange & { index: number };
 const CALENDAR_PATTERN = /(?<!the )\b(this|last) (week|month|year)s?\b/g;
 const ROLLING_PATTERN =
   /\b(?:(?:last|past|previous) (\d{1,3})|the (?:last|past)|past) (day|week|month|year)s?\b/g;
+const ADJACENT_PATTERN =
+  /^(?:and |what about |how about |in |the )*(?:(day|week|month|year) (before|after)(?: that)?|(previous|following) (day|week|month|year))$/;
 const YEAR_PATTERN = /\b(20\d\d)\b(?! (?:km|miles|tss|kj))/g;
+
+const LABEL_FORMATS: Record<Unit, string> = {
+  day: '[on] D MMMM YYYY',
+  week: '[in the week of] D MMMM',
+  month: '[in] MMMM YYYY',
+  year: '[in] YYYY',
+};
 
 function shiftByUnit(date: LocalDate, count: number, unit: Unit): LocalDate {
   return dayjs(date).add(count, unit).format('YYYY-MM-DD');
@@ -28,6 +37,23 @@ export function getRollingRange(today: LocalDate, count: number, unit: Unit): Da
   return { startDate: shiftDate(shiftByUnit(today, -count, unit), 1), endDate: today, label };
 }
 
+function getDatedRange(date: LocalDate, unit: Unit): DateRange {
+  const labelDate = unit === 'week' ? getWeekStartDate(date) : date;
+  return getCalendarRange(date, unit, dayjs(labelDate).format(LABEL_FORMATS[unit]));
+}
+
+/** Resolves a follow-up such as "and the month before" against the period of the last answer. */
+export function findAdjacentPeriod(text: string, period: DateRange): DateRange | undefined {
+  const match = ADJACENT_PATTERN.exec(text);
+  if (!match) return undefined;
+  const unit = (match[1] ?? match[4]) as Unit;
+  const isEarlier = match[2] === 'before' || match[3] === 'previous';
+  const date = isEarlier
+    ? shiftByUnit(period.startDate, -1, unit)
+    : shiftByUnit(period.endDate, 1, unit);
+  return getDatedRange(date, unit);
+}
+
 function findNamedPeriods(text: string, today: LocalDate): Mention[] {
   const phrases = parseDatePhrases(text, today).filter(
     ({ start }) =>
@@ -38,21 +64,13 @@ function findNamedPeriods(text: string, today: LocalDate): Mention[] {
   const datedPeriods = phrases.map((phrase) => {
     const date = resolveDate(phrase, today, 'past');
     const isMonth = !phrase.start.isCertain('day') && !phrase.start.isCertain('weekday');
-    const range = /weeks? ago/.test(phrase.text)
-      ? getCalendarRange(
-          date,
-          'week',
-          `in the week of ${dayjs(getWeekStartDate(date)).format('D MMMM')}`,
-        )
-      : isMonth
-        ? getCalendarRange(date, 'month', `in ${dayjs(date).format('MMMM YYYY')}`)
-        : getCalendarRange(date, 'day', `on ${dayjs(date).format('D MMMM YYYY')}`);
-    return { ...range, index: phrase.index };
+    const unit = /weeks? ago/.test(phrase.text) ? 'week' : isMonth ? 'month' : 'day';
+    return { ...getDatedRange(date, unit), index: phrase.index };
   });
   const years = [...text.matchAll(YEAR_PATTERN)]
     .filter(([year]) => !phrases.some((phrase) => phrase.text.includes(year)))
     .map(({ 0: year, index }) => ({
-      ...getCalendarRange(`${year}-01-01`, 'year', `in ${year}`),
+      ...getDatedRange(`${year}-01-01`, 'year'),
       index,
     }));
   return [...datedPeriods, ...years];
