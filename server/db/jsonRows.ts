@@ -1,5 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+/** The FROM clause of a query that selects only subqueries. */
+export const SINGLE_ROW = sql`(select) as single_row`;
+
 /**
  * Turns `subquery`, which selects `fields`, into one JSON column that holds its rows. That saves a
  * round trip, and parses faster than separate rows. The fields' Drizzle decoders do not run, so

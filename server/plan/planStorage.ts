@@ -6,7 +6,7 @@ import type { PlanRide } from '@/domain/plan/rideMatching';
 import { RIDE_HISTORY_DAYS, type RiderData } from '@/domain/plan/rider/riderPlan';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { aggregateJsonRows } from '../db/jsonRows';
+import { aggregateJsonRows, SINGLE_ROW } from '../db/jsonRows';
 import { definePreparedQuery } from '../db/preparedQuery';
 import { planSettings, planWeeks } from '../db/schema/plan';
 import { rides } from '../db/schema/rides';
@@ -97,17 +97,21 @@ function selectPlanRides(db: Database) {
 }
 
 const getPlanRidesQuery = definePreparedQuery((db) =>
-  selectPlanRides(db).prepare('list_plan_rides'),
+  db
+    .select({ rides: aggregateJsonRows(planRideFields, selectPlanRides(db)) })
+    .from(SINGLE_ROW)
+    .prepare('list_plan_rides'),
 );
 
 /** Both dates are inclusive. */
-export function listPlanRides(
+export async function listPlanRides(
   { db }: ServerContext,
   userId: string,
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<PlanRide[]> {
-  return getPlanRidesQuery(db).execute({ userId, startDate, endDate });
+  const [row] = await getPlanRidesQuery(db).execute({ userId, startDate, endDate });
+  return row!.rides;
 }
 
 const dailyTssFields = { date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` };
@@ -187,7 +191,7 @@ const getRiderDataQuery = definePreparedQuery((db) =>
       rides: aggregateJsonRows(planRideFields, selectPlanRides(db)),
       weeks: aggregateJsonRows(storedWeekFields, selectStoredWeeks(db).limit(RECENT_WEEK_COUNT)),
     })
-    .from(sql`(select) as single_row`)
+    .from(SINGLE_ROW)
     .prepare('read_rider_data'),
 );
 
