@@ -148,4 +148,10 @@ test('a long History stays virtualized and keeps its position behind a Ride deta
   await swipeLeft(page, row);
   await getButton(page, 'Delete').click();
   await expect(row).toHaveCount(0);
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(page.getByText('Ride 399.')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });

@@ -88,7 +88,15 @@ test('the list stays virtualized and keeps its position behind a workout', async
   const row = page.getByText(workouts[38].name, { exact: true }).first();
   await rows.first().hover();
   await page.mouse.wheel(0, 3000);
-  await row.click();
+  await row.scrollIntoViewIfNeeded();
+  // The press comes before the list has reported the end of its scrolling.
+  await row.evaluate((element) => {
+    addEventListener('scroll', () => setTimeout(() => element.click()), {
+      capture: true,
+      once: true,
+    });
+    element.scrollIntoView();
+  });
   await expect(page.getByTestId('ride-button')).toBeVisible();
   expect(await rows.count()).toBeLessThan(60);
 

@@ -1,7 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
-import { Activity, useRef, useState } from 'react';
+import { Activity, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+
+/** Shared by the columns, because every off-screen item adds to the time that an update takes. */
+const DRAW_DISTANCE = 180;
 
 /** The main list of a tab. Pressing the tab again scrolls it to the top. */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
@@ -13,10 +16,20 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   // FlashList counts renders without a layout effect as a loop, so a covered list gets no updates.
   const [frozenProps, setFrozenProps] = useState<FlashListProps<Item> | null>(null);
   if (isCovered !== (frozenProps !== null)) setFrozenProps(isCovered ? props : null);
+
+  // react-native-web repeats a scroll event after 100 ms. If the list is covered by then, that
+  // event has offset 0, so the real offset is reported again when the list reappears.
+  useEffect(() => {
+    if (isCovered || Platform.OS !== 'web') return;
+    const scrollElement = listRef.current?.getScrollableNode() as HTMLElement | undefined;
+    if (scrollElement?.scrollTop) scrollElement.dispatchEvent(new Event('scroll'));
+  }, [isCovered]);
+
   return (
     <Activity mode={isCovered ? 'hidden' : 'visible'}>
       <FlashList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE / (props.numColumns ?? 1)}
         // By default an item that is added at the top would be left above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         {...(frozenProps ?? props)}

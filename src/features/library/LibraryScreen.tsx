@@ -16,8 +16,6 @@ import { INITIAL_FILTER, selectWorkouts } from './list/libraryFilter';
 import { ROW_MARGIN, WorkoutRow } from './list/WorkoutRow';
 
 const MIN_COLUMN_WIDTH = 360;
-/** Shared by the columns, because every off-screen row adds to the time that a filter takes. */
-const DRAW_DISTANCE = 270;
 
 export function LibraryScreen() {
   const listWidth = Math.min(useWindowDimensions().width, MAX_WIDTH.wide);
@@ -40,7 +38,6 @@ export function LibraryScreen() {
         <VirtualList
           data={workouts}
           numColumns={columnCount}
-          drawDistance={DRAW_DISTANCE / columnCount}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <WorkoutRow workout={item} />}
           keyboardDismissMode={Platform.select({ native: 'on-drag' })}

@@ -23,6 +23,9 @@ import { RideRow } from './RideRow';
 
 const WIDE_COLUMN_COUNT = 3;
 
+/** FlashList lays out all of `data` after each measurement, so `data` grows with scrolling. */
+const PAGE_ITEM_COUNT = 200;
+
 function WeekHeading({ week, today }: { week: WeekTotals; today: LocalDate }) {
   return (
     <Row wrap justify="space-between" align="baseline" style={styles.heading}>
@@ -50,6 +53,8 @@ export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryL
   const today = useToday();
   const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
   const bottomClearance = useBottomClearance();
+  const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
+  const items = groupRidesByWeek(rides);
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
 
   const renderItem = ({ item }: { item: HistoryItem }) =>
@@ -70,7 +75,9 @@ export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryL
     <View style={styles.list}>
       <VirtualList
         key={columnCount}
-        data={groupRidesByWeek(rides)}
+        data={items.slice(0, itemCount)}
+        onEndReached={() => items.length > itemCount && setItemCount(itemCount + PAGE_ITEM_COUNT)}
+        onEndReachedThreshold={2}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={({ kind }) => kind}
