@@ -5,7 +5,7 @@ export function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .max(maxLength, { error: () => `Use at most ${maxLength.toLocaleString('en-US')} characters.` })
     .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the unreadable character from this text.');
 }
 
