@@ -46,15 +46,20 @@ CREATE TABLE "connections" (
 	CONSTRAINT "connections_user_id_provider_pk" PRIMARY KEY("user_id","provider")
 );
 --> statement-breakpoint
-CREATE TABLE "entitlements" (
+CREATE TABLE "customers" (
 	"external_athlete_id" text PRIMARY KEY NOT NULL,
 	"customer_reference" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"active" boolean DEFAULT false NOT NULL,
-	"plan" text,
-	"expires_at" timestamp with time zone,
-	"source" text,
-	"occurred_at" timestamp with time zone,
-	CONSTRAINT "entitlements_customer_reference_unique" UNIQUE("customer_reference")
+	CONSTRAINT "customers_customer_reference_unique" UNIQUE("customer_reference")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"external_athlete_id" text NOT NULL,
+	"source" text NOT NULL,
+	"active" boolean NOT NULL,
+	"plan" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"occurred_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "entitlements_external_athlete_id_source_pk" PRIMARY KEY("external_athlete_id","source")
 );
 --> statement-breakpoint
 CREATE TABLE "exported_entries" (
@@ -151,6 +156,7 @@ CREATE TABLE "users" (
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_ride_id_rides_id_fk" FOREIGN KEY ("ride_id") REFERENCES "public"."rides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_external_athlete_id_customers_external_athlete_id_fk" FOREIGN KEY ("external_athlete_id") REFERENCES "public"."customers"("external_athlete_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exported_entries" ADD CONSTRAINT "exported_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_settings" ADD CONSTRAINT "plan_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_weeks" ADD CONSTRAINT "plan_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
