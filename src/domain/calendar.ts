@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 
 /** A calendar date in the rider's time zone, as `YYYY-MM-DD`. String order is date order. */
@@ -47,6 +48,11 @@ export function getWeekdayName(date: LocalDate): string {
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStartDate(date: LocalDate): LocalDate {
   return shiftDate(date, -getWeekdayIndex(date));
+}
+
+/** Formats `date` with the Day.js `template`, and adds the year if it is not that of `today`. */
+export function formatCalendarDate(date: LocalDate, today: LocalDate, template: string): string {
+  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? template : `${template} YYYY`);
 }
 
 // Constructing an Intl.DateTimeFormat costs about 50 times as much as using one.

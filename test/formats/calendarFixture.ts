@@ -10,13 +10,11 @@ function sumStructureDuration(steps): number {
 
 const ENTRY_READERS = {
   intervals_icu: (fake, athleteId) =>
-    fake
-      .listEvents(athleteId)
-      .map(({ start_date_local, name, moving_time }) => ({
-        date: start_date_local.slice(0, 10),
-        name,
-        durationSec: moving_time,
-      })),
+    fake.listEvents(athleteId).map(({ start_date_local, name, moving_time }) => ({
+      date: start_date_local.slice(0, 10),
+      name,
+      durationSec: moving_time,
+    })),
   training_peaks: (fake, athleteId) =>
     [...fake.workoutsById.values()]
       .filter(({ AthleteId }) => AthleteId === athleteId)

@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-import { countDaysBetween, getWeekdayName, type LocalDate } from '../calendar';
+import { countDaysBetween, formatCalendarDate, getWeekdayName, type LocalDate } from '../calendar';
 
 /** Formats as `45 min`, `2 h` or `2 h 30 min`; minutes alone below two hours. */
 export function describeDuration(durationSec: number): string {
@@ -35,7 +34,7 @@ export function describeDay(date: LocalDate, today: LocalDate): string {
   const dayOffset = countDaysBetween(today, date);
   if (Math.abs(dayOffset) <= 6)
     return ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ?? getWeekdayName(date);
-  return dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? 'D MMMM' : 'D MMMM YYYY');
+  return formatCalendarDate(date, today, 'D MMMM');
 }
 
 /** As `describeDay`, with "on" where English needs it. */

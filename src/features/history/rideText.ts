@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
-import { countDaysBetween, getWeekStartDate, type LocalDate, shiftDate } from '@/domain/calendar';
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  getWeekStartDate,
+  type LocalDate,
+  shiftDate,
+} from '@/domain/calendar';
 import type { RideSummary } from '@/domain/ride/ride';
-
-function formatDate(date: LocalDate, today: LocalDate, template: string): string {
-  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? template : `${template} YYYY`);
-}
 
 /** Formats as `Today, 18:05` or `Mon 4 Jan, 18:05`. */
 export function formatRideStart(
@@ -14,7 +16,7 @@ export function formatRideStart(
   const { startedAt, localDate } = ride;
   const dayText =
     ['Today', 'Yesterday'][countDaysBetween(localDate, today)] ??
-    formatDate(localDate, today, 'ddd D MMM');
+    formatCalendarDate(localDate, today, 'ddd D MMM');
   return `${dayText}, ${dayjs(startedAt).format('HH:mm')}`;
 }
 
@@ -23,7 +25,7 @@ export function formatWeekTitle(weekStartDate: LocalDate, today: LocalDate): str
   const ageInWeeks = countDaysBetween(weekStartDate, getWeekStartDate(today)) / 7;
   return (
     ['This week', 'Last week'][ageInWeeks] ??
-    `${dayjs(weekStartDate).format('D MMM')} – ${formatDate(shiftDate(weekStartDate, 6), today, 'D MMM')}`
+    `${dayjs(weekStartDate).format('D MMM')} – ${formatCalendarDate(shiftDate(weekStartDate, 6), today, 'D MMM')}`
   );
 }
 

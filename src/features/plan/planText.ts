@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import {
   countDaysBetween,
+  formatCalendarDate,
   getWeekdayName,
   getWeekStartDate,
   shiftDate,
@@ -12,7 +13,7 @@ import { formatMinutes } from '@/domain/units';
 
 /** Formats as `Thu 7 Jan`, with the year if it is not that of `today`. */
 export function formatDayLabel(date: LocalDate, today: LocalDate): string {
-  return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'ddd D MMM' : 'ddd D MMM YYYY');
+  return formatCalendarDate(date, today, 'ddd D MMM');
 }
 
 export function formatRelativeWeek(weekStartDate: LocalDate, today: LocalDate): string {

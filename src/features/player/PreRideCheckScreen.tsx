@@ -53,6 +53,8 @@ function PreRideForm({
           icon={Play}
           variant="accent"
           testID="start-button"
+          // A browser has no ride storage in an insecure context; `AdapterNotice` explains it.
+          disabled={globalThis.isSecureContext === false}
           onPress={startRide}
         />
       }
