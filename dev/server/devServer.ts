@@ -32,7 +32,8 @@ export interface DevServerOptions {
 export async function startDevServer(options: DevServerOptions) {
   const { databaseUrl, web, getEpochMs = Date.now, logger = createLogger('warn') } = options;
   const router = express();
-  const httpServer = createServer(router);
+  // With an idle timeout, a test whose event loop was blocked can reuse a connection that is closed.
+  const httpServer = createServer({ keepAliveTimeout: 0 }, router);
   const port = await listenOnPort(httpServer, options.port, options.host ?? '127.0.0.1');
   const url = options.publicUrl ?? `http://localhost:${port}`;
   const fakes = createFakeServices({ publicUrl: url, getEpochMs });
