@@ -24,7 +24,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'dev-build', testMatch: 'e2e/support/build.setup.ts', grep: /dev entry/ },
-    { name: 'production-build', testMatch: 'e2e/support/build.setup.ts', grep: /production entry/ },
+    {
+      name: 'production-build',
+      testMatch: 'e2e/support/build.setup.ts',
+      grep: /production entry/,
+      // Run in parallel, both exports would fill an empty Metro cache with the same modules.
+      dependencies: ['dev-build'],
+    },
     { name: 'dev', testMatch: 'e2e/*.spec.ts', dependencies: ['dev-build'] },
     {
       name: 'production',
