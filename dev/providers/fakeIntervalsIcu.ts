@@ -1,12 +1,11 @@
-import express, { Router, type Response } from 'express';
+import express, { Router } from 'express';
 import { SaxesParser } from 'saxes';
 import { z } from 'zod';
-import { createFakeOAuth, type FakeEnvironment, type FakeGrant } from './fakeOAuth';
+import { createFakeOAuth, type AuthenticatedResponse, type FakeEnvironment } from './fakeOAuth';
+import { mountProvider } from './mountProvider';
 
 const BASE_PATH = '/dev/intervals-icu';
 const CREDENTIALS = { clientId: 'crankwise-icu', clientSecret: 'development-icu-secret' };
-
-type AuthenticatedResponse = Response<unknown, { grant: FakeGrant }>;
 
 const tokenRequestSchema = z.object({
   client_id: z.literal(CREDENTIALS.clientId),
@@ -107,15 +106,10 @@ export function createFakeIntervalsIcu(environment: FakeEnvironment) {
     response.json({ eventsDeleted: deleteEvents(response.locals.grant.athleteId, data) });
   });
 
-  router.delete('/api/v1/disconnect-app', (_request, response: AuthenticatedResponse) => {
-    oauth.revokeGrant(response.locals.grant.athleteId);
-    response.end();
-  });
+  router.delete('/api/v1/disconnect-app', oauth.revokeCallerGrant);
 
-  const url = environment.publicUrl + BASE_PATH;
   return {
-    router: Router().use(BASE_PATH, router),
-    settings: { ...CREDENTIALS, oauthUrl: url, apiUrl: url },
+    ...mountProvider(environment, BASE_PATH, router, CREDENTIALS),
     oauth,
     logins,
     listEvents: (athleteId: string) => events.filter((event) => event.athlete_id === athleteId),

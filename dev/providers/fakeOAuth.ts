@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import escapeHtml from 'escape-html';
-import express, { Router, type Request } from 'express';
+import express, { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { renderFormPage } from './page';
 
@@ -20,6 +20,8 @@ export interface FakeGrant {
   refreshToken: string;
   expiresAtMs: number;
 }
+
+export type AuthenticatedResponse = Response<unknown, { grant: FakeGrant }>;
 
 /** What each fake service needs to know about the server that calls it. */
 export interface FakeEnvironment {
@@ -88,6 +90,7 @@ export function createFakeOAuth(options: FakeOAuthOptions) {
   /** Null after revocation. */
   const grantsByAthleteId = new Map<string, FakeGrant | null>();
   const listGrants = () => [...grantsByAthleteId.values()].filter((grant) => grant !== null);
+  const revokeGrant = (athleteId: string) => void grantsByAthleteId.set(athleteId, null);
 
   /** Replaces the athlete's earlier tokens. */
   function issueGrant({ athleteId, scopes }: GrantSubject): FakeGrant {
@@ -167,8 +170,12 @@ export function createFakeOAuth(options: FakeOAuthOptions) {
 
     listGrants,
 
-    revokeGrant(athleteId: string): void {
-      grantsByAthleteId.set(athleteId, null);
+    revokeGrant,
+
+    /** The handler of a route that revokes the caller's own grant. */
+    revokeCallerGrant: (_request: Request, response: AuthenticatedResponse) => {
+      revokeGrant(response.locals.grant.athleteId);
+      response.end();
     },
   };
 }

@@ -1,7 +1,8 @@
-import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import express, { Router, type Request, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { countDaysBetween, getLocalDate } from '@/domain/calendar';
-import { createFakeOAuth, type FakeEnvironment, type FakeGrant } from './fakeOAuth';
+import { createFakeOAuth, type AuthenticatedResponse, type FakeEnvironment } from './fakeOAuth';
+import { mountProvider } from './mountProvider';
 import {
   plannedWorkoutSchema,
   tokenGrantSchema,
@@ -11,8 +12,6 @@ import {
 const BASE_PATH = '/dev/training-peaks';
 const CREDENTIALS = { clientId: 'crankwise-tp', clientSecret: 'development-tp-secret' };
 const ACCESS_TOKEN_LIFETIME_SEC = 600;
-
-type AuthenticatedResponse = Response<unknown, { grant: FakeGrant }>;
 
 const tokenRequestSchema = z
   .object({
@@ -125,14 +124,7 @@ export function createFakeTrainingPeaks(environment: FakeEnvironment) {
     });
   });
 
-  router.post(
-    '/oauth/deauthorize',
-    requireGrant(),
-    (_request: Request, response: AuthenticatedResponse) => {
-      oauth.revokeGrant(response.locals.grant.athleteId);
-      response.end();
-    },
-  );
+  router.post('/oauth/deauthorize', requireGrant(), oauth.revokeCallerGrant);
 
   router.get(
     '/v1/athlete/profile',
@@ -150,10 +142,8 @@ export function createFakeTrainingPeaks(environment: FakeEnvironment) {
     response.json(workoutsById.delete(Number(request.params.id)));
   });
 
-  const url = environment.publicUrl + BASE_PATH;
   return {
-    router: Router().use(BASE_PATH, router),
-    settings: { ...CREDENTIALS, oauthUrl: url, apiUrl: url },
+    ...mountProvider(environment, BASE_PATH, router, CREDENTIALS),
     oauth,
     logins,
     workoutsById,
