@@ -43,31 +43,58 @@ function matchEntries({ userId, provider }: Calendar, athleteId: string, entryKe
   );
 }
 
-/** The upsert locks the entry's row, so a concurrent export waits and then updates the entry. */
+/** Locks the entry's row, and resolves to its `remoteId`. */
+async function upsertEntryRow(
+  { db }: ServerContext,
+  { userId, provider }: Calendar,
+  athleteId: string,
+  { entryKey, date, isPlanned }: ExportEntry,
+): Promise<string | null> {
+  const [row] = await db
+    .insert(exportedEntries)
+    .values({ userId, provider: provider.id, athleteId, entryKey, date, isPlanned })
+    .onConflictDoUpdate({
+      target: [
+        exportedEntries.userId,
+        exportedEntries.provider,
+        exportedEntries.athleteId,
+        exportedEntries.entryKey,
+      ],
+      set: { date },
+    })
+    .returning();
+  return row!.remoteId;
+}
+
+/** A concurrent export waits for the lock on the entry's row, and then updates the entry. */
 export function saveCalendarEntry(context: ServerContext, calendar: Calendar, entry: ExportEntry) {
-  const { userId, provider } = calendar;
-  const { entryKey, date, isPlanned } = entry;
-  return callCalendar(context, calendar, (access) =>
-    runInProviderTransaction(context, async ({ db }) => {
-      const { athleteId } = access;
-      const [row] = await db
-        .insert(exportedEntries)
-        .values({ userId, provider: provider.id, athleteId, entryKey, date, isPlanned })
-        .onConflictDoUpdate({
-          target: [
-            exportedEntries.userId,
-            exportedEntries.provider,
-            exportedEntries.athleteId,
-            exportedEntries.entryKey,
-          ],
-          set: { date },
-        })
-        .returning();
-      const remoteId = await provider.saveEntry(access, entry, row!.remoteId);
-      const condition = matchEntries(calendar, athleteId, entryKey);
-      await db.update(exportedEntries).set({ remoteId }).where(condition);
-    }),
-  );
+  return callCalendar(context, calendar, async (access) => {
+    const { athleteId } = access;
+    // Committed before the request, because a failed request can still have created the entry.
+    await runInProviderTransaction(context, (transaction) =>
+      upsertEntryRow(transaction, calendar, athleteId, entry),
+    );
+    await runInProviderTransaction(context, async (transaction) => {
+      const storedId = await upsertEntryRow(transaction, calendar, athleteId, entry);
+      const remoteId = await calendar.provider.saveEntry(access, entry, storedId);
+      const condition = matchEntries(calendar, athleteId, entry.entryKey);
+      await transaction.db.update(exportedEntries).set({ remoteId }).where(condition);
+    });
+  });
+}
+
+/** Resolves to true if the calendar had the entry. If the provider fails, the row is restored. */
+function removeCalendarEntry(
+  context: ServerContext,
+  calendar: Calendar,
+  access: CalendarAccess,
+  entryKey: string,
+): Promise<boolean> {
+  return runInProviderTransaction(context, async ({ db }) => {
+    const condition = matchEntries(calendar, access.athleteId, entryKey);
+    const [row] = await db.delete(exportedEntries).where(condition).returning();
+    return row !== undefined && calendar.provider.deleteEntry(access, row, row.remoteId);
+  });
 }
 
 /** Removes the planned entries in a date range, except `itemIds`. Resolves to their count. */
@@ -76,10 +103,9 @@ export function removeObsoleteEntries(
   calendar: Calendar,
   { startDate, endDate, itemIds }: { startDate: LocalDate; endDate: LocalDate; itemIds: string[] },
 ): Promise<number> {
-  const { db } = context;
   return callCalendar(context, calendar, async (access) => {
-    const rows = await db
-      .select()
+    const rows = await context.db
+      .select({ entryKey: exportedEntries.entryKey })
       .from(exportedEntries)
       .where(
         and(
@@ -89,10 +115,10 @@ export function removeObsoleteEntries(
           notInArray(exportedEntries.entryKey, itemIds),
         ),
       );
-    for (const { entryKey, remoteId } of rows) {
-      await calendar.provider.deleteEntry(access, remoteId!);
-      await db.delete(exportedEntries).where(matchEntries(calendar, access.athleteId, entryKey));
+    let removedCount = 0;
+    for (const { entryKey } of rows) {
+      if (await removeCalendarEntry(context, calendar, access, entryKey)) removedCount++;
     }
-    return rows.length;
+    return removedCount;
   });
 }

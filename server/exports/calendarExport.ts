@@ -38,14 +38,15 @@ export async function exportWeek(
 ): Promise<WeekExport> {
   const calendar = { userId: rider.id, provider };
   const week = await getPlanWeek(context, rider, weekStartDate);
-  const entries = listPendingEntries(week);
-  for (const entry of entries) await saveCalendarEntry(context, calendar, entry);
+  // Removal comes first, so that a workout that the provider refuses does not prevent it.
   // Past entries stay, because the provider may have attached a ride to them.
   const removedCount = await removeObsoleteEntries(context, calendar, {
     startDate: week.today > week.weekStartDate ? week.today : week.weekStartDate,
     endDate: shiftDate(week.weekStartDate, 6),
     itemIds: listItems(week).map(({ id }) => id),
   });
+  const entries = listPendingEntries(week);
+  for (const entry of entries) await saveCalendarEntry(context, calendar, entry);
   return { sentCount: entries.length, removedCount };
 }
 

@@ -33,6 +33,22 @@ async function listPlannedWorkouts(rider) {
   return days.flatMap(({ items }) => items).filter(({ workoutId }) => workoutId);
 }
 
+const clearPlannedWeek = (rider) =>
+  rider.call(planEndpoints.saveAvailabilityOverride, {
+    body: {
+      kind: 'time_off',
+      id: randomUUID(),
+      date: weekStartDate,
+      endDate: '2027-01-10',
+      cause: 'travel',
+    },
+  });
+
+function dropResponse(_request, response, next) {
+  response.end = () => response.destroy();
+  next();
+}
+
 const getDateAndDuration = ({ date, durationSec }) => ({ date, durationSec });
 const matchRefusal = (message) => ({
   status: 409,
@@ -69,13 +85,7 @@ describe.each([
 
   it('creates no second entry after the response to the first was lost', async () => {
     const calendar = await connectCalendar(server, providerId);
-    const restoreResponses = server.interceptRequests(
-      createRequestLine,
-      (_request, response, next) => {
-        response.end = () => response.destroy();
-        next();
-      },
-    );
+    const restoreResponses = server.interceptRequests(createRequestLine, dropResponse);
     await expect(calendar.exportWorkout(BUNDLED_WORKOUT, '2027-03-01')).rejects.toMatchObject(
       matchRefusal(/not answering/),
     );
@@ -127,21 +137,39 @@ describe.each([
     const { rider, ...calendar } = await connectCalendar(server, providerId);
     await calendar.exportWorkout(createOwnWorkout(HILL_REPEATS_ZWO), '2027-01-06');
     const { sentCount } = await calendar.exportWeek(weekStartDate);
-    await rider.call(planEndpoints.saveAvailabilityOverride, {
-      body: {
-        kind: 'time_off',
-        id: randomUUID(),
-        date: weekStartDate,
-        endDate: '2027-01-10',
-        cause: 'travel',
-      },
-    });
+    await clearPlannedWeek(rider);
     expect(sentCount).toBeGreaterThan(1);
     expect(await calendar.exportWeek(weekStartDate)).toEqual({
       sentCount: 0,
       removedCount: sentCount,
     });
     expect(calendar.listEntries()).toMatchObject([{ name: 'Hills & Valleys' }]);
+  });
+
+  it.each([
+    ['removes an entry whose creation response was lost', dropResponse, 1],
+    ['counts no entry that was never created', (_request, response) => response.sendStatus(503), 0],
+  ])('%s, after its item has left the plan', async (_name, interceptor, entryCount) => {
+    const { rider, ...calendar } = await connectCalendar(server, providerId);
+    server.interceptRequests(createRequestLine, interceptor);
+    await expect(calendar.exportWeek(weekStartDate)).rejects.toMatchObject({ code: 'refused' });
+    expect(calendar.listEntries()).toHaveLength(entryCount);
+
+    await clearPlannedWeek(rider);
+    expect(await calendar.exportWeek(weekStartDate)).toMatchObject({ removedCount: entryCount });
+    expect(calendar.listEntries()).toEqual([]);
+  });
+
+  it('removes an entry on the export after its removal failed', async () => {
+    const { rider, ...calendar } = await connectCalendar(server, providerId);
+    await calendar.exportWeek(weekStartDate);
+    await clearPlannedWeek(rider);
+    calendar.fake.oauth.revokeGrant(calendar.athleteId);
+    await expect(calendar.exportWeek(weekStartDate)).rejects.toMatchObject({ code: 'refused' });
+
+    await calendar.authorizeAccess();
+    await calendar.exportWeek(weekStartDate);
+    expect(calendar.listEntries()).toEqual([]);
   });
 
   it('keeps past entries when the rest of the week is exported again', async () => {

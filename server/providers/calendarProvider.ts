@@ -9,24 +9,34 @@ export interface CalendarAccess {
   athleteId: string;
 }
 
-export interface CalendarEntry {
+export interface EntryLocator {
   /** The same for every export of this entry. */
   entryKey: string;
   date: LocalDate;
+}
+
+export interface CalendarEntry extends EntryLocator {
   workout: Workout;
 }
 
-/** A training platform with a calendar. Calls reject with a `ProviderError`. */
+/**
+ * A training platform with a calendar. Calls reject with a `ProviderError`. After a lost response,
+ * `remoteId` is null or stale although the entry exists.
+ */
 export interface CalendarProvider extends OAuthProvider {
   id: ExportProviderId;
-  /** Updates the entry `remoteId`, or creates one if there is none. Resolves to its remote id. */
+  /** Updates the entry, or creates it. Resolves to its remote id. */
   saveEntry: (
     access: CalendarAccess,
     entry: CalendarEntry,
     remoteId: string | null,
   ) => Promise<string>;
-  /** Also resolves if the rider has already deleted the entry. */
-  deleteEntry: (access: CalendarAccess, remoteId: string) => Promise<void>;
+  /** Resolves to false if the calendar has no such entry. */
+  deleteEntry: (
+    access: CalendarAccess,
+    entry: EntryLocator,
+    remoteId: string | null,
+  ) => Promise<boolean>;
 }
 
 /** `requestProvider` yields a string for an id that a double cannot hold. */

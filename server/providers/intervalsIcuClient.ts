@@ -14,12 +14,14 @@ const tokenResponseSchema = z.object({
   athlete: z.object({ id: remoteIdSchema, name: z.string().nullish() }),
 });
 
+const emptyDeletionSchema = z.object({ eventsDeleted: z.literal(0) });
+
 /** Its tokens never expire. An entry's remote id is its `external_id`, which we choose. */
 export function createIntervalsIcuClient(settings: ProviderSettings): CalendarProvider {
-  async function callApi(accessToken: string, method: string, path: string, body?: object) {
+  function callApi(accessToken: string, method: string, path: string, body?: object) {
     const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' };
     const init = { method, headers, body: JSON.stringify(body) };
-    await requestProvider(`${settings.apiUrl}/api/v1${path}`, init, z.unknown());
+    return requestProvider(`${settings.apiUrl}/api/v1${path}`, init, z.unknown());
   }
 
   return {
@@ -54,7 +56,9 @@ export function createIntervalsIcuClient(settings: ProviderSettings): CalendarPr
       };
     },
 
-    revokeTokens: ({ accessToken }) => callApi(accessToken, 'DELETE', '/disconnect-app'),
+    async revokeTokens({ accessToken }) {
+      await callApi(accessToken, 'DELETE', '/disconnect-app');
+    },
 
     // Athlete 0 is the owner of the token.
     async saveEntry({ accessToken }, { entryKey, date, workout }) {
@@ -72,7 +76,10 @@ export function createIntervalsIcuClient(settings: ProviderSettings): CalendarPr
       return entryKey;
     },
 
-    deleteEntry: ({ accessToken }, remoteId) =>
-      callApi(accessToken, 'PUT', '/athlete/0/events/bulk-delete', [{ external_id: remoteId }]),
+    async deleteEntry({ accessToken }, { entryKey }) {
+      const body = [{ external_id: entryKey }];
+      const response = await callApi(accessToken, 'PUT', '/athlete/0/events/bulk-delete', body);
+      return !emptyDeletionSchema.safeParse(response).success;
+    },
   };
 }

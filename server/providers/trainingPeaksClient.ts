@@ -2,7 +2,7 @@ import { stringify } from 'lossless-json';
 import { z } from 'zod';
 import { shiftDate } from '@/domain/calendar';
 import type { ProviderSettings } from '../settings';
-import { remoteIdSchema, type CalendarEntry, type CalendarProvider } from './calendarProvider';
+import { remoteIdSchema, type CalendarProvider, type EntryLocator } from './calendarProvider';
 import type { ProviderTokens } from './oauthProvider';
 import { ProviderError, requestProvider } from './providerRequest';
 import { buildEntryReference, buildPlannedWorkout } from './trainingPeaksWorkout';
@@ -20,8 +20,8 @@ const tokenResponseSchema = z.object({
 const resourceSchema = z.object({ Id: remoteIdSchema });
 const workoutListSchema = z.array(resourceSchema.extend({ Description: z.string().nullish() }));
 
-function hasStatus(error: unknown, ...statuses: number[]): boolean {
-  return error instanceof ProviderError && statuses.includes(error.response?.status ?? 0);
+function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ProviderError && error.response?.status === status;
 }
 
 function buildRequest(accessToken: string, method: string, body?: object): RequestInit {
@@ -64,7 +64,8 @@ export function createTrainingPeaksClient(
     }
   }
 
-  async function findWorkoutId(accessToken: string, { entryKey, date }: CalendarEntry) {
+  /** The response to a creation, which alone carries the id, can have been lost. */
+  async function findWorkoutId(accessToken: string, { entryKey, date }: EntryLocator) {
     const range = `${shiftDate(date, -MAX_MOVE_DAY_COUNT)}/${shiftDate(date, MAX_MOVE_DAY_COUNT)}`;
     const workouts = await requestProvider(
       `${apiUrl}/v2/workouts/${range}?includeDescription=true`,
@@ -76,15 +77,23 @@ export function createTrainingPeaksClient(
   }
 
   /** Resolves to false if the rider has deleted the workout. */
-  async function updateWorkout(accessToken: string, workoutId: string, workout: object) {
+  async function changeWorkout(path: string, request: RequestInit): Promise<boolean> {
     try {
-      const request = buildRequest(accessToken, 'PUT', { ...workout, Id: BigInt(workoutId) });
-      await requestProvider(`${apiUrl}/v2/workouts/plan/${workoutId}`, request, z.unknown());
+      await requestProvider(`${apiUrl}/v2/workouts${path}`, request, z.unknown());
       return true;
     } catch (error) {
       if (!hasStatus(error, 404)) throw error;
       return false;
     }
+  }
+
+  function updateWorkout(accessToken: string, workoutId: string, workout: object) {
+    const request = buildRequest(accessToken, 'PUT', { ...workout, Id: BigInt(workoutId) });
+    return changeWorkout(`/plan/${workoutId}`, request);
+  }
+
+  function deleteWorkout(accessToken: string, workoutId: string) {
+    return changeWorkout(`/id/${workoutId}`, buildRequest(accessToken, 'DELETE'));
   }
 
   return {
@@ -130,20 +139,16 @@ export function createTrainingPeaksClient(
     async saveEntry({ accessToken, athleteId }, entry, remoteId) {
       const workout = buildPlannedWorkout(athleteId, entry);
       if (remoteId && (await updateWorkout(accessToken, remoteId, workout))) return remoteId;
-      // The response to an earlier creation, which alone carries the id, can have been lost.
       const foundId = await findWorkoutId(accessToken, entry);
       if (foundId && (await updateWorkout(accessToken, foundId, workout))) return foundId;
       const request = buildRequest(accessToken, 'POST', workout);
       return (await requestProvider(`${apiUrl}/v2/workouts/plan`, request, resourceSchema)).Id;
     },
 
-    async deleteEntry({ accessToken }, remoteId) {
-      try {
-        const request = buildRequest(accessToken, 'DELETE');
-        await requestProvider(`${apiUrl}/v2/workouts/id/${remoteId}`, request, z.unknown());
-      } catch (error) {
-        if (!hasStatus(error, 404)) throw error;
-      }
+    async deleteEntry({ accessToken }, entry, remoteId) {
+      if (remoteId && (await deleteWorkout(accessToken, remoteId))) return true;
+      const foundId = await findWorkoutId(accessToken, entry);
+      return foundId !== undefined && deleteWorkout(accessToken, foundId);
     },
   };
 }

@@ -13,7 +13,7 @@ export const exportedEntries = pgTable(
     /** True if `entryKey` is the id of a plan item. */
     isPlanned: boolean().notNull(),
     date: date().notNull(),
-    /** The provider's id; null only inside the transaction that creates the entry. */
+    /** The provider's id; null until a response confirms the entry, which can exist even so. */
     remoteId: text(),
   },
   ({ userId, provider, athleteId, entryKey }) => [
