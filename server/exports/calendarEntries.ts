@@ -11,7 +11,7 @@ import type {
 import { ProviderError } from '../providers/providerRequest';
 import { createRefusal } from './providerRefusal';
 
-export interface Calendar {
+interface Calendar {
   userId: string;
   provider: CalendarProvider;
 }

@@ -1,7 +1,7 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AccountRideListItem } from '@/domain/contract/rides';
-import type { UploadState } from '@/domain/ride/ride';
+import { BEST_POWER_DURATIONS_SEC, type UploadState } from '@/domain/ride/ride';
 import type { ServerContext } from '../context';
 import { definePreparedQuery } from '../db/preparedQuery';
 import { rides, rideSamples } from '../db/schema/rides';
@@ -85,6 +85,25 @@ export async function listRides(
     rides: rows.slice(0, limit),
     nextCursor: lastRide ? lastRide.startedAt + CURSOR_SEPARATOR + lastRide.id : null,
   };
+}
+
+/** `index` is an index of `BEST_POWER_DURATIONS_SEC`. PostgreSQL arrays count from 1. */
+export function selectBestPower(index: number) {
+  return sql<number | null>`${rides.bestPowersW}[${sql.raw(String(index + 1))}]`;
+}
+
+/** Returns the rider's best power for each duration, over the rides before `startedAt`. */
+export async function getBestPowersBefore(
+  { db }: ServerContext,
+  userId: string,
+  startedAt: string,
+) {
+  const maxima = BEST_POWER_DURATIONS_SEC.map((_, index) => sql`max(${selectBestPower(index)})`);
+  const [row] = await db
+    .select({ bestPowersW: sql<(number | null)[]>`array[${sql.join(maxima, sql`, `)}]` })
+    .from(rides)
+    .where(and(eq(rides.userId, userId), lt(rides.startedAt, startedAt)));
+  return row!.bestPowersW;
 }
 
 /** Throws `not_found` unless the ride belongs to `userId`. */

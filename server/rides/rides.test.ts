@@ -176,6 +176,19 @@ describe('GET /rides', () => {
   });
 });
 
+describe('GET /best-powers', () => {
+  it('returns the maximum for each duration over the earlier rides only', async () => {
+    const getBestPowers = async ({ startedAt: before }) =>
+      (await rider.call(rideEndpoints.getBestPowers, { query: { before } })).bestPowersW;
+    const firstRide = await rider.saveRide({ localDate: '2027-01-01', durationSec: 300 });
+    await rider.saveRide({ localDate: '2027-01-02', durationSec: 30, powerW: 500 });
+    const lastRide = await rider.saveRide({ durationSec: 1200, powerW: 600 });
+
+    expect(await getBestPowers(firstRide)).toEqual([null, null, null, null]);
+    expect(await getBestPowers(lastRide)).toEqual([500, 200, 200, null]);
+  });
+});
+
 describe('PATCH and DELETE /rides/:rideId', () => {
   const rateRide = (rideId, effortRating) =>
     rider.call(rideEndpoints.rateRide, { params: { rideId }, body: { effortRating } });

@@ -2,7 +2,7 @@ import { rideEndpoints } from '@/domain/contract/rides';
 import type { ServerFeature } from '../feature';
 import { implementEndpoint } from '../http/implementEndpoint';
 import { deleteRide, rateRide, saveRide } from './rideChanges';
-import { getRideWithSamples, listRides } from './rideQueries';
+import { getBestPowersBefore, getRideWithSamples, listRides } from './rideQueries';
 
 export const ridesFeature: ServerFeature = {
   endpoints: [
@@ -15,6 +15,13 @@ export const ridesFeature: ServerFeature = {
     implementEndpoint(rideEndpoints.getRide, (context, { rider, params }) =>
       getRideWithSamples(context, rider.id, params.rideId),
     ),
+    implementEndpoint(rideEndpoints.getBestPowers, async (context, { rider, query }) => ({
+      bestPowersW: await getBestPowersBefore(
+        context,
+        rider.id,
+        new Date(query.before).toISOString(),
+      ),
+    })),
     implementEndpoint(rideEndpoints.rateRide, (context, { rider, params, body }) =>
       rateRide(context, rider, params.rideId, body.effortRating),
     ),

@@ -43,6 +43,7 @@ function createExampleValues(id: string, text: string) {
     ...{
       effortRating: 'hard',
       cursor: `2027-01-09T00:00:00.000Z_${id}`,
+      before: '2027-01-09T00:00:00.000Z',
       limit: 50,
       beforeSequence: 1000,
     },

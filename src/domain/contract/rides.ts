@@ -69,6 +69,14 @@ export const rideEndpoints = {
     params: rideParamsSchema,
     response: z.object({ ride: accountRideSchema, samples: sampleColumnsSchema }),
   },
+  /** The maximum of each entry of `bestPowersW` over the rides that started before `before`. */
+  getBestPowers: {
+    method: 'GET',
+    path: '/best-powers',
+    access: 'rider',
+    query: z.object({ before: z.iso.datetime().regex(/^[^0]/, 'The year must be from 1000') }),
+    response: rideSummarySchema.pick({ bestPowersW: true }),
+  },
   rateRide: {
     method: 'PATCH',
     path: '/rides/:rideId',
