@@ -17,8 +17,14 @@ async function openDeviceTables() {
   return openRideTables(await openExpoConnection());
 }
 
-export const getRideRepository = defineSingleton((): RideRepository => {
+/** A query whose key starts with this is read again after each change of the stored rides. */
+export const RIDE_QUERY_KEY = ['device', 'rides'] as const;
+
+export const getRideRepository = defineSingleton(({ api }): RideRepository => {
   const repository = createRideRepository(openDeviceTables);
+  repository.subscribeToChanges(() => {
+    void api.queryClient.invalidateQueries({ queryKey: RIDE_QUERY_KEY, refetchType: 'all' });
+  });
   // A browser may ask the rider about this, so it waits until there is a ride to keep.
   const unsubscribe = repository.subscribeToChanges(() => {
     unsubscribe();

@@ -22,7 +22,7 @@ function changeHydratingCount(delta: number) {
   useStorageStatus.setState(({ hydratingCount }) => ({ hydratingCount: hydratingCount + delta }));
 }
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & { hydration: Promise<void> };
+type PersistedStore<State> = UseBoundStore<StoreApi<State>> & { hydration: Promise<void> };
 
 interface PersistedStoreOptions<Schema extends z.ZodObject> {
   key: string;

@@ -12,7 +12,7 @@ import { connectToDatabase, createMemoryDatabase } from './sqliteConnection';
 
 type DeviceOptions = NonNullable<Parameters<typeof createDeviceFixture>[0]>;
 
-export type RideFixture = ReturnType<typeof launchApp>;
+type RideFixture = ReturnType<typeof launchApp>;
 
 /** The production controller, device manager and repository, on fake equipment and real SQLite. */
 function launchApp(database: Database, deviceOptions: DeviceOptions) {

@@ -38,15 +38,15 @@ export function calculateBestPower(
   return bestWorkJ > 0 ? Math.round(bestWorkJ / durationSec) : null;
 }
 
-type RideBests = Pick<RideSummary, 'startedAt' | 'bestPowersW'>;
+type BestPowers = RideSummary['bestPowersW'];
 
-/** For each of `ride.bestPowersW`, returns whether it exceeds that of every earlier ride. */
-export function markPersonalRecords(ride: RideBests, allRides: readonly RideBests[]): boolean[] {
-  const startedAtMs = Date.parse(ride.startedAt);
-  const earlierRides = allRides.filter(({ startedAt }) => Date.parse(startedAt) < startedAtMs);
-  return ride.bestPowersW.map(
+/** For each entry of `bestPowersW`, returns whether it exceeds that entry of all `earlierBests`. */
+export function markPersonalRecords(
+  bestPowersW: BestPowers,
+  earlierBests: readonly BestPowers[],
+): boolean[] {
+  return bestPowersW.map(
     (powerW, index) =>
-      powerW !== null &&
-      earlierRides.every(({ bestPowersW }) => powerW > (bestPowersW[index] ?? 0)),
+      powerW !== null && earlierBests.every((earlierW) => powerW > (earlierW[index] ?? 0)),
   );
 }

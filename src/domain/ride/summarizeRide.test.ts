@@ -68,15 +68,12 @@ describe('best powers', () => {
   });
 
   it('are records only above those of every earlier ride', () => {
-    const ride = { startedAt: '2026-02-01T10:00:00Z', bestPowersW: [900, 400, 300, null] };
-    const earlierRide = { startedAt: '2026-01-01T10:00:00Z', bestPowersW: [800, 400, null, 250] };
-    const laterRide = { startedAt: '2026-03-01T10:00:00Z', bestPowersW: [999, 999, 999, 999] };
-    expect(markPersonalRecords(ride, [laterRide, ride, earlierRide])).toEqual([
-      true,
-      false,
-      true,
-      false,
-    ]);
+    const earlierBests = [
+      [800, 350, null, 250],
+      [700, 400, null, null],
+    ];
+    const recordFlags = markPersonalRecords([900, 400, 300, null], earlierBests);
+    expect(recordFlags).toEqual([true, false, true, false]);
   });
 });
 

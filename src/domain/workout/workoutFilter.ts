@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, type Workout, type WorkoutCategory } from './workout';
 
-export interface WorkoutFilter {
+interface WorkoutFilter {
   category?: WorkoutCategory;
   minDurationSec?: number;
   maxDurationSec?: number;

@@ -2,7 +2,7 @@ import { sumDurations } from './steps';
 import { interpolateSegmentPct } from './targetPower';
 import type { Segment } from './workout';
 
-export interface WorkoutLoad {
+interface WorkoutLoad {
   tss: number;
   intensityFactor: number;
 }

@@ -1,6 +1,6 @@
+import { createRideListQuery } from '@/services/rideQueries';
 import { getRideRepository } from '@/services/rideStorage';
 import type { Services } from '@/services/services';
-import { createRideListQuery } from '@/services/useRideList';
 import { canDatabaseExist } from '@/storage/sqlite/storageAccess';
 import { swipeableListQuery } from './list/useListComponent';
 
@@ -8,6 +8,6 @@ import { swipeableListQuery } from './list/useListComponent';
 export async function prefetchHistory(services: Services) {
   if (!(await canDatabaseExist().catch(() => false))) return;
   const { queryClient } = services.api;
-  await queryClient.prefetchQuery(createRideListQuery(getRideRepository(services)));
+  await queryClient.prefetchInfiniteQuery(createRideListQuery(getRideRepository(services)));
   await queryClient.prefetchQuery(swipeableListQuery);
 }

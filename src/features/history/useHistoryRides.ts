@@ -1,15 +1,35 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useAccountRides } from '@/features/sync/useAccountRides';
-import { useRideList } from '@/services/useRideList';
+import { createRideListQuery } from '@/services/rideQueries';
+import { useRideRepository } from '@/services/rideStorage';
 import { useCurrentUserId } from '@/storage/sessionStore';
-import { mergeAccountRides } from './list/historyItems';
+import { dropIncompleteWeeks, mergeAccountRides } from './list/historyItems';
 
-/** The rides of this device and of the signed-in account, newest first. */
+/** The loaded rides of this device and of the signed-in account, newest first. */
 export function useHistoryRides() {
   const userId = useCurrentUserId();
-  const deviceQuery = useRideList();
+  const deviceQuery = useInfiniteQuery(createRideListQuery(useRideRepository()));
   const accountQuery = useAccountRides();
-  const rides = deviceQuery.data
-    ? mergeAccountRides(deviceQuery.data, accountQuery.data ?? [], userId)
-    : [];
-  return { rides, deviceQuery, accountQuery };
+  const devicePages = deviceQuery.data?.pages ?? [];
+  const accountRides = accountQuery.data?.pages.flatMap(({ rides }) => rides) ?? [];
+
+  // An unreachable account must not hide the older rides of this device.
+  const incompleteQueries = [deviceQuery, accountQuery].filter(
+    ({ hasNextPage, isError }) => hasNextPage && !isError,
+  );
+  const rides = dropIncompleteWeeks(
+    deviceQuery.data ? mergeAccountRides(devicePages, accountRides, userId) : [],
+    incompleteQueries.flatMap(({ data }) => data?.pages.at(-1)?.rides.at(-1)?.localDate ?? []),
+  );
+
+  return {
+    rides,
+    corruptRideIds: devicePages.flatMap(({ corruptRideIds }) => corruptRideIds),
+    hasOlderRides: incompleteQueries.length > 0,
+    loadOlderRides: () => {
+      for (const query of incompleteQueries) if (!query.isFetching) void query.fetchNextPage();
+    },
+    deviceQuery,
+    accountQuery,
+  };
 }

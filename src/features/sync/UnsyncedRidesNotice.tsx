@@ -3,7 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
 import { formatCount } from '@/domain/units';
-import { useRideList } from '@/services/useRideList';
+import { useRideQuery } from '@/services/rideQueries';
+import { useRideRepository } from '@/services/rideStorage';
 import { useCurrentUserId } from '@/storage/sessionStore';
 import { useRideSync } from './useRideSync';
 
@@ -18,30 +19,27 @@ const NOTICES = [
   { syncState: 'failed', severity: 'error', text: 'could not be synced', action: 'Try again' },
 ] as const;
 
-/** Lists the rides on this device that the signed-in account could have, but does not. */
-export function UnsyncedRidesNotice() {
+function SyncStateNotice({ syncState, severity, text, action }: (typeof NOTICES)[number]) {
+  const repository = useRideRepository();
+  const rideSync = useRideSync();
   const userId = useCurrentUserId();
-  const addition = useMutation({ mutationFn: useRideSync().addRidesToAccount });
-  const rides =
-    useRideList().data?.rides.filter(({ ownerUserId }) => (ownerUserId ?? userId) === userId) ?? [];
-
+  const filter = { ownerUserId: syncState === 'local' ? null : userId, syncStates: [syncState] };
+  const rideCount = useRideQuery(['count', filter], ({ countRides }) => countRides(filter)).data;
+  const addition = useMutation({
+    mutationFn: async () => rideSync.addRidesToAccount(await repository.listRideIds(filter)),
+  });
+  if (!rideCount) return null;
   return (
     <>
-      {NOTICES.map(({ syncState, severity, text, action }) => {
-        const rideIds = rides.filter((ride) => ride.syncState === syncState).map(({ id }) => id);
-        return (
-          rideIds.length > 0 && (
-            <Notice
-              key={syncState}
-              severity={severity}
-              title={`${formatCount(rideIds.length, 'ride')} ${text}`}
-            >
-              <Button label={action} isCompact onPress={() => addition.mutate(rideIds)} />
-            </Notice>
-          )
-        );
-      })}
+      <Notice severity={severity} title={`${formatCount(rideCount, 'ride')} ${text}`}>
+        <Button label={action} isCompact onPress={() => addition.mutate()} />
+      </Notice>
       <RequestErrorNotice error={addition.error} />
     </>
   );
+}
+
+/** Lists the rides on this device that the signed-in account could have, but does not. */
+export function UnsyncedRidesNotice() {
+  return NOTICES.map((notice) => <SyncStateNotice key={notice.syncState} {...notice} />);
 }

@@ -6,8 +6,7 @@ import { getRideSync } from './useRideSync';
 
 /** Asks whether the rides that belong to no account should join the signed-in one. */
 export async function offerUnownedRides(services: Services) {
-  const { rides } = await getRideRepository(services).listRides();
-  const rideIds = rides.filter(({ ownerUserId }) => ownerUserId === null).map(({ id }) => id);
+  const rideIds = await getRideRepository(services).listRideIds({ ownerUserId: null });
   if (rideIds.length === 0) return;
 
   const isConfirmed = await requestConfirmation({

@@ -10,8 +10,6 @@ import { addTask, removeTasks, useTaskStore } from './taskStore';
 
 type OwnedRide = Pick<RideOverview, 'id' | 'ownerUserId'>;
 
-const getRideIds = (rides: RideOverview[]) => rides.map(({ id }) => id);
-
 /** Every change to a ride that the account must learn of. All of them work offline. */
 export function createRideSync(api: Api, repository: RideRepository, clock: Clock) {
   const refusedRideIds = new Set<string>();
@@ -25,31 +23,23 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
   async function addRidesToAccount(rideIds: readonly string[]) {
     const ownerUserId = getCurrentUserId();
     if (ownerUserId === null) return;
-    const { rides } = await repository.listRides();
-    const unsyncedRides = rides.filter(
-      (ride) =>
-        rideIds.includes(ride.id) &&
-        ride.syncState !== 'synced' &&
-        (ride.ownerUserId ?? ownerUserId) === ownerUserId,
-    );
-    await repository.updateSyncFields(getRideIds(unsyncedRides), {
-      ownerUserId,
-      syncState: 'pending',
-    });
+    const changes = { ownerUserId, syncState: 'pending' } as const;
+    await repository.updateSyncFields({ rideIds, ownerUserId: null }, changes);
+    await repository.updateSyncFields({ rideIds, ownerUserId, syncStates: ['failed'] }, changes);
     requestSync();
   }
 
   /** Frees the local rides of a deleted account, so that a later account can take them. */
   async function releaseRides(userId: string) {
     removeTasks((task) => task.userId === userId);
-    const { rides } = await repository.listRides();
-    const ownedRides = rides.filter((ride) => ride.ownerUserId === userId);
-    const notUploadedRides = ownedRides.filter((ride) => ride.uploadState !== 'uploaded');
-    await repository.updateSyncFields(getRideIds(notUploadedRides), { uploadState: 'none' });
-    await repository.updateSyncFields(getRideIds(ownedRides), {
-      ownerUserId: null,
-      syncState: 'local',
-    });
+    await repository.updateSyncFields(
+      { ownerUserId: userId, uploadStates: ['pending', 'uploading', 'failed'] },
+      { uploadState: 'none' },
+    );
+    await repository.updateSyncFields(
+      { ownerUserId: userId },
+      { ownerUserId: null, syncState: 'local' },
+    );
   }
 
   return {
@@ -74,7 +64,7 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
       if (userId === null || (ownerUserId ?? userId) !== userId)
         throw new Error(`ride ${rideId} does not belong to user ${userId}`);
       await addRidesToAccount([rideId]);
-      await repository.updateSyncFields([rideId], { uploadState: 'pending' });
+      await repository.updateSyncFields({ rideIds: [rideId] }, { uploadState: 'pending' });
       addTask({
         kind: 'upload',
         userId,
@@ -101,9 +91,7 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
     async releaseOrphanedRides() {
       const currentUserId = getCurrentUserId();
       if (currentUserId === null) return;
-      const { rides } = await repository.listRides();
-      for (const userId of new Set(rides.map(({ ownerUserId }) => ownerUserId))) {
-        if (userId === null || userId === currentUserId) continue;
+      for (const userId of await repository.listOtherOwnerIds(currentUserId)) {
         const input = { params: { userId } };
         const { exists } = await api.callEndpoint(accountEndpoints.getAccountExistence, input);
         if (!exists) await releaseRides(userId);

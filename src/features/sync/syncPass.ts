@@ -8,7 +8,7 @@ import {
 } from '@/api/requestError';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { uploadEndpoints, type UploadStatus } from '@/domain/contract/upload';
-import { rideHeaderSchema } from '@/domain/ride/ride';
+import { rideHeaderSchema, type SyncFields } from '@/domain/ride/ride';
 import { convertToColumns } from '@/domain/ride/sampleColumns';
 import type { RideRepository } from '@/storage/rides/rideRepository';
 import { getCurrentUserId } from '@/storage/sessionStore';
@@ -51,7 +51,10 @@ async function recordUploadStatus(
 ) {
   const { uploadState, externalActivityId } = status;
   if (uploadState === task.status.uploadState) return;
-  await repository.updateSyncFields([task.rideId], { uploadState, externalActivityId });
+  await repository.updateSyncFields(
+    { rideIds: [task.rideId] },
+    { uploadState, externalActivityId },
+  );
   if (uploadState === 'uploaded') removeTasks((other) => other === task);
   else replaceTask(task, { ...task, status });
 }
@@ -65,7 +68,7 @@ async function sendRide({ callEndpoint, repository }: PassContext, rideId: strin
       samples: convertToColumns(storedRide.samples),
     },
   });
-  await repository.updateSyncFields([rideId], { syncState: 'synced' });
+  await repository.updateSyncFields({ rideIds: [rideId] }, { syncState: 'synced' });
 }
 
 /** Resolves to true if the ride needs no further attempt. */
@@ -77,8 +80,7 @@ async function syncRide(context: PassContext, rideId: string): Promise<boolean> 
     rethrowIfGeneral(error);
     const isRefused = !hasErrorCode(error, 'internal', 'invalid_response');
     if (isRefused) context.refusedRideIds.add(rideId);
-    else context.refusedRideIds.delete(rideId);
-    await context.repository.updateSyncFields([rideId], { syncState: 'failed' });
+    await context.repository.updateSyncFields({ rideIds: [rideId] }, { syncState: 'failed' });
     const uploadTask = findUploadTask(useTaskStore.getState().tasks, rideId);
     if (uploadTask) await recordUploadStatus(context, uploadTask, createFailedStatus(error));
     return isRefused;
@@ -148,14 +150,15 @@ export async function runSyncPass(api: Api, queue: RideQueue, userId: string) {
         );
   const context = { ...queue, callEndpoint };
 
-  const { rides } = await queue.repository.listRides();
-  const unsyncedRides = rides.filter(
-    ({ id, ownerUserId, syncState }) =>
-      ownerUserId === userId &&
-      (syncState === 'pending' || (syncState === 'failed' && !queue.refusedRideIds.has(id))),
+  const listRideIds = (...syncStates: SyncFields['syncState'][]) =>
+    queue.repository.listRideIds({ ownerUserId: userId, syncStates });
+  // The rider's retry makes a refused ride pending again.
+  for (const rideId of await listRideIds('pending')) queue.refusedRideIds.delete(rideId);
+  const rideIds = (await listRideIds('pending', 'failed')).filter(
+    (rideId) => !queue.refusedRideIds.has(rideId),
   );
   let finishedCount = 0;
-  for (const { id } of unsyncedRides.reverse()) if (await syncRide(context, id)) finishedCount++;
+  for (const rideId of rideIds) if (await syncRide(context, rideId)) finishedCount++;
 
   const tasks = useTaskStore
     .getState()
@@ -166,5 +169,5 @@ export async function runSyncPass(api: Api, queue: RideQueue, userId: string) {
   for (const task of tasks) if (await runTask(context, task)) finishedCount++;
 
   if (finishedCount > 0) void api.queryClient.invalidateQueries();
-  return finishedCount === unsyncedRides.length + tasks.length ? 'finished' : 'unfinished';
+  return finishedCount === rideIds.length + tasks.length ? 'finished' : 'unfinished';
 }

@@ -1,63 +1,53 @@
 import { Mutex } from 'async-mutex';
 import { createNanoEvents } from 'nanoevents';
 import { sortNewestFirst } from '@/domain/ride/rideOrder';
-import type { RideList, RideRepository } from './rideRepository';
-import type { RideEntry } from './rideRows';
+import type { RideEntry, RidePage, RideRepository } from './rideRepository';
 import type { RideTables } from './rideTables';
 
-function buildRideList(entries: RideEntry[]): RideList {
+const PAGE_SIZE = 100;
+
+async function readPage(tables: RideTables, offset: number): Promise<RidePage> {
+  const datedEntries = await tables.readDatedEntries(offset, PAGE_SIZE + 1);
+  const undatedEntries = offset === 0 ? await tables.readUndatedEntries() : [];
+  const entries = [...datedEntries.slice(0, PAGE_SIZE), ...undatedEntries];
   const listRideIds = (kind: RideEntry['kind']) =>
     entries.filter((entry) => entry.kind === kind).map(({ rideId }) => rideId);
-  const overviews = entries
-    .filter((entry) => entry.kind === 'saved')
-    .map(({ overview }) => overview);
   return {
-    rides: sortNewestFirst(overviews, ({ startedAt }) => startedAt),
+    rides: entries.flatMap((entry) => (entry.kind === 'saved' ? entry.overview : [])),
     corruptRideIds: listRideIds('corrupt'),
     deletedRideIds: listRideIds('deleted'),
+    nextOffset: datedEntries.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
   };
 }
 
 /** Calls `openTables` at the first operation, and at each later one until it has succeeded. */
 export function createRideRepository(openTables: () => Promise<RideTables>): RideRepository {
-  const events = createNanoEvents<{ change: (rideIds: readonly string[]) => void }>();
+  const events = createNanoEvents<{ change: () => void }>();
   const mutex = new Mutex();
   let openedTables: RideTables | undefined;
-  let listCache: { entries: Map<string, RideEntry>; list: RideList } | undefined;
-  const staleRideIds = new Set<string>();
 
   function runExclusively<T>(operation: (tables: RideTables) => Promise<T>): Promise<T> {
     return mutex.runExclusive(async () => operation((openedTables ??= await openTables())));
   }
 
-  async function changeRides(
-    rideIds: readonly string[],
-    writeChange: (tables: RideTables) => Promise<void>,
-  ) {
-    await runExclusively(async (tables) => {
-      for (const rideId of rideIds) staleRideIds.add(rideId);
-      await writeChange(tables);
-    });
-    events.emit('change', rideIds);
+  async function changeRides(writeChange: (tables: RideTables) => Promise<void>) {
+    await runExclusively(writeChange);
+    events.emit('change');
   }
 
   return {
     subscribeToChanges: (listener) => events.on('change', listener),
-
-    listRides: () =>
-      runExclusively(async (tables) => {
-        if (listCache && staleRideIds.size === 0) return listCache.list;
-        const readEntries = await tables.readEntries(listCache && [...staleRideIds]);
-        const entries = listCache?.entries ?? new Map<string, RideEntry>();
-        for (const entry of readEntries) entries.set(entry.rideId, entry);
-        staleRideIds.clear();
-        listCache = { entries, list: buildRideList([...entries.values()]) };
-        return listCache.list;
-      }),
+    listRides: (offset = 0) => runExclusively((tables) => readPage(tables, offset)),
+    listRideIds: (filter) => runExclusively((tables) => tables.readRideIds(filter)),
+    countRides: (filter) => runExclusively((tables) => tables.countRides(filter)),
+    listOtherOwnerIds: (userId) => runExclusively((tables) => tables.readOtherOwnerIds(userId)),
+    findBestPowersBefore: (startedAt) =>
+      runExclusively((tables) => tables.readBestPowersBefore(startedAt)),
+    findEntry: (rideId) => runExclusively((tables) => tables.readEntry(rideId)),
 
     getRide: (rideId) =>
       runExclusively(async (tables) => {
-        const [entry] = await tables.readEntries([rideId]);
+        const entry = await tables.readEntry(rideId);
         if (entry?.kind === 'corrupt') throw new Error(`the row of ride ${rideId} is corrupt`);
         if (entry?.kind !== 'saved') return null;
         const { laps, pauses, samples } = await tables.readDetails(rideId);
@@ -65,21 +55,21 @@ export function createRideRepository(openTables: () => Promise<RideTables>): Rid
       }),
 
     saveRide: (summary, samples, syncFields) =>
-      changeRides([summary.id], async (tables) => {
-        const [entry] = await tables.readEntries([summary.id]);
+      changeRides(async (tables) => {
+        const entry = await tables.readEntry(summary.id);
         if (entry?.kind !== 'deleted') await tables.writeRide(summary, samples, syncFields);
       }),
 
-    updateSyncFields: (rideIds, changes) =>
-      changeRides(rideIds, (tables) => tables.writeSyncFields(rideIds, changes)),
-
-    deleteRide: (rideId) => changeRides([rideId], (tables) => tables.writeTombstone(rideId)),
-
+    updateSyncFields: (filter, changes) =>
+      changeRides((tables) => tables.writeSyncFields(filter, changes)),
+    deleteRide: (rideId) => changeRides((tables) => tables.writeTombstone(rideId)),
     writeProgress: (progress) => runExclusively((tables) => tables.writeProgress(progress)),
 
     findUnfinishedRide: () =>
       runExclusively(async (tables) => {
-        const checkpoints = await tables.readCheckpoints();
+        const checkpoints = (await tables.readUndatedEntries()).flatMap((entry) =>
+          entry.kind === 'unfinished' ? entry.checkpoint : [],
+        );
         const [checkpoint] = sortNewestFirst(checkpoints, ({ setup }) => setup.startedAt);
         if (!checkpoint) return null;
         const { setup, timeline } = checkpoint;

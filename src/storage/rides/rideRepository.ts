@@ -3,13 +3,31 @@ import type { Ride, RideSummary, Sample, SyncFields } from '@/domain/ride/ride';
 
 export type RideOverview = Omit<Ride, 'laps' | 'pauses'>;
 
-export interface RideList {
-  /** The saved rides, newest first. */
+/** A row of `rides` after validation. */
+export type RideEntry = { rideId: string } & (
+  | { kind: 'saved'; overview: RideOverview }
+  | { kind: 'unfinished'; checkpoint: Checkpoint }
+  | { kind: 'deleted' | 'corrupt' }
+);
+
+export interface RidePage {
+  /** Saved rides, newest first. */
   rides: RideOverview[];
   /** Rides whose stored values cannot be read. They stay until `deleteRide` is called. */
   corruptRideIds: string[];
-  /** Rides deleted on this device, which must not be shown again from the account. */
+  /** On the first page: the rides deleted on this device, which the account may still list. */
   deletedRideIds: string[];
+  /** Null on the last page. */
+  nextOffset: number | null;
+}
+
+/** Selects the saved rides that match every given field. */
+export interface RideFilter {
+  rideIds?: readonly string[];
+  /** Null selects the rides that belong to no account. */
+  ownerUserId?: string | null;
+  syncStates?: readonly SyncFields['syncState'][];
+  uploadStates?: readonly SyncFields['uploadState'][];
 }
 
 export interface StoredRide {
@@ -34,10 +52,19 @@ export interface UnfinishedRide {
 
 /** Operations run one at a time, in the order of the calls. Each rejects if storage fails. */
 export interface RideRepository {
-  /** Calls `listener` after each change of `listRides`. The result unsubscribes. */
-  subscribeToChanges: (listener: (rideIds: readonly string[]) => void) => () => void;
-  /** Reads no laps or samples, and is answered from memory after the first call. */
-  listRides: () => Promise<RideList>;
+  /** Calls `listener` after a ride is saved, updated or deleted. The result unsubscribes. */
+  subscribeToChanges: (listener: () => void) => () => void;
+  /** Reads no laps or samples. `offset` is the `nextOffset` of the previous page. */
+  listRides: (offset?: number) => Promise<RidePage>;
+  /** Oldest first. */
+  listRideIds: (filter: RideFilter) => Promise<string[]>;
+  countRides: (filter: RideFilter) => Promise<number>;
+  /** Returns the accounts, other than `userId`, that own a ride on this device. */
+  listOtherOwnerIds: (userId: string) => Promise<string[]>;
+  /** Returns the maximum of each entry of `bestPowersW` over the rides before `startedAt`. */
+  findBestPowersBefore: (startedAt: string) => Promise<RideSummary['bestPowersW']>;
+  /** Reads no laps or samples. Resolves to null if this device has no row for the ride. */
+  findEntry: (rideId: string) => Promise<RideEntry | null>;
   /** Resolves to null unless the ride is saved; rejects if it is corrupt. */
   getRide: (rideId: string) => Promise<StoredRide | null>;
   /**
@@ -49,8 +76,7 @@ export interface RideRepository {
     samples: readonly Sample[],
     syncFields?: Partial<SyncFields>,
   ) => Promise<void>;
-  /** Ignores ids that are not those of saved rides. */
-  updateSyncFields: (rideIds: readonly string[], changes: Partial<SyncFields>) => Promise<void>;
+  updateSyncFields: (filter: RideFilter, changes: Partial<SyncFields>) => Promise<void>;
   /** Leaves a tombstone, also for a ride that this device never stored. */
   deleteRide: (rideId: string) => Promise<void>;
   /** Atomic, and safe to repeat after a failure. */

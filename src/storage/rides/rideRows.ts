@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { type Checkpoint, checkpointSchema } from '@/domain/player/checkpoint';
+import { checkpointSchema } from '@/domain/player/checkpoint';
 import {
   type RideSummary,
   rideSummarySchema,
@@ -12,18 +12,11 @@ import {
   sampleColumnsSchema,
 } from '@/domain/ride/sampleColumns';
 import type { rideDetails, rides, sampleBlocks } from '../sqlite/schema';
-import type { RideOverview } from './rideRepository';
+import type { RideEntry } from './rideRepository';
 
 type RideRow = typeof rides.$inferSelect;
 type DetailRow = typeof rideDetails.$inferSelect;
 type BlockRow = Pick<typeof sampleBlocks.$inferSelect, 'startT' | 'sampleColumnsJson'>;
-
-/** A row of `rides` after validation. */
-export type RideEntry = { rideId: string } & (
-  | { kind: 'saved'; overview: RideOverview }
-  | { kind: 'unfinished'; checkpoint: Checkpoint }
-  | { kind: 'deleted' | 'corrupt' }
-);
 
 const overviewSchema = rideSummarySchema.omit({ laps: true, pauses: true });
 

@@ -1,10 +1,27 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { RideSummary, Sample, SyncFields } from '@/domain/ride/ride';
+import {
+  BEST_POWER_DURATIONS_SEC,
+  type RideSummary,
+  type Sample,
+  type SyncFields,
+} from '@/domain/ride/ride';
 import type { SqliteConnection } from '../sqlite/connection';
 import { prepareDatabase } from '../sqlite/database';
 import { rideDetails, rides, sampleBlocks } from '../sqlite/schema';
-import type { RideProgress } from './rideRepository';
+import type { RideFilter, RideProgress } from './rideRepository';
 import {
   decodeBlocks,
   decodeDetailRow,
@@ -19,6 +36,20 @@ type Executor = Pick<SqliteRemoteDatabase, 'insert' | 'delete'>;
 /** Binds one JSON array, so that SQLite's limit on parameters does not limit `rideIds`. */
 function matchRideIds(rideIds: readonly string[]) {
   return sql`${rides.id} in (select value from json_each(${JSON.stringify(rideIds)}))`;
+}
+
+function matchOwner(userId: string | null) {
+  return userId === null ? isNull(rides.ownerUserId) : eq(rides.ownerUserId, userId);
+}
+
+function matchFilter({ rideIds, ownerUserId, syncStates, uploadStates }: RideFilter) {
+  return and(
+    eq(rides.state, 'completed'),
+    rideIds && matchRideIds(rideIds),
+    ownerUserId === undefined ? undefined : matchOwner(ownerUserId),
+    syncStates && inArray(rides.syncState, syncStates),
+    uploadStates && inArray(rides.uploadState, uploadStates),
+  );
 }
 
 async function upsertRide(executor: Executor, row: typeof rides.$inferInsert) {
@@ -61,25 +92,64 @@ export type RideTables = Awaited<ReturnType<typeof openRideTables>>;
 export async function openRideTables(connection: SqliteConnection) {
   const database = await prepareDatabase(connection);
   const writeBlock = prepareBlockWriter(database);
+  const selectRides = (condition: SQL) => database.select().from(rides).where(condition);
+  const selectOwners = (condition: SQL) =>
+    database.select({ ownerUserId: rides.ownerUserId }).from(rides).where(condition);
+
   return {
-    /** Reads every ride if `rideIds` is omitted. */
-    async readEntries(rideIds?: readonly string[]) {
-      const rows = await database
-        .select()
-        .from(rides)
-        .where(rideIds && matchRideIds(rideIds));
+    async readEntry(rideId: string) {
+      const [row] = await selectRides(eq(rides.id, rideId));
+      return row ? decodeRideRow(row) : null;
+    },
+
+    /** Newest first. */
+    async readDatedEntries(offset: number, limit: number) {
+      const rows = await selectRides(isNotNull(rides.startEpochSec))
+        .orderBy(desc(rides.startEpochSec))
+        .limit(limit)
+        .offset(offset);
       return rows.map(decodeRideRow);
     },
 
-    /** Omits corrupt checkpoints; `readEntries` reports those. */
-    async readCheckpoints() {
+    /** Reads the unfinished rides, the tombstones and the rows whose start time is corrupt. */
+    async readUndatedEntries() {
+      return (await selectRides(isNull(rides.startEpochSec))).map(decodeRideRow);
+    },
+
+    async readRideIds(filter: RideFilter) {
       const rows = await database
-        .select()
+        .select({ id: rides.id })
         .from(rides)
-        .where(inArray(rides.state, ['recording', 'paused']));
-      return rows
-        .map(decodeRideRow)
-        .flatMap((entry) => (entry.kind === 'unfinished' ? entry.checkpoint : []));
+        .where(matchFilter(filter))
+        .orderBy(rides.startEpochSec);
+      return rows.map(({ id }) => id);
+    },
+
+    async countRides(filter: RideFilter) {
+      const [row] = await database
+        .select({ rideCount: count() })
+        .from(rides)
+        .where(matchFilter(filter));
+      return row!.rideCount;
+    },
+
+    async readOtherOwnerIds(userId: string) {
+      // Two index ranges skip the rows of `userId`, all of which `<>` would visit.
+      const rows = await selectOwners(lt(rides.ownerUserId, userId)).union(
+        selectOwners(gt(rides.ownerUserId, userId)),
+      );
+      return rows.map(({ ownerUserId }) => ownerUserId!);
+    },
+
+    async readBestPowersBefore(startedAt: string) {
+      const maxima = BEST_POWER_DURATIONS_SEC.map(
+        (_, index) => sql`max(cast(${rides.bestPowersJson} ->> ${`$[${index}]`} as integer))`,
+      );
+      const [bestPowersW] = await database.values<(number | null)[]>(
+        sql`select ${sql.join(maxima, sql`, `)} from ${rides}
+          where ${rides.startEpochSec} < unixepoch(${startedAt}, 'subsec')`,
+      );
+      return bestPowersW!;
     },
 
     async readDetails(rideId: string) {
@@ -127,11 +197,8 @@ export async function openRideTables(connection: SqliteConnection) {
       });
     },
 
-    async writeSyncFields(rideIds: readonly string[], changes: Partial<SyncFields>) {
-      await database
-        .update(rides)
-        .set(changes)
-        .where(and(matchRideIds(rideIds), eq(rides.state, 'completed')));
+    async writeSyncFields(filter: RideFilter, changes: Partial<SyncFields>) {
+      await database.update(rides).set(changes).where(matchFilter(filter));
     },
 
     async writeTombstone(rideId: string) {

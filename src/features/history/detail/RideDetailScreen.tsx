@@ -12,23 +12,20 @@ import { DeleteRideSheet } from '../DeleteRideSheet';
 import type { HistoryRide } from '../list/historyItems';
 import { formatRideStart } from '../rideText';
 import { StorageErrorView } from '../StorageErrorView';
-import { useHistoryRides } from '../useHistoryRides';
 import { RideDetails } from './RideDetails';
+import { useHistoryRide } from './useHistoryRide';
 
 export function RideDetailScreen() {
   const { rideId } = useLocalSearchParams<{ rideId: string }>();
   const today = useToday();
-  const { rides, deviceQuery, accountQuery } = useHistoryRides();
+  const { ride, isSettled, deviceQuery, accountQuery } = useHistoryRide(rideId);
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
-  const ride = rides.find(({ id }) => id === rideId);
 
   function renderContent() {
     if (ride) return <RideDetails key={rideId} listedRide={ride} />;
     if (deviceQuery.isError)
       return <StorageErrorView title="Could not load this ride" onRetry={deviceQuery.refetch} />;
-    if (deviceQuery.isPending || accountQuery.isFetching || accountQuery.isError) {
-      return <QueryStatus query={accountQuery} subject="this ride" />;
-    }
+    if (!isSettled) return <QueryStatus query={accountQuery} subject="this ride" />;
     return (
       <StatusView
         icon={SearchX}

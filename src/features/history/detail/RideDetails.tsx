@@ -1,20 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryStatus } from '@/components/ui/QueryView';
 import { LoadingView } from '@/components/ui/StatusView';
-import { rideEndpoints } from '@/domain/contract/rides';
 import { convertToSamples } from '@/domain/ride/sampleColumns';
 import { AnalysisCard } from '@/features/analysis/AnalysisCard';
 import { UploadCard } from '@/features/sync/UploadCard';
 import { useRideRepository } from '@/services/rideStorage';
-import { useEndpointQuery } from '@/services/useEndpoint';
 import { useCurrentUserId } from '@/storage/sessionStore';
 import type { HistoryRide } from '../list/historyItems';
 import { RideReport } from '../report/RideReport';
 import { SavedEffortCard } from '../report/SavedEffortCard';
 import { StorageErrorView } from '../StorageErrorView';
-
-// Samples are large, so they are dropped from the cache when the screen closes.
-const UNCACHED_QUERY = { gcTime: 0, structuralSharing: false, meta: { isPersisted: false } };
+import { SAMPLE_QUERY, useAccountRide } from './useHistoryRide';
 
 /** Reads the ride from this device, or from the account if this device lacks a readable copy. */
 export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
@@ -25,15 +21,11 @@ export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
     queryKey: ['device', 'ride', rideId],
     queryFn: () => repository.getRide(rideId),
     staleTime: 'static',
-    ...UNCACHED_QUERY,
+    ...SAMPLE_QUERY,
   });
   const isInAccount = ownerUserId === userId && syncState === 'synced';
   const needsAccount = isInAccount && !deviceQuery.isPending && !deviceQuery.data;
-  const accountQuery = useEndpointQuery(
-    rideEndpoints.getRide,
-    { params: { rideId } },
-    { enabled: needsAccount, ...UNCACHED_QUERY },
-  );
+  const accountQuery = useAccountRide(rideId, { enabled: needsAccount });
 
   const accountData = accountQuery.data;
   const details =

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '@/components/navigation/useBottomClearance';
 import { Row } from '@/components/ui/Flex';
+import { LoadingView } from '@/components/ui/StatusView';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { describeDuration } from '@/domain/analysis/wording';
@@ -23,9 +24,6 @@ import { RideRow } from './RideRow';
 
 const WIDE_COLUMN_COUNT = 3;
 
-/** FlashList lays out all of `data` after each measurement, so `data` grows with scrolling. */
-const PAGE_ITEM_COUNT = 200;
-
 function WeekHeading({ week, today }: { week: WeekTotals; today: LocalDate }) {
   return (
     <Row wrap justify="space-between" align="baseline" style={styles.heading}>
@@ -45,15 +43,22 @@ const getItemKey = (item: HistoryItem) =>
 
 export interface HistoryListProps {
   rides: HistoryRide[];
+  hasOlderRides: boolean;
+  onEndReached: () => void;
   notices: ReactElement;
   RowComponent?: typeof RideRow;
 }
 
-export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryListProps) {
+export function HistoryList({
+  rides,
+  hasOlderRides,
+  onEndReached,
+  notices,
+  RowComponent = RideRow,
+}: HistoryListProps) {
   const today = useToday();
   const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
   const bottomClearance = useBottomClearance();
-  const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
   const items = groupRidesByWeek(rides);
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
 
@@ -75,8 +80,8 @@ export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryL
     <View style={styles.list}>
       <VirtualList
         key={columnCount}
-        data={items.slice(0, itemCount)}
-        onEndReached={() => items.length > itemCount && setItemCount(itemCount + PAGE_ITEM_COUNT)}
+        data={items}
+        onEndReached={onEndReached}
         onEndReachedThreshold={2}
         renderItem={renderItem}
         keyExtractor={getItemKey}
@@ -87,6 +92,7 @@ export function HistoryList({ rides, notices, RowComponent = RideRow }: HistoryL
         }}
         ListHeaderComponent={notices}
         ListHeaderComponentStyle={styles.notices}
+        ListFooterComponent={hasOlderRides ? <LoadingView label="Loading older rides…" /> : null}
         contentContainerStyle={{ paddingBottom: bottomClearance }}
       />
       {rideToDelete && (

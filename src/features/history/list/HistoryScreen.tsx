@@ -15,14 +15,15 @@ import { CorruptRidesNotice } from './CorruptRidesNotice';
 import { useListComponent } from './useListComponent';
 
 export function HistoryScreen() {
-  const { rides, deviceQuery, accountQuery } = useHistoryRides();
+  const { rides, corruptRideIds, hasOlderRides, loadOlderRides, deviceQuery, accountQuery } =
+    useHistoryRides();
   const isSubscriber = useIsSubscriber();
   const { List } = useListComponent();
 
   const notices = (
     <Column gap="sm">
       <InterruptedRideBanner />
-      <CorruptRidesNotice rideIds={deviceQuery.data?.corruptRideIds ?? []} />
+      <CorruptRidesNotice rideIds={corruptRideIds} />
       {accountQuery.isError && (
         <Notice
           severity="warning"
@@ -73,7 +74,12 @@ export function HistoryScreen() {
       }
     >
       {hasRides && List ? (
-        <List rides={rides} notices={notices} />
+        <List
+          rides={rides}
+          hasOlderRides={hasOlderRides}
+          onEndReached={loadOlderRides}
+          notices={notices}
+        />
       ) : (
         <>
           {notices}

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { groupRidesByWeek, mergeAccountRides } from './historyItems';
+import { dropIncompleteWeeks, groupRidesByWeek, mergeAccountRides } from './historyItems';
 
 function createRide(id, localDate, fields = {}) {
   return {
@@ -15,7 +15,7 @@ function createRide(id, localDate, fields = {}) {
 
 it('merges rides from other devices, but not those deleted on this one', () => {
   const upload = { uploadState: 'uploaded', externalActivityId: '7' };
-  const rideList = {
+  const devicePage = {
     rides: [
       createRide('pending', '2026-01-07', { uploadState: 'pending' }),
       createRide('shared', '2026-01-05'),
@@ -28,11 +28,21 @@ it('merges rides from other devices, but not those deleted on this one', () => {
     createRide('remote', '2026-01-06'),
     createRide('shared', '2026-01-05', upload),
   ];
-  expect(mergeAccountRides(rideList, accountRides, 'user')).toMatchObject([
+  expect(mergeAccountRides([devicePage], accountRides, 'user')).toMatchObject([
     { id: 'pending', uploadState: 'pending' },
     { id: 'remote', ownerUserId: 'user', syncState: 'synced' },
     { id: 'shared', ...upload },
   ]);
+});
+
+it.each([
+  [[], 3],
+  [['2026-01-04'], 2],
+  [['2026-01-04', '2026-01-05'], 1],
+  [['2026-01-12'], 3],
+])('with pages loaded up to %j, keeps the %i newest rides', (boundaryDates, expectedCount) => {
+  const rides = ['2026-01-12', '2026-01-11', '2026-01-04'].map((date) => createRide(date, date));
+  expect(dropIncompleteWeeks(rides, boundaryDates)).toEqual(rides.slice(0, expectedCount));
 });
 
 it('groups by the week of the local date, with the total of the TSS shown', () => {

@@ -4,15 +4,26 @@ import { Figure } from '@/components/ui/Figure';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { rideEndpoints } from '@/domain/contract/rides';
 import { markPersonalRecords } from '@/domain/ride/bestPower';
 import { BEST_POWER_DURATIONS_SEC, type RideSummary } from '@/domain/ride/ride';
-import { useHistoryRides } from '../useHistoryRides';
+import { useRideQuery } from '@/services/rideQueries';
+import { useEndpointQuery } from '@/services/useEndpoint';
 
-/** Marks nothing until the earlier rides are known. */
-function usePersonalRecords(ride: RideSummary): boolean[] {
-  const { rides, deviceQuery, accountQuery } = useHistoryRides();
-  const hasAllRides = deviceQuery.data && (accountQuery.data || !accountQuery.isEnabled);
-  return hasAllRides ? markPersonalRecords(ride, rides) : [];
+/** Marks nothing until the earlier bests of this device and of the account are both known. */
+function usePersonalRecords({ startedAt, bestPowersW }: RideSummary): boolean[] {
+  const deviceBestsW = useRideQuery(['bestPowers', startedAt], ({ findBestPowersBefore }) =>
+    findBestPowersBefore(startedAt),
+  ).data;
+  const accountQuery = useEndpointQuery(
+    rideEndpoints.getBestPowers,
+    { query: { before: startedAt } },
+    { gcTime: 0, meta: { isPersisted: false } },
+  );
+  const accountBestsW = accountQuery.isEnabled ? accountQuery.data?.bestPowersW : [];
+  return deviceBestsW && accountBestsW
+    ? markPersonalRecords(bestPowersW, [deviceBestsW, accountBestsW])
+    : [];
 }
 
 export function BestPowerCard({ ride }: { ride: RideSummary }) {

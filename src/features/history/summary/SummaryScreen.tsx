@@ -7,7 +7,7 @@ import type { RideSummary, Sample } from '@/domain/ride/ride';
 import { isRideActive } from '@/features/player/controller/rideController';
 import { useRideController, useRideState } from '@/features/player/controller/useRideController';
 import { UploadCard } from '@/features/sync/UploadCard';
-import { useRideList } from '@/services/useRideList';
+import { useRideEntry } from '@/services/rideQueries';
 import { useToday } from '@/services/useToday';
 import { EffortCard } from '../report/EffortCard';
 import { RideReport } from '../report/RideReport';
@@ -34,8 +34,8 @@ function FinishedRideScreen({ summary, samples }: FinishedRide) {
   const today = useToday();
   const finishReason = useRideState((state) => state.finishReason);
   const [isUploadRequested, setIsUploadRequested] = useState(false);
-  const storedRides = useRideList().data?.rides;
-  const uploadedRide = isUploadRequested && storedRides?.find(({ id }) => id === summary.id);
+  const entry = useRideEntry(summary.id, { enabled: isUploadRequested }).data;
+  const uploadedRide = entry?.kind === 'saved' && entry.overview;
 
   return (
     <Screen
