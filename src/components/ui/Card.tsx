@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ function useCardStyle(isTinted = false) {
   ];
 }
 
-interface CardProps extends ViewProps {
+interface CardProps extends ComponentPropsWithRef<typeof View> {
   title?: string;
   /** Marks the summary card at the top of a screen. */
   isTinted?: boolean;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_WIDTH, SPACE } from '@/theme/tokens';
@@ -17,6 +17,7 @@ interface ScreenProps extends TitleBarProps {
    * `useBottomClearance()`.
    */
   isScrollable?: boolean;
+  scrollViewProps?: ComponentPropsWithRef<typeof ScrollView>;
 }
 
 /** The frame of every screen but the player: safe areas, title bar, scrolling and keyboard. */
@@ -25,6 +26,7 @@ export function Screen({
   footer,
   maxWidth = 'text',
   isScrollable = true,
+  scrollViewProps,
   ...titleBarProps
 }: ScreenProps) {
   const { colors } = useTheme();
@@ -52,6 +54,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          {...scrollViewProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             columnStyle,

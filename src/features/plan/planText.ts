@@ -42,7 +42,7 @@ export function formatItemLoad({
   return `${formatMinutes(durationSec)} · ${Math.round(targetTss)}\u00A0TSS`;
 }
 
-/** Formats as `Aero Base 120 + 60 min zone 2`. */
+/** Formats a workout with added zone 2 as `Aero Base 120, extended`. */
 export function formatItemName({
   name,
   extraEnduranceSec,
@@ -59,4 +59,8 @@ export function formatItemStatus(
   if (item.isOptional) return 'Optional';
   if (item.movedFromDate) return `Moved from ${getWeekdayName(item.movedFromDate)}`;
   return item.date === today ? 'Today' : 'Planned';
+}
+
+export function formatMoveConfirmation(date: LocalDate): string {
+  return `Moved to ${getWeekdayName(date)}`;
 }

@@ -10,12 +10,14 @@ import type { CountedRide, PlanDay, PlanWeekItem } from '@/domain/contract/plan'
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
+import type { ItemDrag } from '../drag/useItemDrag';
 import { formatRideLoad } from '../planText';
 import { PlanItemEntry } from './PlanItemEntry';
 
 interface DayCardProps {
   day: PlanDay;
   today: LocalDate;
+  drag: ItemDrag;
   onEditItem: (item: PlanWeekItem) => void;
 }
 
@@ -39,21 +41,27 @@ function UnplannedRideEntry({ ride }: { ride: CountedRide }) {
 export function DayCard({
   day: { date, items, rides, restReason },
   today,
+  drag,
   onEditItem,
 }: DayCardProps) {
   const { colors } = useTheme();
   const isWide = useIsWide();
   const isToday = date === today;
   const dateTone = isToday ? 'accent' : 'secondary';
+  const dropState = drag.getDropState(date);
   const unplannedRides = rides.filter(({ id }) => items.every(({ rideId }) => rideId !== id));
   return (
     <Card
+      ref={(view) => drag.registerDayView(date, view)}
+      isTinted={dropState === 'hovered'}
       role="group"
       aria-label={getWeekdayName(date) + (isToday ? ', today' : '')}
       testID="plan-day"
       style={[
         isWide ? styles.column : styles.row,
-        isToday && { borderColor: colors.accent, borderWidth: 1 },
+        styles.card,
+        (dropState ? dropState !== 'refused' : isToday) && { borderColor: colors.accent },
+        dropState && dropStyles[dropState],
       ]}
     >
       <View style={isWide ? styles.dateHeader : styles.dateGutter}>
@@ -71,6 +79,7 @@ export function DayCard({
             item={item}
             ride={rides.find(({ id }) => id === item.rideId)}
             today={today}
+            drag={drag}
             onEdit={onEditItem}
           />
         ))}
@@ -88,7 +97,14 @@ export function DayCard({
   );
 }
 
+const dropStyles = StyleSheet.create({
+  allowed: { borderStyle: 'dashed' },
+  hovered: { borderStyle: 'solid' },
+  refused: { opacity: 0.4 },
+});
+
 const styles = StyleSheet.create({
+  card: { borderWidth: 1 },
   row: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.md, paddingLeft: SPACE.sm },
   column: { flex: 1, padding: SPACE.md },
   dateGutter: { minWidth: 44, alignItems: 'center', paddingTop: 3 },

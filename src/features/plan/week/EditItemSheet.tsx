@@ -8,17 +8,12 @@ import { QueryStatus, RequestErrorNotice } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getWeekdayName } from '@/domain/calendar';
-import {
-  planEndpoints,
-  type MoveOption,
-  type PlanWeekItem,
-  type SwapOption,
-} from '@/domain/contract/plan';
-import { useEndpointQuery } from '@/services/useEndpoint';
+import type { MoveOption, PlanWeekItem, SwapOption } from '@/domain/contract/plan';
 import { formatItemName } from '../planText';
 import { findPrescribedWorkout } from '../prescribedWorkout';
 import { OptionRow } from './OptionRow';
 import { useItemEditor, type ItemEditor } from './useItemEditor';
+import { useItemOptions } from './useItemOptions';
 
 const MODES = [
   { value: 'move', label: 'Move' },
@@ -60,11 +55,7 @@ function SwapOptions({ swaps, editor }: { swaps: SwapOption[]; editor: ItemEdito
 export function EditItemSheet({ item, onClose }: { item: PlanWeekItem; onClose: () => void }) {
   const [mode, setMode] = useState<'move' | 'swap'>('move');
   const editor = useItemEditor(item, onClose);
-  const options = useEndpointQuery(
-    planEndpoints.getPlanItemOptions,
-    { params: { itemId: item.id } },
-    { enabled: !editor.isPending, gcTime: 0, meta: { isPersisted: false } },
-  );
+  const options = useItemOptions(item, !editor.isPending);
   const weekdayName = getWeekdayName(item.date);
 
   function openAvailability() {

@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -10,16 +9,16 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/toast';
-import { Touchable } from '@/components/ui/Touchable';
 import type { LocalDate } from '@/domain/calendar';
 import type { CountedRide, PlanWeekItem } from '@/domain/contract/plan';
 import { openWorkoutDetail } from '@/features/library/workoutRoutes';
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
+import type { ItemDrag } from '../drag/useItemDrag';
 import { MarkRiddenButton } from '../MarkRiddenButton';
 import { formatItemLoad, formatItemName, formatItemStatus, formatRideLoad } from '../planText';
 import { findPrescribedWorkout } from '../prescribedWorkout';
+import { MovableTouchable } from './MovableTouchable';
 
 const STATUS_TONES = {
   planned: 'secondary',
@@ -34,6 +33,7 @@ interface PlanItemEntryProps {
   /** The ride that completed `item`. */
   ride: CountedRide | undefined;
   today: LocalDate;
+  drag: ItemDrag;
   onEdit: (item: PlanWeekItem) => void;
 }
 
@@ -64,25 +64,18 @@ function ItemGraphic({ item }: { item: PlanWeekItem }) {
   );
 }
 
-export function PlanItemEntry({ item, ride, today, onEdit }: PlanItemEntryProps) {
+export function PlanItemEntry({ item, ride, today, drag, onEdit }: PlanItemEntryProps) {
   const isWide = useIsWide();
   const editLabel = `Move or swap ${item.name}`;
-
-  function handleLongPress() {
-    if (!item.canEdit) {
-      return showToast(
-        item.locked
-          ? 'Events stay on their day. Change them in Availability.'
-          : 'Only this week’s upcoming sessions can be moved.',
-      );
-    }
-    void Haptics.selectionAsync();
-    onEdit(item);
-  }
-
   return (
     <Column gap="sm" testID="plan-item" style={styles.grow}>
-      <Touchable onPress={() => openItem(item)} onLongPress={handleLongPress} style={styles.body}>
+      <MovableTouchable
+        item={item}
+        drag={drag}
+        style={styles.body}
+        onPress={() => openItem(item)}
+        onEdit={() => onEdit(item)}
+      >
         <View style={isWide ? styles.stackedHeader : styles.header}>
           <Column fill={!isWide}>
             <Text variant="strong">{formatItemName(item)}</Text>
@@ -101,7 +94,7 @@ export function PlanItemEntry({ item, ride, today, onEdit }: PlanItemEntryProps)
             {item.reason}
           </Text>
         )}
-      </Touchable>
+      </MovableTouchable>
       {item.canEdit &&
         (isWide ? (
           <Button

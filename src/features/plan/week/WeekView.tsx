@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/calendar';
 import type { PlanWeek, PlanWeekItem } from '@/domain/contract/plan';
 import { useIsWide } from '@/theme/useIsWide';
+import type { ItemDrag } from '../drag/useItemDrag';
 import { ChangeLogCard } from './ChangeLogCard';
 import { DayCard } from './DayCard';
 import { EditItemSheet } from './EditItemSheet';
@@ -16,10 +17,11 @@ import { WeekSummaryCard } from './WeekSummaryCard';
 interface WeekViewProps {
   week: PlanWeek;
   today: LocalDate;
+  drag: ItemDrag;
   onSelectWeek: (weekStartDate: LocalDate) => void;
 }
 
-export function WeekView({ week, today, onSelectWeek }: WeekViewProps) {
+export function WeekView({ week, today, drag, onSelectWeek }: WeekViewProps) {
   const DayList = useIsWide() ? Row : Column;
   const [editedItem, setEditedItem] = useState<PlanWeekItem | null>(null);
   const hasEditableItem = week.days.some(({ items }) => items.some(({ canEdit }) => canEdit));
@@ -30,12 +32,12 @@ export function WeekView({ week, today, onSelectWeek }: WeekViewProps) {
       <PlanNotices notices={week.notices.filter(({ severity }) => severity === 'warning')} />
       <DayList gap="sm" align="stretch">
         {week.days.map((day) => (
-          <DayCard key={day.date} day={day} today={today} onEditItem={setEditedItem} />
+          <DayCard key={day.date} day={day} today={today} drag={drag} onEditItem={setEditedItem} />
         ))}
       </DayList>
       {hasEditableItem && (
         <Text variant="detail" align="center">
-          Press and hold a session to move it
+          Press and hold a session, then drag it to another day
         </Text>
       )}
       <PlanNotices notices={week.notices.filter(({ severity }) => severity === 'info')} />

@@ -5,6 +5,7 @@ import { getWeekdayName, type LocalDate } from '@/domain/calendar';
 import { planEndpoints } from '@/domain/contract/plan';
 import type { PlanItem, SwapDirection } from '@/domain/plan/planItem';
 import { useServices } from '@/services/services';
+import { formatMoveConfirmation } from '../planText';
 
 type ItemEdit =
   { kind: 'move' | 'rest'; value: LocalDate } | { kind: 'swap'; value: SwapDirection };
@@ -21,7 +22,7 @@ export function useItemEditor(item: PlanItem, onSaved: () => void) {
     switch (kind) {
       case 'move':
         await callEndpoint(planEndpoints.movePlanItem, { params, body: { date: value } });
-        return `Moved to ${getWeekdayName(value)}`;
+        return formatMoveConfirmation(value);
       case 'swap':
         await callEndpoint(planEndpoints.swapPlanItem, { params, body: { direction: value } });
         return `${getWeekdayName(item.date)} is now ${value}`;

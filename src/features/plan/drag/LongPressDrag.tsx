@@ -1,0 +1,39 @@
+import { View, type ViewProps } from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
+import { DRAG_START_DELAY_MS, type DragHandlers, type DragPointer } from './dragGesture';
+
+const ORIGIN_RADIUS = 12;
+
+function convertToPointer(event: PanGestureHandlerEventPayload): DragPointer {
+  return {
+    x: event.absoluteX,
+    y: event.absoluteY,
+    isAtOrigin: Math.hypot(event.translationX, event.translationY) < ORIGIN_RADIUS,
+  };
+}
+
+/** Reports a drag that starts with a long press. An earlier movement scrolls instead. */
+export function LongPressDrag({
+  onStart,
+  onMove,
+  onDrop,
+  onCancel,
+  ...viewProps
+}: DragHandlers & ViewProps) {
+  const gesture = Gesture.Pan()
+    .activateAfterLongPress(DRAG_START_DELAY_MS)
+    .maxPointers(1)
+    .runOnJS(true)
+    .onStart((event) => onStart(convertToPointer(event)))
+    .onUpdate((event) => onMove(convertToPointer(event)))
+    .onEnd((event, isReleased) => (isReleased ? onDrop(convertToPointer(event)) : onCancel()));
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} {...viewProps} />
+    </GestureDetector>
+  );
+}
