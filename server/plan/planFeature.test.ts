@@ -208,6 +208,23 @@ describe('edits', () => {
     expect(getMainItem(week, 5)).toMatchObject({ locked: false, category: 'z2' });
   });
 
+  it('lists an illness that has ended for as long as it keeps the riding easy', async () => {
+    const { rider } = await signInFitRider();
+    setDay(3);
+    const illness = {
+      id: randomUUID(),
+      kind: 'time_off',
+      cause: 'illness',
+      date: getDate(0),
+      endDate: getDate(2),
+    };
+    const week = await rider.call(endpoints.saveAvailabilityOverride, { body: illness });
+    expect(getMainItem(week, 3).reason).toContain('after illness');
+    expect((await rider.call(endpoints.getAvailability)).overrides).toEqual([illness]);
+    setDay(6);
+    expect((await rider.call(endpoints.getAvailability)).overrides).toEqual([]);
+  });
+
   it('applies and undoes a reduced week', async () => {
     const { rider, week } = await signInFitRider();
     const answer = (isAccepted) =>

@@ -9,7 +9,7 @@ import type { Endpoint } from './endpoint';
 const availabilityResponseSchema = z.object({
   /** Monday first. */
   days: weeklyAvailabilitySchema,
-  /** Those that end today or later, in date order. */
+  /** Those that affect today or a later day, in date order. */
   overrides: z.array(availabilityOverrideSchema),
   /** The rider has not saved a usual week yet. */
   isDefault: z.boolean(),

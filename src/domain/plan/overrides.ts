@@ -6,6 +6,14 @@ const MAX_LEAD_DAYS = 2 * 365;
 /** An illness affects up to seven days after its end. */
 const RETENTION_DAYS = 7;
 
+/** Returns the dates to offer for a new override. Time off can be entered after it has begun. */
+export function getOverrideDateRange(kind: AvailabilityOverride['kind'], today: LocalDate) {
+  return {
+    minDate: kind === 'time_off' ? shiftDate(today, -RETENTION_DAYS) : today,
+    maxDate: shiftDate(today, MAX_LEAD_DAYS),
+  };
+}
+
 function isExpired(override: AvailabilityOverride, today: LocalDate): boolean {
   return getOverrideEndDate(override) < shiftDate(getWeekStartDate(today), -RETENTION_DAYS);
 }
@@ -36,7 +44,7 @@ export function findOverrideRefusal(
   today: LocalDate,
 ): string | null {
   if (isExpired(override, today)) return 'That date is too long ago to affect your plan.';
-  if (override.date > shiftDate(today, MAX_LEAD_DAYS))
+  if (override.date > getOverrideDateRange(override.kind, today).maxDate)
     return 'Choose a date within the next two years.';
   const existing = overrides.find(
     (other) => other.id !== override.id && sharesDate(other, override),

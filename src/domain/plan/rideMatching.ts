@@ -67,7 +67,7 @@ function canCompleteItem(ride: PlanRide, item: PlanItem): boolean {
 }
 
 /** The rider started the item's workout on its day, whether or not that completed it. */
-export function isAttempted(item: PlanItem, rides: readonly PlanRide[]): boolean {
+function isAttempted(item: PlanItem, rides: readonly PlanRide[]): boolean {
   return (
     item.workoutId !== null &&
     rides.some((ride) => ride.localDate === item.date && ride.workoutId === item.workoutId)

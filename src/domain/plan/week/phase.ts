@@ -1,5 +1,5 @@
-import { countDaysBetween, type LocalDate } from '../../calendar';
-import type { AvailabilityOverride } from '../availability';
+import { countDaysBetween, shiftDate, type LocalDate } from '../../calendar';
+import { getOverrideEndDate, type AvailabilityOverride } from '../availability';
 
 export type Phase =
   | 'build'
@@ -54,15 +54,20 @@ export function listPriorityRaceOffsets({ overrides }: PhaseInput, date: LocalDa
   );
 }
 
-/** An illness is followed by one easy day for each day that it lasted. */
-function isAfterIllness({ overrides }: PhaseInput, date: LocalDate): boolean {
+/** Returns the last day on which `override` applies or, after an illness, keeps the riding easy. */
+export function getLastAffectedDate(override: AvailabilityOverride): LocalDate {
+  if (override.kind !== 'time_off') return override.date;
+  const { date, endDate, cause } = override;
+  if (cause !== 'illness') return endDate;
   const { min, max } = ILLNESS_RECOVERY_DAY_COUNTS;
-  return overrides.some((override) => {
-    if (override.kind !== 'time_off' || override.cause !== 'illness') return false;
-    const illDayCount = countDaysBetween(override.date, override.endDate) + 1;
-    const elapsedDayCount = countDaysBetween(override.endDate, date);
-    return elapsedDayCount > 0 && elapsedDayCount <= Math.min(max, Math.max(min, illDayCount));
-  });
+  const illDayCount = countDaysBetween(date, endDate) + 1;
+  return shiftDate(endDate, Math.min(max, Math.max(min, illDayCount)));
+}
+
+function isAfterIllness({ overrides }: PhaseInput, date: LocalDate): boolean {
+  return overrides.some(
+    (override) => date > getOverrideEndDate(override) && date <= getLastAffectedDate(override),
+  );
 }
 
 export function resolvePhase(input: PhaseInput, date: LocalDate): Phase {

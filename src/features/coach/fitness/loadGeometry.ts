@@ -7,6 +7,7 @@ import {
   type Size,
 } from '@/components/charts/geometry/shapes';
 import type { LoadDay } from '@/domain/load/loadDay';
+import { RECOVERY_FORM } from '@/domain/plan/week/fatigue';
 
 type SeriesName = 'ctl' | 'atl' | 'tsb';
 export type LoadChartColors = Record<SeriesName | 'grid', string>;
@@ -17,8 +18,6 @@ const PANE_GAP = 22;
 const STROKE_INSET = 2;
 const MIN_LABEL_SPACING = 70;
 const DASH_LENGTHS = [3, 6];
-/** The form pane always includes the level below which a rider needs recovery. */
-const RECOVERY_TSB = -25;
 const MIN_SPARKLINE_SPAN = 10;
 
 export function buildSparklinePath(days: readonly LoadDay[], { width, height }: Size): string {
@@ -38,7 +37,7 @@ function createScales(days: readonly LoadDay[], { width, height }: Size) {
   const loadBottom = height * LOAD_PANE_FRACTION;
   const toLoadY = createLinearScale([0, maxLoad], [loadBottom, PANE_GAP]);
   const toFormY = createLinearScale(
-    [Math.min(RECOVERY_TSB, ...forms), Math.max(10, ...forms)],
+    [Math.min(RECOVERY_FORM, ...forms), Math.max(10, ...forms)],
     [height - STROKE_INSET, loadBottom + PANE_GAP],
   );
   return {
@@ -68,7 +67,7 @@ export function buildLoadChart(
   const { maxLoad, toX, toY } = createScales(days, size);
   const gridLines = [
     ...[maxLoad, maxLoad / 2, 0].map((value) => ({ value, y: toY.ctl(value) })),
-    ...[0, RECOVERY_TSB].map((value) => ({ value, y: toY.tsb(value) })),
+    ...[0, RECOVERY_FORM].map((value) => ({ value, y: toY.tsb(value) })),
   ];
 
   function buildSeriesShapes(name: SeriesName, strokeWidth: number, fillOpacity: number): Shape[] {

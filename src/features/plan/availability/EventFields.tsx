@@ -6,20 +6,16 @@ import {
   MAX_EVENT_LABEL_LENGTH,
   MIN_DAY_MINUTES,
 } from '@/domain/plan/availability';
-import type { FieldErrors } from '../fields/fieldErrors';
 import { MinutesField } from '../fields/MinutesField';
-import type { EventDraft } from './drafts';
+import type { DraftFieldProps, EventDraft } from './drafts';
 
 const KIND_OPTIONS = (['group_ride', 'race'] as const).map((value) => ({
   value,
   label: EVENT_KIND_LABELS[value],
 }));
 
-interface EventFieldsProps {
-  draft: EventDraft;
-  errors: FieldErrors;
+interface EventFieldsProps extends DraftFieldProps<EventDraft> {
   maxMinutes: number;
-  onChange: (changes: Partial<EventDraft>) => void;
 }
 
 export function EventFields({ draft, errors, maxMinutes, onChange }: EventFieldsProps) {

@@ -1,14 +1,9 @@
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import {
-  MAX_DATED_EVENT_MINUTES,
-  MAX_DAY_MINUTES,
-  MIN_DAY_MINUTES,
-} from '@/domain/plan/availability';
+import { MAX_DATED_EVENT_MINUTES } from '@/domain/plan/availability';
 import { DateField, isDateInRange, type DateRange } from '../fields/DateField';
-import type { FieldErrors } from '../fields/fieldErrors';
-import { MinutesField } from '../fields/MinutesField';
-import type { OverrideDraft } from './drafts';
+import { AvailableTimeField } from './AvailableTimeField';
+import type { DraftFieldProps, OverrideDraft } from './drafts';
 import { EventFields } from './EventFields';
 
 const CAUSE_OPTIONS = [
@@ -17,28 +12,27 @@ const CAUSE_OPTIONS = [
   { value: 'other', label: 'Other' },
 ] as const;
 
-interface OverrideFieldsProps {
-  draft: OverrideDraft;
-  errors: FieldErrors;
+interface OverrideFieldsProps extends DraftFieldProps<OverrideDraft> {
   dateRange: DateRange;
-  onChange: (changes: Partial<OverrideDraft>) => void;
 }
 
-export function DatedEventFields({ draft, errors, dateRange, onChange }: OverrideFieldsProps) {
+function SingleDateField({ draft, dateRange, onChange }: OverrideFieldsProps) {
+  return (
+    <DateField
+      label="Date"
+      value={draft.date}
+      {...dateRange}
+      onChange={(date) => onChange({ date })}
+    />
+  );
+}
+
+export function DatedEventFields(props: OverrideFieldsProps) {
+  const { draft, onChange } = props;
   return (
     <>
-      <DateField
-        label="Date"
-        value={draft.date}
-        {...dateRange}
-        onChange={(date) => onChange({ date })}
-      />
-      <EventFields
-        draft={draft}
-        errors={errors}
-        maxMinutes={MAX_DATED_EVENT_MINUTES}
-        onChange={onChange}
-      />
+      <SingleDateField {...props} />
+      <EventFields {...props} maxMinutes={MAX_DATED_EVENT_MINUTES} />
       {draft.eventKind === 'race' && (
         <SwitchRow
           title="Priority race"
@@ -77,29 +71,17 @@ export function TimeOffFields({ draft, errors, dateRange, onChange }: OverrideFi
   );
 }
 
-export function DateDurationFields({ draft, errors, dateRange, onChange }: OverrideFieldsProps) {
+export function DateDurationFields(props: OverrideFieldsProps) {
+  const { draft, onChange } = props;
   return (
     <>
-      <DateField
-        label="Date"
-        value={draft.date}
-        {...dateRange}
-        onChange={(date) => onChange({ date })}
-      />
+      <SingleDateField {...props} />
       <SwitchRow
         title="No time to ride"
         value={draft.isDayOff}
         onChange={(isDayOff) => onChange({ isDayOff })}
       />
-      {!draft.isDayOff && (
-        <MinutesField
-          label="Time available"
-          text={draft.minutesText}
-          range={[MIN_DAY_MINUTES, MAX_DAY_MINUTES]}
-          error={errors.minutes}
-          onChange={(minutesText) => onChange({ minutesText })}
-        />
-      )}
+      {!draft.isDayOff && <AvailableTimeField {...props} />}
     </>
   );
 }

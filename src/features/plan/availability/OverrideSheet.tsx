@@ -5,15 +5,15 @@ import { Column, Row } from '@/components/ui/Flex';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
-import { shiftDate, type LocalDate } from '@/domain/calendar';
+import type { LocalDate } from '@/domain/calendar';
 import { planEndpoints } from '@/domain/contract/plan';
+import { getOverrideDateRange } from '@/domain/plan/overrides';
 import { useEndpointMutation } from '@/services/useEndpoint';
 import { isDateInRange } from '../fields/DateField';
 import { getFieldErrors } from '../fields/fieldErrors';
 import { parseOverrideDraft, type OverrideDraft } from './drafts';
 import { DateDurationFields, DatedEventFields, TimeOffFields } from './OverrideFields';
 
-const MAX_LEAD_DAY_COUNT = 365;
 const FORMS = {
   event: { title: 'Event', Fields: DatedEventFields },
   time_off: { title: 'Time off', Fields: TimeOffFields },
@@ -38,11 +38,9 @@ export function OverrideSheet({ initialDraft, isStored, today, onClose }: Overri
   const deletion = useEndpointMutation(planEndpoints.deleteAvailabilityOverride, { onSuccess });
   const { title, Fields } = FORMS[draft.kind];
   const result = parseOverrideDraft(draft);
-  const dateRange = {
-    // Time off that has already begun keeps its first day.
-    minDate: initialDraft.date < today ? initialDraft.date : today,
-    maxDate: shiftDate(today, MAX_LEAD_DAY_COUNT),
-  };
+  const { minDate, maxDate } = getOverrideDateRange(draft.kind, today);
+  // Time off that began earlier keeps its first day.
+  const dateRange = { minDate: initialDraft.date < minDate ? initialDraft.date : minDate, maxDate };
 
   function submitDraft() {
     setIsSubmitted(true);

@@ -9,13 +9,12 @@ import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { WEEKDAY_NAMES } from '@/domain/calendar';
-import { MAX_DAY_MINUTES, MIN_DAY_MINUTES } from '@/domain/plan/availability';
+import { MAX_DAY_MINUTES } from '@/domain/plan/availability';
 import { SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import type { FieldErrors } from '../fields/fieldErrors';
-import { MinutesField } from '../fields/MinutesField';
 import { describeWeekday } from './availabilityText';
-import type { WeekdayDraft } from './drafts';
+import { AvailableTimeField } from './AvailableTimeField';
+import type { DraftFieldProps, WeekdayDraft } from './drafts';
 import { EventFields } from './EventFields';
 
 const MODE_OPTIONS = [
@@ -25,21 +24,13 @@ const MODE_OPTIONS = [
 ] as const;
 const MODE_ICONS = { off: Moon, available: Bike, event: Flag };
 
-interface WeekdayEditorProps {
-  draft: WeekdayDraft;
-  errors: FieldErrors;
+interface WeekdayEditorProps extends DraftFieldProps<WeekdayDraft> {
   isExpanded: boolean;
   onToggle: () => void;
-  onChange: (changes: Partial<WeekdayDraft>) => void;
 }
 
-export function WeekdayEditor({
-  draft,
-  errors,
-  isExpanded,
-  onToggle,
-  onChange,
-}: WeekdayEditorProps) {
+export function WeekdayEditor({ isExpanded, onToggle, ...fieldProps }: WeekdayEditorProps) {
+  const { draft, onChange } = fieldProps;
   const { colors } = useTheme();
   const weekdayName = WEEKDAY_NAMES[draft.weekday]!;
   return (
@@ -60,23 +51,8 @@ export function WeekdayEditor({
             value={draft.mode}
             onChange={(mode) => onChange({ mode })}
           />
-          {draft.mode === 'available' && (
-            <MinutesField
-              label="Time available"
-              text={draft.minutesText}
-              range={[MIN_DAY_MINUTES, MAX_DAY_MINUTES]}
-              error={errors.minutes}
-              onChange={(minutesText) => onChange({ minutesText })}
-            />
-          )}
-          {draft.mode === 'event' && (
-            <EventFields
-              draft={draft}
-              errors={errors}
-              maxMinutes={MAX_DAY_MINUTES}
-              onChange={onChange}
-            />
-          )}
+          {draft.mode === 'available' && <AvailableTimeField {...fieldProps} />}
+          {draft.mode === 'event' && <EventFields {...fieldProps} maxMinutes={MAX_DAY_MINUTES} />}
         </Column>
       )}
     </Column>

@@ -9,6 +9,7 @@ import {
   type TimeOffCause,
 } from '@/domain/plan/availability';
 import { parseTypedNumber } from '@/domain/text';
+import type { FieldErrors } from '../fields/fieldErrors';
 
 const DEFAULT_RIDE_MINUTES = 60;
 
@@ -28,6 +29,12 @@ export interface OverrideDraft
   endDate: LocalDate;
   cause: TimeOffCause;
   isDayOff: boolean;
+}
+
+export interface DraftFieldProps<Draft> {
+  draft: Draft;
+  errors: FieldErrors;
+  onChange: (changes: Partial<Draft>) => void;
 }
 
 export function createWeekdayDraft(day: Availability): WeekdayDraft {
