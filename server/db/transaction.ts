@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { HttpError } from '../http/httpError';
 import { runOnConnection, type DatabaseAccess } from './database';
-import { users } from './schema/users';
+import { users, type Rider } from './schema/users';
 
 /**
  * Calls `operation` with a copy of `context` whose `db` is a transaction; a nested call creates a
@@ -17,6 +17,16 @@ export function runInTransaction<Context extends DatabaseAccess, T>(
   );
 }
 
+/** Locks and returns the riders that exist. Locking in id order prevents a deadlock. */
+export function lockRiders({ db }: DatabaseAccess, userIds: string[]): Promise<Rider[]> {
+  return db
+    .select()
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
 /** A transaction that excludes every other one for `userId`, in all processes. It is re-entrant. */
 export function runWithRiderLock<Context extends DatabaseAccess, T>(
   context: Context,
@@ -24,11 +34,7 @@ export function runWithRiderLock<Context extends DatabaseAccess, T>(
   operation: (context: Context) => Promise<T>,
 ): Promise<T> {
   return runInTransaction(context, async (transaction) => {
-    const [user] = await transaction.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const [user] = await lockRiders(transaction, [userId]);
     if (!user) throw new HttpError('unauthenticated', 'This account has been deleted.');
     return operation(transaction);
   });
