@@ -13,7 +13,12 @@ import { UPLOAD_BADGES } from './UploadBadge';
 import { useRideSync } from './useRideSync';
 import { useUploadStatus, type SyncedRide } from './useUploadStatus';
 
-function describeUpload({ uploadState, externalActivityId, failure }: UploadStatus): string {
+function describeUpload(
+  { uploadState, externalActivityId, failure }: UploadStatus,
+  needsConnection: boolean,
+): string {
+  if (needsConnection && (uploadState === 'pending' || uploadState === 'uploading'))
+    return 'Connect again to finish it.';
   return {
     none: 'Send this ride to Strava.',
     pending: 'It goes to Strava when the connection is back.',
@@ -34,6 +39,10 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
   const { uploadState, externalActivityId } = status;
   const { label, icon } = UPLOAD_BADGES[uploadState];
   const isOfAnotherAccount = userId !== null && (ride.ownerUserId ?? userId) !== userId;
+  const needsConnection =
+    userId === null ||
+    rideServiceStatus !== 'connected' ||
+    status.failure?.reason === 'reconnect_required';
 
   function renderAction() {
     if (uploadState === 'uploaded') {
@@ -47,9 +56,8 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
         />
       );
     }
-    if (userId === null || rideServiceStatus !== 'connected')
-      return <ConnectButton variant="neutral" isCompact />;
     if (isOfAnotherAccount) return null;
+    if (needsConnection) return <ConnectButton variant="neutral" isCompact />;
     return (
       <Button
         label={
@@ -69,7 +77,9 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
           icon={icon}
           title={label}
           detail={
-            isOfAnotherAccount ? 'This ride belongs to another account.' : describeUpload(status)
+            isOfAnotherAccount
+              ? 'This ride belongs to another account.'
+              : describeUpload(status, needsConnection)
           }
           style={styles.status}
         />

@@ -27,6 +27,7 @@ export function startAccountSync(services: Services): () => void {
     focusManager.subscribe((isFocused) => isFocused && void requestFullSync()),
     useSessionStore.subscribe(({ session }, previous) => {
       if (session === null || session.token === previous.session?.token) return;
+      void getRideSync(services).retryUnauthorizedUploads();
       void requestFullSync().then(() => offerUnownedRides(services));
     }),
     useProfileStore.subscribe(

@@ -2,6 +2,7 @@ import { createFakeClock } from '@test/fakeClock';
 import { connectToDatabase, createMemoryDatabase } from '@test/ride/sqliteConnection';
 import { createRideRecording } from '@test/server/rideRecording';
 import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
+import { UPLOAD_REQUEST } from '@test/server/uploadFixture';
 import { beforeEach, expect, it } from 'vitest';
 import { createApi } from '@/api/api';
 import { accountEndpoints } from '@/domain/contract/account';
@@ -94,6 +95,18 @@ it('marks an upload as failed on a 500 and sends it on retry', async () => {
   restoreServer();
   await rideSync.requestUpload(ride);
   await waitForRide(ride, { syncState: 'synced', uploadState: 'uploading' });
+});
+
+it('resumes an upload that lacked permission once the rider has connected again', async () => {
+  setSession(await server.signInRider({ ...rider, untickedScopes: ['activity:write'] }));
+  const ride = await saveRide();
+  await rideSync.requestUpload(ride);
+  await waitForRide(ride, { uploadState: 'failed' });
+
+  setSession(await server.signInRider(rider));
+  await rideSync.retryUnauthorizedUploads();
+  await waitForRequest(UPLOAD_REQUEST);
+  await waitForRide(ride, { uploadState: 'uploading' });
 });
 
 it('sends a ride again after a 500, without an action of the rider', async () => {

@@ -42,8 +42,25 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
     );
   }
 
+  /** Also retries a failed upload. */
+  async function requestUpload({ id: rideId, ownerUserId }: OwnedRide) {
+    const userId = getCurrentUserId();
+    if (userId === null || (ownerUserId ?? userId) !== userId)
+      throw new Error(`ride ${rideId} does not belong to user ${userId}`);
+    await addRidesToAccount([rideId]);
+    await repository.updateSyncFields({ rideIds: [rideId] }, { uploadState: 'pending' });
+    addTask({
+      kind: 'upload',
+      userId,
+      rideId,
+      status: { uploadState: 'pending', externalActivityId: null, failure: null },
+    });
+    requestSync();
+  }
+
   return {
     requestSync,
+    requestUpload,
     addRidesToAccount,
     releaseRides,
 
@@ -58,20 +75,15 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
       requestSync();
     },
 
-    /** Also retries a failed upload. */
-    async requestUpload({ id: rideId, ownerUserId }: OwnedRide) {
-      const userId = getCurrentUserId();
-      if (userId === null || (ownerUserId ?? userId) !== userId)
-        throw new Error(`ride ${rideId} does not belong to user ${userId}`);
-      await addRidesToAccount([rideId]);
-      await repository.updateSyncFields({ rideIds: [rideId] }, { uploadState: 'pending' });
-      addTask({
-        kind: 'upload',
-        userId,
-        rideId,
-        status: { uploadState: 'pending', externalActivityId: null, failure: null },
-      });
-      requestSync();
+    /** Requests the uploads again that failed for lack of Strava access, which a sign-in renews. */
+    async retryUnauthorizedUploads() {
+      await useTaskStore.hydration;
+      for (const task of useTaskStore.getState().tasks) {
+        const isUnauthorized =
+          task.kind === 'upload' && task.status.failure?.reason === 'reconnect_required';
+        if (isUnauthorized && task.userId === getCurrentUserId())
+          await requestUpload({ id: task.rideId, ownerUserId: task.userId });
+      }
     },
 
     sendEffortRating(
