@@ -5,4 +5,6 @@ export interface Clock {
   getEpochMs: () => number;
   /** Calls `callback` once after `delayMs` of monotonic time. The result cancels the call. */
   scheduleTimeout: (callback: () => void, delayMs: number) => () => void;
+  /** The longest that a timer is late unless the system sleeps. A phone has no such limit. */
+  maxTimerDelayMs?: number;
 }

@@ -4,6 +4,9 @@ import type { RideProgram } from '@/domain/player/rideProgram';
 import type { Measurement } from '@/domain/player/sensorReading';
 import type { Sample } from '@/domain/ride/ride';
 
+/** Too short to count as sleep. */
+const TICK_INTERVAL_MS = 8000;
+
 /** Feeds the reducer at FTP 250, with a controlled trainer, and collects its samples. */
 export function createPlayerDriver({ description, segments, ...program }: RideProgram) {
   const setup = {
@@ -17,11 +20,18 @@ export function createPlayerDriver({ description, segments, ...program }: RidePr
   const driver = {
     state: createPlayerState(setup, segments, 0),
     samples: [] as Sample[],
-    sendInput(input: PlayerInput, delayMs = 0) {
-      const timestampMs = driver.state.nowMs + delayMs;
-      const { state, newSamples } = reducePlayerState(driver.state, { ...input, timestampMs });
+    /** No event occurs during `gapMs`. */
+    sendInputAfterGap(input: PlayerInput, gapMs: number, maxTimerDelayMs?: number) {
+      const event = { ...input, timestampMs: driver.state.nowMs + gapMs };
+      const { state, newSamples } = reducePlayerState(driver.state, event, maxTimerDelayMs);
       driver.state = state;
       for (const sample of newSamples) driver.samples.push(sample);
+    },
+    sendInput(input: PlayerInput, delayMs = 0) {
+      for (let tickCount = Math.floor(delayMs / TICK_INTERVAL_MS); tickCount > 0; tickCount -= 1) {
+        driver.sendInputAfterGap({ type: 'tick' }, TICK_INTERVAL_MS);
+      }
+      driver.sendInputAfterGap(input, delayMs % TICK_INTERVAL_MS);
     },
     passSeconds: (durationSec: number) => driver.sendInput({ type: 'tick' }, durationSec * 1000),
     sendReading(measurement: Measurement, delayMs = 0) {

@@ -16,9 +16,6 @@ import { getNextSegment, getSegmentRemainingSec, startLap } from './timeline';
 
 const AUTO_PAUSE_IDLE_SEC = 10;
 
-/** With a trainer connected, a longer time without any event means that the computer slept. */
-const MAX_EVENT_GAP_MS = 10 * 60_000;
-
 export interface PlayerTransition {
   state: PlayerState;
   /** The seconds that ended during this transition, in order. */
@@ -84,11 +81,7 @@ function stopTimerIfDue(state: PlayerState): PlayerState {
  */
 export function advanceTime(initialState: PlayerState, timestampMs: number): PlayerTransition {
   const nowMs = Math.max(timestampMs, initialState.nowMs);
-  const hasSlept =
-    isTimerRunning(initialState) &&
-    initialState.trainerStatus !== 'absent' &&
-    nowMs - initialState.nowMs > MAX_EVENT_GAP_MS;
-  let state = hasSlept ? pauseTimer(initialState, 'auto') : initialState;
+  let state = initialState;
   const newSamples: Sample[] = [];
 
   while (isTimerRunning(state) && selectSecondEndMs(state) <= nowMs) {

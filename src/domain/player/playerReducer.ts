@@ -12,6 +12,7 @@ import { changeTrainerStatus, finishTimer, pauseTimer, resumeTimer } from './rid
 import { canExtendRide, isTimerRunning } from './selectors';
 import type { SensorReading } from './sensorReading';
 import { addSensorReading } from './sensors';
+import { pauseIfSlept } from './sleepDetection';
 import { extendLastSegment, skipSegment, stepBack } from './timeline';
 
 /** A finished ride ignores these. */
@@ -109,7 +110,12 @@ function applyInput(state: PlayerState, input: PlayerInput): PlayerState {
 }
 
 /** Every event first advances time, so notifications keep a ride going while timers are suspended. */
-export function reducePlayerState(state: PlayerState, event: PlayerEvent): PlayerTransition {
-  const transition = advanceTime(state, event.timestampMs);
+export function reducePlayerState(
+  state: PlayerState,
+  event: PlayerEvent,
+  maxTimerDelayMs = Infinity,
+): PlayerTransition {
+  const { timestampMs } = event;
+  const transition = advanceTime(pauseIfSlept(state, timestampMs, maxTimerDelayMs), timestampMs);
   return { ...transition, state: applyInput(transition.state, event) };
 }

@@ -64,7 +64,8 @@ export function startRideSession(options: RideSessionOptions): RideSession {
   }
 
   function dispatchInput(input: PlayerInput) {
-    const transition = reducePlayerState(state, { ...input, timestampMs: clock.getMonotonicMs() });
+    const event = { ...input, timestampMs: clock.getMonotonicMs() };
+    const transition = reducePlayerState(state, event, clock.maxTimerDelayMs);
     state = transition.state;
     sampleLog.appendSamples(transition.newSamples);
     // An effect can dispatch again, so each one reads `state` anew. The most urgent is first.
