@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import type { DeviceManager, DeviceState } from '@/bluetooth/deviceManager';
+import type { DeviceManager, DeviceState, Metric } from '@/bluetooth/deviceManager';
 import { createDeviceManager } from '@/bluetooth/devices/createDeviceManager';
 import { defineSingleton, useServices } from '@/services/services';
 import { rememberedDeviceStore } from './rememberedDeviceStore';
@@ -24,4 +24,11 @@ export function useDeviceManager(): DeviceManager {
 
 export function useDeviceState<T>(selectValue: (state: DeviceState) => T): T {
   return useStore(useDeviceManager().store, selectValue);
+}
+
+/** Returns the type of the device that feeds `metric`, if any does. */
+export function useSourceType(metric: Metric | undefined) {
+  return useDeviceState(
+    ({ devices, sources }) => metric && devices.find(({ id }) => id === sources[metric])?.type,
+  );
 }

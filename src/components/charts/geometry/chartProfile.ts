@@ -5,7 +5,7 @@ import { buildAverageBlocks, buildTargetBlocks, findSkippedRanges } from './ridd
 import { clampToRange, type Range } from './scale';
 import type { Timeline } from './trace';
 
-export type BlockStyle = 'solid' | 'upcoming' | 'finished' | 'freeRide' | 'skipped';
+type BlockStyle = 'solid' | 'upcoming' | 'finished' | 'freeRide' | 'skipped';
 
 /** What a profile chart shows, in seconds and percent of FTP, at any size and zoom. */
 export interface ChartProfile {
@@ -43,7 +43,7 @@ function layOutPlan(segments: readonly Segment[], difficultyPct?: number) {
     blocks,
     targetBlocks: blocks.filter((_, index) => !segments[index]!.isFreeRide),
     freeRideBlocks: blocks.filter((_, index) => segments[index]!.isFreeRide),
-    durationSec: blocks[blocks.length - 1]?.endSec ?? 0,
+    durationSec: blocks.at(-1)?.endSec ?? 0,
   };
 }
 
@@ -83,7 +83,7 @@ export function buildRideProfile(
   };
 }
 
-export interface WorkoutProgress {
+interface WorkoutProgress {
   segments: readonly Segment[];
   segmentIndex: number;
   ftpW: number;

@@ -52,7 +52,7 @@ export function findSkippedRanges(timeline: Timeline): Range[] {
   const ranges: [number, number][] = [];
   for (let timeSec = 0; timeSec < timeline.length; timeSec++) {
     if (timeline[timeSec]) continue;
-    const lastRange = ranges[ranges.length - 1];
+    const lastRange = ranges.at(-1);
     if (lastRange?.[1] === timeSec) lastRange[1]++;
     else ranges.push([timeSec, timeSec + 1]);
   }

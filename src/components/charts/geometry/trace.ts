@@ -5,7 +5,7 @@ import type { Viewport } from './viewport';
 /** Samples indexed by their second on the time axis. A second that was not ridden is undefined. */
 export type Timeline = readonly (Sample | undefined)[];
 
-export interface Trace {
+interface Trace {
   /** Returns null where there is no reading. */
   getValue: (timeSec: number) => number | null;
   toY: (value: number) => number;
@@ -37,7 +37,7 @@ export function buildTracePath(trace: Trace, { timeRange, toX }: Viewport): stri
   const firstSec = Math.max(0, Math.floor(timeRange[0] / bucketSec) * bucketSec);
   const lines: Point[][] = [[]];
   for (let startSec = firstSec; startSec < timeRange[1]; startSec += bucketSec) {
-    const line = lines[lines.length - 1]!;
+    const line = lines.at(-1)!;
     const extremeSeconds = findExtremeSeconds(trace, startSec, startSec + bucketSec);
     if (extremeSeconds.length === 0 && line.length > 0) lines.push([]);
     for (const timeSec of extremeSeconds) {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SENSOR_TIMEOUT_MS } from '@/domain/player/readingWindow';
 import { useServices } from '@/services/services';
 import { CAPABILITY_LABELS, DEVICE_TYPE_LABELS } from '../deviceText';
-import { useDeviceManager, useDeviceState } from '../useDeviceManager';
+import { useDeviceManager, useSourceType } from '../useDeviceManager';
 
 /** The latest value of `metric`. It subscribes only while the screen is focused. */
 function useLatestValue(metric: Metric): number | null {
@@ -37,9 +37,7 @@ function useLatestValue(metric: Metric): number | null {
 
 function LiveReading({ metric, unit }: { metric: Metric; unit: string }) {
   const value = useLatestValue(metric);
-  const sourceType = useDeviceState(
-    ({ devices, sources }) => devices.find(({ id }) => id === sources[metric])?.type,
-  );
+  const sourceType = useSourceType(metric);
   return (
     <Column fill testID={`live-${metric}`}>
       <Row>

@@ -1,6 +1,6 @@
 import { createProgram } from '@test/ride/rideData';
 import { relaunchApp, startRideFixture } from '@test/ride/rideFixture';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { MS_PER_DAY } from '@/domain/calendar';
 import { FREE_RIDE_PROGRAM } from '@/domain/player/rideProgram';
 import { needsBackgroundExecution } from './rideController';
@@ -91,17 +91,15 @@ describe('recovery', () => {
 });
 
 describe('failing storage', () => {
-  it('is reported once, and every second is written when it recovers', async () => {
+  it('is reported, and every second is written when it recovers', async () => {
     const { clock, controller, repository, storage, getRide } = await startRideFixture({
       deviceTypes: [],
     });
-    const listener = vi.fn();
-    controller.events.on('storageFailed', listener);
     storage.isFailing = true;
     await clock.advance(40_000);
     controller.pauseRide();
     await clock.advance(5000);
-    expect([getRide().hasStorageFailure, listener.mock.calls.length]).toEqual([true, 1]);
+    expect(getRide().hasStorageFailure).toBe(true);
 
     storage.isFailing = false;
     await clock.advance(2000);

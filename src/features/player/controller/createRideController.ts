@@ -64,10 +64,9 @@ export function createRideController(options: RideControllerOptions): RideContro
     emitRideEvents(events, previousRide, ride);
   }
 
-  function reportWriteResult(hasFailed: boolean) {
-    if (hasFailed === store.getState().hasStorageFailure) return;
-    store.setState({ hasStorageFailure: hasFailed });
-    if (hasFailed) events.emit('storageFailed');
+  function reportWriteResult(hasStorageFailure: boolean) {
+    if (hasStorageFailure !== store.getState().hasStorageFailure)
+      store.setState({ hasStorageFailure });
   }
 
   function closeSession() {
@@ -132,7 +131,7 @@ export function createRideController(options: RideControllerOptions): RideContro
       if (!session) return;
       session.setWritingEnabled(false);
       // If this fails, the ride is offered as an interrupted ride and can be discarded again.
-      repository.deleteRide(session.rideId).catch(() => events.emit('storageFailed'));
+      repository.deleteRide(session.rideId).catch(() => {});
       closeSession();
     },
 

@@ -80,13 +80,11 @@ export function needsBackgroundExecution(state: RideState): boolean {
 export interface RideEvents {
   /** Once per drop, when the metric's value becomes null. */
   sensorDropped: (metric: LiveMetric) => void;
-  /** Once per run of failed writes. */
-  storageFailed: () => void;
   /** 3, 2 and 1 before a segment runs out, and 0 when it does. */
   countdown: (remainingSec: number) => void;
 }
 
-export interface RideOptions {
+interface RideOptions {
   program: RideProgram;
   ftpW: number;
   isPowerMatching: boolean;

@@ -4,7 +4,7 @@ import { isErgOn } from '../rideCondition';
 
 const MANUAL_TARGET_STEP_W = 5;
 
-/** Takes over the rider's present power, so that ERG starts without a jolt, but never above FTP. */
+/** Takes over the rider's present power, so that ERG starts without a step in load, but never above FTP. */
 function chooseFirstManualTarget({ powerW, ftpW, segment }: RideState): number {
   const targetW = powerW ? Math.min(powerW, ftpW) : calculateTargetPower(ftpW, segment.startPct);
   return Math.round(targetW / MANUAL_TARGET_STEP_W) * MANUAL_TARGET_STEP_W;

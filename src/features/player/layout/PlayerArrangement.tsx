@@ -7,64 +7,50 @@ import { usePlayerLayout } from './playerLayout';
 type PartName = 'title' | 'actions' | 'banner' | 'metrics' | 'totals' | 'chart' | 'controls';
 type PlayerParts = Record<PartName, ReactNode>;
 
-function PortraitArrangement({
-  title,
-  actions,
-  banner,
-  metrics,
-  totals,
-  chart,
-  controls,
-}: PlayerParts) {
+function PortraitArrangement(parts: PlayerParts) {
   const { kind, gap, bannerHeight } = usePlayerLayout();
   return (
     <>
       <Row gap="sm">
-        {title}
-        {actions}
+        {parts.title}
+        {parts.actions}
       </Row>
       <Column fill style={{ gap }}>
-        {metrics}
+        {parts.metrics}
         <Column fill style={{ gap }}>
-          {chart}
-          {kind === 'phone' && <Row style={{ height: bannerHeight }}>{!banner && totals}</Row>}
-          <View style={[styles.bannerOverlay, { height: bannerHeight }]}>{banner}</View>
+          {parts.chart}
+          {kind === 'phone' && (
+            <Row style={{ height: bannerHeight }}>{!parts.banner && parts.totals}</Row>
+          )}
+          <View style={[styles.bannerOverlay, { height: bannerHeight }]}>{parts.banner}</View>
         </Column>
-        {controls}
+        {parts.controls}
       </Column>
     </>
   );
 }
 
-function LandscapeArrangement({
-  title,
-  actions,
-  banner,
-  metrics,
-  totals,
-  chart,
-  controls,
-}: PlayerParts) {
+function LandscapeArrangement(parts: PlayerParts) {
   const { kind, gap, metricsWidth, bannerHeight } = usePlayerLayout();
   const isTablet = kind === 'tablet';
   return (
     <Column fill style={isTablet && { gap }}>
       <Row style={{ gap }}>
-        <Row style={{ width: metricsWidth }}>{title}</Row>
+        <Row style={{ width: metricsWidth }}>{parts.title}</Row>
         <Column fill style={{ height: bannerHeight }}>
-          {banner}
+          {parts.banner}
         </Column>
-        {actions}
+        {parts.actions}
       </Row>
       <Row fill align="stretch" style={{ gap }}>
         <Column style={{ width: metricsWidth, gap }}>
-          {metrics}
-          {isTablet && <Row style={styles.totals}>{totals}</Row>}
-          {isTablet && controls}
+          {parts.metrics}
+          {isTablet && <Row style={styles.totals}>{parts.totals}</Row>}
+          {isTablet && parts.controls}
         </Column>
         <Column fill style={{ gap }}>
-          {chart}
-          {!isTablet && controls}
+          {parts.chart}
+          {!isTablet && parts.controls}
         </Column>
       </Row>
     </Column>
