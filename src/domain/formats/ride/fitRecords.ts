@@ -1,11 +1,13 @@
 import type { ParsedFit } from 'fit-file-parser';
 import { MAX_READINGS } from '../../ride/ride';
-import type { Readings, TimedRecord, TimerStop } from './resampleRecords';
+import type { TimedRecord, TimerStop } from './resampleRecords';
 
 type FitRecord = NonNullable<ParsedFit['records']>[number];
 
 /** FIT reserves earlier timestamps (below 0x10000000) for seconds since the unit was powered on. */
 const MIN_EPOCH_SEC = Date.parse('1998-07-04') / 1000;
+
+const READING_NAMES = ['powerW', 'hr', 'cadence', 'speedMs'] as const;
 
 /** Returns NaN for a missing or malformed timestamp, which then fails every comparison. */
 export function getEpochSec(timestamp: unknown): number {
@@ -19,24 +21,28 @@ export function readPlausibleValue(value: unknown, max: number): number | null {
 
 /** Returns the dated records in order of time, with those of the same second merged. */
 export function listTimedRecords({ records = [] }: ParsedFit): TimedRecord[] {
-  const recordsByEpochSec = new Map<number, FitRecord>();
-  for (const record of records) {
-    const epochSec = getEpochSec(record.timestamp);
-    if (!(epochSec >= MIN_EPOCH_SEC)) continue;
-    const earlierRecord = recordsByEpochSec.get(epochSec);
-    recordsByEpochSec.set(epochSec, earlierRecord ? { ...earlierRecord, ...record } : record);
-  }
-  return [...recordsByEpochSec]
-    .map(([epochSec, record]) => ({ epochSec, readings: getReadings(record) }))
+  const sortedRecords = records
+    .map(convertRecord)
+    .filter(({ epochSec }) => epochSec >= MIN_EPOCH_SEC)
     .sort((first, second) => first.epochSec - second.epochSec);
+  const mergedRecords: TimedRecord[] = [];
+  for (const record of sortedRecords) {
+    const previousRecord = mergedRecords.at(-1);
+    if (previousRecord?.epochSec !== record.epochSec) mergedRecords.push(record);
+    else
+      for (const name of READING_NAMES) previousRecord[name] = record[name] ?? previousRecord[name];
+  }
+  return mergedRecords;
 }
 
-function getReadings(record: FitRecord): Readings {
-  const readInteger = (value: unknown, max: number) => {
-    const plausibleValue = readPlausibleValue(value, max);
-    return plausibleValue && Math.round(plausibleValue);
-  };
+function readInteger(value: unknown, max: number): number | null {
+  const plausibleValue = readPlausibleValue(value, max);
+  return plausibleValue && Math.round(plausibleValue);
+}
+
+function convertRecord(record: FitRecord): TimedRecord {
   return {
+    epochSec: getEpochSec(record.timestamp),
     powerW: readInteger(record.power, MAX_READINGS.powerW),
     // A strap without skin contact reports 0.
     hr: readInteger(record.heart_rate, MAX_READINGS.hr) || null,

@@ -1,11 +1,10 @@
 import { MAX_RIDE_DURATION_SEC, type Pause, type Sample } from '../../ride/ride';
 import { FileError } from '../fileError';
 
-export type Readings = Pick<Sample, 'powerW' | 'hr' | 'cadence' | 'speedMs'>;
+type Readings = Pick<Sample, 'powerW' | 'hr' | 'cadence' | 'speedMs'>;
 
-export interface TimedRecord {
+export interface TimedRecord extends Readings {
   epochSec: number;
-  readings: Readings;
 }
 
 /** The timer was stopped from `stopSec` until `restartSec`, both in epoch seconds. */
@@ -25,24 +24,24 @@ export function resampleRecords(records: readonly TimedRecord[], stops: readonly
   const maxRepeatSec = isSmartRecording(records) ? MAX_GAP_SEC : MAX_JITTER_SEC;
   const samples: Sample[] = [];
   const pauses: Pause[] = [];
-  const appendSample = (readings: Readings) => {
+  const appendSample = ({ powerW, hr, cadence, speedMs }: Readings) => {
     if (samples.length === MAX_RIDE_DURATION_SEC) {
       throw new FileError('This ride is over the limit of 24 hours.');
     }
-    samples.push({ t: samples.length, ...readings, targetPowerW: null });
+    samples.push({ t: samples.length, powerW, hr, cadence, speedMs, targetPowerW: null });
   };
 
   const runningRecords = listRunningRecords(records, stops);
-  runningRecords.forEach(({ epochSec, timerSec, readings }, index) => {
-    appendSample(readings);
+  runningRecords.forEach(({ record, timerSec }, index) => {
+    appendSample(record);
     const next = runningRecords[index + 1];
     if (!next) return;
     const gapSec = Math.max(0, next.timerSec - timerSec - 1);
     const filledSec = gapSec > MAX_GAP_SEC ? 0 : gapSec;
     for (let count = 0; count < filledSec; count++) {
-      appendSample(gapSec > maxRepeatSec ? NO_READINGS : readings);
+      appendSample(gapSec > maxRepeatSec ? NO_READINGS : record);
     }
-    const pausedSec = next.epochSec - epochSec - 1 - filledSec;
+    const pausedSec = next.record.epochSec - record.epochSec - 1 - filledSec;
     if (pausedSec > 0) pauses.push({ t: samples.length, durationSec: pausedSec });
   });
   return { samples, pauses };
@@ -67,6 +66,6 @@ function listRunningRecords(records: readonly TimedRecord[], stops: readonly Tim
       stop = stops[++stopIndex];
     }
     const isStopped = stop && stop.stopSec < record.epochSec;
-    return isStopped ? [] : { ...record, timerSec: record.epochSec - stoppedSec };
+    return isStopped ? [] : { record, timerSec: record.epochSec - stoppedSec };
   });
 }
