@@ -55,6 +55,7 @@ describe('parseRideFile', () => {
 
   it.each([
     ['gzip', gzipSync(RIDE_BYTES)],
+    ['gzip in ZIP', zipSync({ 'activities/1.fit.gz': gzipSync(RIDE_BYTES) })],
     [
       'ZIP',
       zipSync({
@@ -171,7 +172,11 @@ describe('parseRideFile', () => {
     ['a truncated file', () => RIDE_BYTES.slice(0, -20), /damaged/],
     ['a wrong checksum', () => RIDE_BYTES.with(200, RIDE_BYTES[200] ^ 1), /damaged/],
     ['truncated gzip', () => gzipSync(RIDE_BYTES).subarray(0, 100), /damaged/],
-    ['a ZIP of two rides', () => zipSync({ 'a.fit': RIDE_BYTES, 'b.fit': RIDE_BYTES }), /several/],
+    [
+      'a ZIP of two rides',
+      () => zipSync({ 'a.fit': RIDE_BYTES, 'b.fit.gz': RIDE_BYTES }),
+      /several/,
+    ],
     ['a ZIP without a ride', () => zipSync({ 'a.gpx': RIDE_BYTES }), /no FIT file/],
     ['20 million one-byte messages', createFileOfEmptyRecords, /500,000/],
     ['an oversized file', () => oversizedBytes, /25 MB/],

@@ -34,6 +34,7 @@ describe('ZWO', () => {
     ['<Cooldown Duration="60" PowerLow="0.75" PowerHigh="0.25"/>', '60s 75-25'],
     ['<Ramp Duration="60" PowerLow="0.75" PowerHigh="0.25"/>', '60s 75-25'],
     ['<Warmup Duration="60" Power="0.6"/>', '60s 60-60'],
+    ['<SteadyState Duration="5.000" Power="1.500"/>', '5s 150-150'],
     ['<SteadyState Duration="60" PowerLow="0.5" PowerHigh="0.8"/>', '60s 65-65'],
     ['<SteadyState Duration="60" Zone="4"/>', '60s 95-95'],
     [`<solidstate duration='30.000002' POWER ="0,85  "></Ramp>`, '30s 85-85'],
@@ -63,6 +64,7 @@ describe('ZWO', () => {
     ['<name><![CDATA[<b>"Hard"</b> 🚴]]></name>', '<b>"Hard"</b> 🚴'],
     ['<name>\n Two\0lines\n</name>', 'Two lines'],
     [`<name>a${'🚴'.repeat(100)}</name>`, `a${'🚴'.repeat(59)}`],
+    ['<n>Short tag</n>', 'Short tag'],
     ['<name/>', 'my file'],
   ])('takes the name from %j or from the file name', (header, expectedName) => {
     expect(parseText(createZwo('<FreeRide Duration="60"/>', header), 'my_file.zwo.xml').name).toBe(
@@ -83,8 +85,8 @@ describe('MRC and ERG', () => {
     expect(parseTargets(createCourse(rows, header), fileName)).toBe(expectedTargets);
   });
 
-  it('reads unpaired rows, lap markers, percent signs and fractional minutes', () => {
-    const text = createCourse('0 50%\n0.33 250\n0.33 LAP\n0.67 250\n1 75 %', 'MINUTES WATTS');
+  it('reads unpaired rows, lap markers, unit signs and fractional minutes', () => {
+    const text = createCourse('0 50%\n0.33 250W\n0.33 LAP\n0.67 250 w\n1 75 %', 'MINUTES WATTS');
     expect(parseTargets(text)).toBe('20s 50-100, 20s 100-100, 20s 100-75');
   });
 
@@ -170,9 +172,17 @@ describe('refusals', () => {
     [createZwo('<SteadyState Power="1"/>'), /no Duration/],
     [createZwo('<SteadyState Duration="5:00" Power="1"/>'), /Duration is “5:00”/],
     [createZwo('<SteadyState Duration="60" Power="-1"/>'), /Power is “-1”/],
-    [createZwo('<SteadyState Duration="60" Power="250"/>'), /25,000 % of FTP/],
+    [createZwo('<SteadyState Duration="60" Power="250"/>'), /25,000 % of FTP.*0.75 means 75 %/],
+    [createCourse('0 0.5\n5 1.15'), /1.15 % of FTP, too low.*75 means 75 %/],
+    [createCourse('0 0.5\n5 1.15', 'MINUTES WATTS'), /too low.*75 means 75 W/],
+    [createCourse('0 50\n5 200 W'), /Line 6 is in watts/],
+    [createZwo('<FreeRide Duration="9" <FreeRide Duration="9"/>'), /lacks its closing/],
+    [createZwo('<FreeRide Duration="9"/>FreeRide Duration="9"/>'), /lacks its opening/],
     [createZwo('<SteadyState Duration="43201" Power="1"/>'), /12 hours/],
-    [createZwo('<SteadyState Duration="1,200" Power="1"/>'), /“1,200”. Write it as 1200 or 1.2/],
+    [createZwo('<SteadyState Duration="1,200" Power="1"/>'), /“1,200”. If that means 1200/],
+    [createZwo('<SteadyState Duration="1.200" Power="1"/>'), /“1.200”. If that means 1200/],
+    [createCourse('0 200\n1 1.000', 'MINUTES WATTS'), /power in line 6 is “1.000”/],
+    [createCourse('0 200\n1\t1\u202f100', 'MINUTES WATTS'), /power in line 6 is “1 100”/],
     [createCourse('0 1,100\n0.25 1,100', 'MINUTES WATTS'), /power in line 5 is “1,100”/],
     [createIntervals(1001), /2,000 steps/],
     [createIntervals(1e15), /2,000 steps/],

@@ -25,7 +25,7 @@ export function parseWorkoutFile(
 ): Omit<Workout, 'id' | 'bundled'> {
   assertFileSize(text.length, MAX_WORKOUT_FILE_BYTES);
   const source = parseSource(fileName, text, ftpW);
-  const segments = convertToSegments(source.steps);
+  const segments = convertToSegments(source);
   return {
     name: selectName(source.name, fileName),
     description: sanitizeLine(source.description, MAX_DESCRIPTION_LENGTH),

@@ -7,18 +7,19 @@ const INPUT_CHUNK_BYTES = 8192;
 
 type ChunkHandler = (chunk: Uint8Array) => void;
 
-/** Unpacks gzip (Strava's archive) and ZIP (Garmin Connect's export); returns other input as is. */
+/** Unpacks ZIP (Garmin Connect's export), then gzip (Strava's); returns other input as is. */
 export function decompressRideFile(bytes: Uint8Array): Uint8Array {
-  if (bytes[0] === 0x1f && bytes[1] === 0x8b) {
-    return inflateWithinLimit(bytes, (handleChunk) => new Gunzip(handleChunk));
-  }
-  return bytes[0] === 0x50 && bytes[1] === 0x4b ? inflateWithinLimit(bytes, createUnzip) : bytes;
+  const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
+  const entryBytes = isZip ? inflateWithinLimit(bytes, createUnzip) : bytes;
+  return entryBytes[0] === 0x1f && entryBytes[1] === 0x8b
+    ? inflateWithinLimit(entryBytes, (handleChunk) => new Gunzip(handleChunk))
+    : entryBytes;
 }
 
 function createUnzip(handleChunk: ChunkHandler): Unzip {
   let fitEntryCount = 0;
   const unzip = new Unzip((entry) => {
-    if (!/\.fit$/i.test(entry.name) || entry.name.startsWith('__MACOSX/')) return;
+    if (!/\.fit(\.gz)?$/i.test(entry.name) || entry.name.startsWith('__MACOSX/')) return;
     if (++fitEntryCount > 1) {
       throw new FileError('This archive holds several rides. Unzip it and choose the FIT files.');
     }

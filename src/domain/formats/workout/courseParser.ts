@@ -41,12 +41,13 @@ export function parseCourse(
   }
   const pctPerUnit = unit === 'watts' ? 100 / (parseHeaderFtp(header) || riderFtpW) : 1;
   const points = (sections.get('COURSE DATA') ?? []).flatMap((line) =>
-    parsePoint(line, pctPerUnit),
+    parsePoint(line, unit, pctPerUnit),
   );
   return {
     name: header.get('FILENAME')?.replace(/^[a-z]:.*\\|\.(erg|mrc)$/gi, '') ?? '',
     description: header.get('DESCRIPTION') ?? '',
     steps: connectPoints(points, parseLabels(sections)),
+    powerHint: `In this file, 75 means 75 ${unit === 'watts' ? 'W' : '%'}.`,
   };
 }
 
@@ -104,18 +105,28 @@ function splitFields(text: string): string[] {
     .split(/\s+/);
 }
 
-function parsePoint({ lineNumber, text }: Line, pctPerUnit: number): CoursePoint[] {
-  const [minutesText = '', valueText = '', suffix] = splitFields(text);
+function parsePoint(
+  { lineNumber, text }: Line,
+  unit: CourseUnit,
+  pctPerUnit: number,
+): CoursePoint[] {
+  const [minutesText = '', valueText = '', suffix = ''] = splitFields(
+    text.replace(/(\d)(%|w\b)/i, '$1 $2'),
+  );
   if (valueText.toUpperCase() === 'LAP') return [];
-  const isPercentage = valueText.endsWith('%') || suffix === '%';
+  if (unit === 'percent' && /^w(atts)?$/i.test(suffix)) {
+    throw new FileError(`Line ${lineNumber} is in watts, but this file’s column is percent.`);
+  }
   const timeSec = Math.round(parseDecimal(minutesText) * 60);
-  const pct = parseDecimal(valueText.replace(/%$/, '')) * (isPercentage ? 1 : pctPerUnit);
+  const pct = parseDecimal(valueText) * (suffix === '%' ? 1 : pctPerUnit);
   if (Number.isNaN(timeSec + pct)) {
     throw new FileError(
       `Line ${lineNumber} is ${quoteExcerpt(text)}. It must be minutes and power, separated by a tab or space.`,
     );
   }
-  assertUnambiguousNumber(valueText, `The power in line ${lineNumber}`);
+  for (const powerText of [valueText, `${valueText} ${suffix}`]) {
+    assertUnambiguousNumber(powerText, `The power in line ${lineNumber}`);
+  }
   return [{ lineNumber, timeSec, pct }];
 }
 

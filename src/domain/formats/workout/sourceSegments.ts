@@ -6,7 +6,12 @@ import {
 } from '../../workout/workout';
 import { getZoneIndex, ZONE_NAMES } from '../../workout/zones';
 import { FileError } from '../fileError';
-import { assertStepCount, sanitizeLine, type SourceStep } from './workoutSource';
+import {
+  assertStepCount,
+  sanitizeLine,
+  type SourceStep,
+  type WorkoutSource,
+} from './workoutSource';
 
 type UnclassifiedSegment = Omit<Segment, 'index' | 'role'>;
 
@@ -14,6 +19,7 @@ type UnclassifiedSegment = Omit<Segment, 'index' | 'role'>;
 const FREE_RIDE_PCT = 65;
 /** A longer cue is a coach's sentence, not the name of a step. */
 const MAX_LABEL_LENGTH = 40;
+const MIN_PEAK_PCT = 10;
 const MIN_ENDURANCE_SEC = 15 * 60;
 const ENDURANCE_ZONE_INDEX = 1;
 const ROLE_LABELS: Partial<Record<Segment['role'], string>> = {
@@ -23,10 +29,11 @@ const ROLE_LABELS: Partial<Record<Segment['role'], string>> = {
 };
 
 /** Rounds `steps`, checks the limits, and derives the roles and labels that files lack. */
-export function convertToSegments(steps: readonly SourceStep[]): Segment[] {
+export function convertToSegments({ steps, powerHint }: WorkoutSource): Segment[] {
   const segments = roundSteps(steps);
   if (segments.length === 0) throw new FileError('This file holds no workout steps.');
   assertStepCount(segments.length);
+  assertPlausiblePeak(segments, powerHint);
   return deriveRoles(segments).map((role, index) => {
     const segment = segments[index]!;
     const defaultLabel = segment.isFreeRide
@@ -60,13 +67,21 @@ function roundSteps(steps: readonly SourceStep[]): UnclassifiedSegment[] {
 }
 
 function roundPct(pct: number): number {
-  const roundedPct = Math.round(pct * 100) / 100;
-  if (roundedPct > MAX_SEGMENT_PCT) {
-    throw new FileError(
-      `A step asks for ${Math.ceil(pct).toLocaleString('en-US')} % of FTP, over the limit of 1,000 %.`,
-    );
+  return Math.round(pct * 100) / 100;
+}
+
+/** A peak outside the limits means that the file has watts, percent and fractions mixed up. */
+function assertPlausiblePeak(segments: UnclassifiedSegment[], powerHint: string): void {
+  const targetPcts = segments.flatMap(({ isFreeRide, startPct, endPct }) =>
+    isFreeRide ? [] : [startPct, endPct],
+  );
+  if (targetPcts.length === 0) return;
+  const peakPct = Math.max(...targetPcts);
+  const peakText = `The hardest step is ${peakPct.toLocaleString('en-US')} % of FTP`;
+  if (peakPct > MAX_SEGMENT_PCT) {
+    throw new FileError(`${peakText}, over the limit of 1,000 %. ${powerHint}`);
   }
-  return roundedPct;
+  if (peakPct < MIN_PEAK_PCT) throw new FileError(`${peakText}, too low to ride. ${powerHint}`);
 }
 
 function roundCadence(cadence: number): number | null {

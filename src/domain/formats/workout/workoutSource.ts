@@ -14,6 +14,8 @@ export interface WorkoutSource {
   name: string;
   description: string;
   steps: SourceStep[];
+  /** Tells the rider how the file states power, in case its targets are implausible. */
+  powerHint: string;
 }
 
 export function assertStepCount(stepCount: number): void {
@@ -28,11 +30,11 @@ export function parseDecimal(text: string): number {
   return isDecimal && text.length < 40 ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** For seconds and watts, where `parseDecimal` would read a thousands separator as a decimal comma. */
+/** For seconds and watts, where a thousands separator would be read as the end of the integer. */
 export function assertUnambiguousNumber(text: string, subject: string): void {
-  if (/^[1-9],\d{3}$/.test(text)) {
+  if (/^[1-9][., ]\d{3}$/.test(text)) {
     throw new FileError(
-      `${subject} is ${quoteExcerpt(text)}. Write it as ${text.replace(',', '')} or ${parseDecimal(text)}.`,
+      `${subject} is ${quoteExcerpt(text)}. If that means ${text.replace(/\D/, '')}, write it without the separator.`,
     );
   }
 }

@@ -40,6 +40,9 @@ export function parseZwo(text: string): WorkoutSource {
         }
       },
       ontext(content) {
+        if (isInWorkout && /duration\s?=/i.test(content)) {
+          throw new FileError(`The step ${quoteExcerpt(content)} lacks its opening “<”.`);
+        }
         if (textTag) textsByTag.set(textTag, (textsByTag.get(textTag) ?? '') + content);
       },
       onclosetag(tag) {
@@ -57,9 +60,10 @@ export function parseZwo(text: string): WorkoutSource {
     throw new FileError('This file is incomplete: it ends in the middle of the workout.');
   }
   return {
-    name: textsByTag.get('name') ?? '',
+    name: textsByTag.get('name') ?? textsByTag.get('n') ?? '',
     description: textsByTag.get('description') ?? '',
     steps,
+    powerHint: 'In this file, 0.75 means 75 %.',
   };
 }
 

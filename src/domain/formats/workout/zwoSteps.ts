@@ -16,6 +16,10 @@ const ZWIFT_ZONE_PCTS = [50, 65, 81, 95, 110, 125];
 
 /** Returns no step for an element that takes no time. `tag` is in lower case. */
 export function convertZwoElement(tag: string, attributes: Attributes): SourceStep[] {
+  // Without its `>`, a tag takes the next one as attributes.
+  if (Object.keys(attributes).some((name) => name.startsWith('<'))) {
+    throw new FileError(`A step of type ${quoteExcerpt(tag)} lacks its closing “/>”.`);
+  }
   switch (tag) {
     case 'steadystate':
     case 'solidstate':
@@ -58,7 +62,9 @@ function readNumber(attributes: Attributes, name: string): number | undefined {
 function readDuration(attributes: Attributes, name: string): number {
   const durationSec = readNumber(attributes, name);
   if (durationSec === undefined) throw new FileError(`A step in this workout has no ${name}.`);
-  assertUnambiguousNumber(readText(attributes, name), `A step’s ${name}`);
+  const text = readText(attributes, name);
+  // Some programs write every number with three decimals.
+  if (!text.endsWith('.000')) assertUnambiguousNumber(text, `A step’s ${name}`);
   return durationSec;
 }
 
