@@ -1,6 +1,8 @@
 import { calculateTargetPower } from '../workout/targetPower';
 import { ZONE_MAX_PCTS } from '../workout/zones';
 import {
+  findEasyHrCeiling,
+  getBestPower,
   GOOD_DECOUPLING_PCT,
   isEasyWorkoutOverdone,
   type JudgedInterval,
@@ -13,7 +15,6 @@ const MIN_INTERVAL_FADE = 0.04;
 const MIN_RIDE_FADE = 0.1;
 const MIN_CADENCE_GAP_RPM = 8;
 const MIN_EFFICIENCY_LOSS = 0.06;
-const MAX_EASY_HR_FRACTION = { recovery: 0.72, z2: 0.82 };
 
 interface RideFault {
   /** What happened, with this ride's figures. */
@@ -57,21 +58,20 @@ const checkZone2Floor: FaultRule = ({ ride: { workoutCategory, ftpW, npW }, inte
   };
 };
 
-const checkZeroPower: FaultRule = ({ ride, hasPower }) =>
-  hasPower && ride.npW === 0
+const checkZeroPower: FaultRule = ({ ride }) =>
+  ride.npW === 0
     ? {
         observation: 'Power read 0 W for the whole ride.',
         remedy: 'Check your trainer or power meter before the next one.',
       }
     : null;
 
-const checkEasyHeartRate: FaultRule = ({ ride: { workoutCategory, avgHr }, hasPower, maxHr }) => {
-  if (hasPower || !avgHr || !maxHr || (workoutCategory !== 'recovery' && workoutCategory !== 'z2'))
-    return null;
-  const ceilingHr = Math.round(maxHr * MAX_EASY_HR_FRACTION[workoutCategory]);
-  if (avgHr <= ceilingHr) return null;
+const checkEasyHeartRate: FaultRule = (facts) => {
+  const { avgHr } = facts.ride;
+  const ceilingHr = findEasyHrCeiling(facts);
+  if (!avgHr || !ceilingHr || avgHr <= ceilingHr) return null;
   return {
-    observation: `An average of ${avgHr} bpm, ${describeRatio(avgHr / maxHr)} of your maximum, is too hard for an easy ride.`,
+    observation: `An average of ${avgHr} bpm, ${describeRatio(avgHr / facts.maxHr!)} of your maximum, is too hard for an easy ride.`,
     remedy: `Stay under ${ceilingHr} bpm next time.`,
   };
 };
@@ -84,11 +84,13 @@ const checkCompletion: FaultRule = ({ ride, intervals, unriddenIntervalCount, is
     : unriddenIntervalCount + intervals.filter(({ outcome }) => outcome === 'cut_short').length;
   if (unfinishedCount === 0 && durationSec >= plannedDurationSec * MIN_FINISHED_FRACTION)
     return null;
+  const hasReachedWork = ride.laps.some(({ segment }) => segment.role === 'work');
   return {
     observation: `You rode ${describeDuration(durationSec)} of the planned ${describeDuration(plannedDurationSec)}${unfinishedCount > 0 ? `, leaving ${describeCount(unfinishedCount, 'interval')} unfinished` : ''}.`,
-    remedy: isEasyWorkout
-      ? 'Don’t make up the lost time; pick a shorter workout when time is tight.'
-      : 'Don’t make it up. If it was too hard, lower the difficulty by 5–10 % next time and finish the set.',
+    remedy:
+      isEasyWorkout || !hasReachedWork
+        ? 'Don’t make up the lost time; pick a shorter workout when time is tight.'
+        : 'Don’t make it up. If it was too hard, lower the difficulty by 5–10 % next time and finish the set.',
   };
 };
 
@@ -96,7 +98,7 @@ const checkFtp: FaultRule = ({ inferredFtpW, ride }) =>
   inferredFtpW === null
     ? null
     : {
-        observation: `Your FTP of ${ride.ftpW} W looks too low: with an IF of ${ride.intensityFactor!.toFixed(2)} and 20 minutes at ${ride.bestPowersW[3]} W, this ride points to about ${inferredFtpW} W.`,
+        observation: `Your FTP of ${ride.ftpW} W looks too low: with an IF of ${ride.intensityFactor!.toFixed(2)} and 20 minutes at ${getBestPower(ride, 1200)} W, this ride points to about ${inferredFtpW} W.`,
         remedy: 'Take the ramp test when you are rested, or check your power meter’s calibration.',
       };
 
@@ -204,13 +206,20 @@ const checkEfficiency: FaultRule = ({
           'One such ride is usually heat or tiredness; take an extra easy day if it happens again.',
       };
 
+function adviseWithoutPower({ source, npW, avgHr }: RideFacts['ride']): string {
+  if (npW !== null) return 'Check your power source’s battery and connection before the next ride.';
+  if (source === 'app')
+    return 'Pair a trainer or power meter in Devices to have every effort checked against its target.';
+  return avgHr
+    ? 'Keep your maximum heart rate up to date in Settings, since the estimate depends on it.'
+    : 'For a better estimate, record rides like this with a heart-rate strap and import the file.';
+}
+
 const checkPowerSource: FaultRule = ({ ride }) => {
   if (!ride.isTssEstimated) return null;
   return {
     observation: `With ${ride.npW === null ? 'no' : 'incomplete'} power data, pacing can’t be judged and the ${Math.round(ride.tss!)} TSS is an estimate.`,
-    remedy: ride.avgHr
-      ? 'Keep your maximum heart rate up to date in Settings, since the estimate depends on it.'
-      : 'Wear a heart-rate strap on rides like this for a better estimate.',
+    remedy: adviseWithoutPower(ride),
   };
 };
 

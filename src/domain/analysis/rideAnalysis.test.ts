@@ -111,6 +111,36 @@ describe('analyseRide', () => {
     expect(analyseSamples(createSamples([4000, { powerW: 0 }])).toFix).toContain('read 0 W');
   });
 
+  it('neither praises nor judges the targets of a ride at 0 W', () => {
+    const header = { workoutCategory: 'recovery' };
+    expect(analyseSamples(createSamples([1800, { powerW: 0 }]), header)).toMatchObject({
+      npW: null,
+      wentWell: 'You got on the bike for 30 min.',
+    });
+  });
+
+  it('does not blame the difficulty for a workout abandoned in its warm-up', () => {
+    expect(analyseWorkout('sweet-spot-3x12-60', { stopSec: 360 }).nextStep).not.toContain(
+      'difficulty',
+    );
+  });
+
+  it('praises an easy workout without power by its heart rate', () => {
+    const samples = createSamples([3600, { hr: 130 }]);
+    expect(analyseSamples(samples, { workoutCategory: 'z2' }).wentWell).toContain(
+      'kept it easy: 130 bpm',
+    );
+  });
+
+  it('does not call a ride with hard surges an endurance ride', () => {
+    const samples = createSamples([2700, { powerW: 170 }], [900, { powerW: 290 }]);
+    expect(analyseSamples(samples, { workoutCategory: null }).wentWell).not.toContain('zone 2');
+  });
+
+  it('advises recovery after a big ride that also has a fault', () => {
+    expect(analyseSamples(createSamples([4 * 3600, { hr: 150 }])).nextStep).toContain('a big day');
+  });
+
   it('detects a cadence drop while ERG holds the power', () => {
     const analysis = analyseWorkout('sweet-spot-3x12-60', {
       getReadings: (number) => ({ cadence: 100 - number * 7 }),

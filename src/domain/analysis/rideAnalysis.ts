@@ -1,13 +1,12 @@
 import type { LocalDate } from '../calendar';
 import type { PlanItem } from '../plan/planItem';
 import { listFaults } from './faults';
-import { deriveRideFacts, type RideEvidence, type RideFacts } from './rideFacts';
+import { BIG_DAY_TSS, deriveRideFacts, type RideEvidence, type RideFacts } from './rideFacts';
 import { listStrengths } from './strengths';
 import { describeDuration, describeOnDay, joinSentences } from './wording';
 
 const MAX_STRENGTH_COUNT = 3;
 const MAX_FAULT_COUNT = 2;
-const BIG_RIDE_TSS = 150;
 
 interface PlanOutlook {
   today: LocalDate;
@@ -28,14 +27,18 @@ function describeCleanRide({ ride, isRampTest }: RideFacts): string {
 function adviseAfterCleanRide({ ride, testedFtpW, intervals, isEasyWorkout }: RideFacts): string {
   if (testedFtpW !== null)
     return `Train with an FTP of ${testedFtpW} W and retest in four to eight weeks.`;
-  if (ride.tss! >= BIG_RIDE_TSS)
-    return `${Math.round(ride.tss!)} TSS is a big day, so eat well and get an early night.`;
   if (isEasyWorkout || intervals.length === 0) return 'Keep riding this way.';
   if (ride.effortRating === 'maximal')
     return 'It took everything you had, so repeat this level before you move up.';
   if (ride.effortRating === 'easy')
     return 'You rated it easy: try 105 % next time, and retest your FTP if that is easy too.';
   return 'You are ready for a little more work at this intensity.';
+}
+
+function adviseAfterBigRide({ ride: { tss } }: RideFacts): string | null {
+  return tss !== null && tss >= BIG_DAY_TSS
+    ? `${Math.round(tss)} TSS is a big day, so eat well and get an early night.`
+    : null;
 }
 
 function describeOutlook({ nextItem, today }: PlanOutlook): string {
@@ -48,6 +51,7 @@ function describeOutlook({ nextItem, today }: PlanOutlook): string {
 export function analyseRide(evidence: RideEvidence, outlook: PlanOutlook | null) {
   const facts = deriveRideFacts(evidence);
   const faults = listFaults(facts).slice(0, MAX_FAULT_COUNT);
+  const recoveryAdvice = adviseAfterBigRide(facts);
   return {
     zones: facts.ride.timeInZoneSec,
     npW: facts.hasPower ? facts.ride.npW : null,
@@ -56,7 +60,8 @@ export function analyseRide(evidence: RideEvidence, outlook: PlanOutlook | null)
     wentWell: listStrengths(facts).slice(0, MAX_STRENGTH_COUNT).join(' '),
     toFix: faults.map(({ observation }) => observation).join(' ') || describeCleanRide(facts),
     nextStep: joinSentences(
-      faults[0]?.remedy ?? adviseAfterCleanRide(facts),
+      recoveryAdvice,
+      faults[0]?.remedy ?? (!recoveryAdvice && adviseAfterCleanRide(facts)),
       outlook && describeOutlook(outlook),
     ),
   };

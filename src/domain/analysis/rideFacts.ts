@@ -12,6 +12,7 @@ export const FTP_FRACTION_OF_20_MINUTES = 0.95;
 /** Nobody holds a higher intensity factor for an hour with a correct FTP. */
 export const MAX_PLAUSIBLE_HOUR_IF = 1.05;
 export const GOOD_DECOUPLING_PCT = 5;
+export const BIG_DAY_TSS = 150;
 const MIN_FTP_EXCESS = 1.03;
 const MIN_COMPLETED_FRACTION = 0.9;
 
@@ -72,10 +73,17 @@ function countUnriddenIntervals({ workoutId, laps }: RideSummary): number {
   return laps.length === 0 ? 0 : Math.max(0, workCount - riddenIndexes.size);
 }
 
+export function getBestPower(
+  { bestPowersW }: RideSummary,
+  durationSec: (typeof BEST_POWER_DURATIONS_SEC)[number],
+): number | null {
+  return bestPowersW[BEST_POWER_DURATIONS_SEC.indexOf(durationSec)] ?? null;
+}
+
 /** Returns the FTP that the ride proves, if that is clearly above the FTP it was ridden with. */
-function inferHigherFtp({ bestPowersW, durationSec, npW, ftpW }: RideSummary): number | null {
-  const estimateW =
-    (bestPowersW[BEST_POWER_DURATIONS_SEC.indexOf(1200)] ?? 0) * FTP_FRACTION_OF_20_MINUTES;
+function inferHigherFtp(ride: RideSummary): number | null {
+  const { durationSec, npW, ftpW } = ride;
+  const estimateW = (getBestPower(ride, 1200) ?? 0) * FTP_FRACTION_OF_20_MINUTES;
   const isImplausibleHour =
     durationSec >= 3600 && npW !== null && npW > ftpW * MAX_PLAUSIBLE_HOUR_IF;
   if (isImplausibleHour) return Math.round(Math.max(estimateW, npW));
@@ -85,8 +93,9 @@ function inferHigherFtp({ bestPowersW, durationSec, npW, ftpW }: RideSummary): n
 /** Derives the figures that the strengths, faults and next step share. */
 export function deriveRideFacts(evidence: RideEvidence) {
   const { ride, baseline } = evidence;
-  const hasPower = ride.npW !== null && !ride.isTssEstimated;
-  const efficiencyFactor = hasPower && ride.npW && ride.avgHr ? ride.npW / ride.avgHr : null;
+  // A source that reads 0 W throughout has failed.
+  const hasPower = Boolean(ride.npW) && !ride.isTssEstimated;
+  const efficiencyFactor = hasPower && ride.avgHr ? ride.npW! / ride.avgHr : null;
   const earlierFactors = baseline.similarEfficiencyFactors;
   const usualEfficiencyFactor =
     earlierFactors.length >= 2
@@ -111,7 +120,19 @@ export function deriveRideFacts(evidence: RideEvidence) {
 export type RideFacts = ReturnType<typeof deriveRideFacts>;
 
 /** The highest intensity factor at which an easy workout still serves its purpose. */
-const MAX_EASY_IF = { recovery: 0.6, z2: 0.78 };
+export const MAX_EASY_IF = { recovery: 0.6, z2: 0.78 };
+const MAX_EASY_HR_FRACTION = { recovery: 0.72, z2: 0.82 };
+
+/** Returns the highest average heart rate for an easy workout that has no power to be judged by. */
+export function findEasyHrCeiling({
+  ride: { workoutCategory },
+  hasPower,
+  maxHr,
+}: RideFacts): number | null {
+  if (hasPower || !maxHr || (workoutCategory !== 'recovery' && workoutCategory !== 'z2'))
+    return null;
+  return Math.round(maxHr * MAX_EASY_HR_FRACTION[workoutCategory]);
+}
 
 export function isEasyWorkoutOverdone({ ride, hasPower }: RideFacts): boolean {
   const category = ride.workoutCategory;

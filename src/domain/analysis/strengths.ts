@@ -1,15 +1,22 @@
+import { joinPhrases } from '../plan/explain/changeExplanation';
 import { BEST_POWER_DURATIONS_SEC } from '../ride/ride';
-import { GOOD_DECOUPLING_PCT, isEasyWorkoutOverdone, type RideFacts } from './rideFacts';
+import {
+  findEasyHrCeiling,
+  getBestPower,
+  GOOD_DECOUPLING_PCT,
+  isEasyWorkoutOverdone,
+  MAX_EASY_IF,
+  type RideFacts,
+} from './rideFacts';
 import { MAX_STEADY_VARIABILITY } from './rideSignals';
 import { describeDuration, describeEffortLength, describeRatio } from './wording';
-import { joinPhrases } from '../plan/explain/changeExplanation';
 
 const MIN_EFFICIENCY_GAIN = 0.03;
 const MIN_ZONE_2_SHARE = 0.65;
 
 function praiseTest({ testedFtpW, ride }: RideFacts) {
   if (testedFtpW === null) return null;
-  return `Your best minute of ${ride.bestPowersW[1]} W puts your FTP at ${testedFtpW} W; you started the test with ${ride.ftpW} W.`;
+  return `Your best minute of ${getBestPower(ride, 60)} W puts your FTP at ${testedFtpW} W; you started the test with ${ride.ftpW} W.`;
 }
 
 function praiseRecords(facts: RideFacts) {
@@ -46,9 +53,16 @@ function praiseRestraint(facts: RideFacts) {
     return `You kept it properly easy: ${ride.npW} W, or ${describeRatio(ride.intensityFactor!)} of FTP.`;
   }
   const zone2Sec = ride.timeInZoneSec[1]!;
-  if ((ride.workoutCategory ?? 'z2') !== 'z2' || zone2Sec < ride.durationSec * MIN_ZONE_2_SHARE)
-    return null;
+  const isEnduranceRide =
+    (ride.workoutCategory ?? 'z2') === 'z2' && ride.intensityFactor! <= MAX_EASY_IF.z2;
+  if (!isEnduranceRide || zone2Sec < ride.durationSec * MIN_ZONE_2_SHARE) return null;
   return `You spent ${describeDuration(zone2Sec)} in zone 2, ${describeRatio(zone2Sec / ride.durationSec)} of the ride, which is how endurance is built.`;
+}
+
+function praiseEasyHeartRate(facts: RideFacts) {
+  const { avgHr } = facts.ride;
+  if (!avgHr || avgHr > (findEasyHrCeiling(facts) ?? 0)) return null;
+  return `You kept it easy: ${avgHr} bpm on average, or ${describeRatio(avgHr / facts.maxHr!)} of your maximum.`;
 }
 
 function praiseDecoupling({ signals: { decouplingPct } }: RideFacts) {
@@ -73,7 +87,7 @@ function praisePacing({ ride, signals: { halfPowersW }, hasPower }: RideFacts) {
 
 function describeWorkDone({ ride, hasPower }: RideFacts): string {
   const duration = describeDuration(ride.durationSec);
-  if (ride.tss === null) return `You got on the bike for ${duration}.`;
+  if (!ride.tss) return `You got on the bike for ${duration}.`;
   const intensity = hasPower
     ? ` at ${ride.npW} W normalised`
     : ride.avgHr
@@ -88,6 +102,7 @@ const STRENGTH_RULES = [
   praiseIntervals,
   praiseRecords,
   praiseRestraint,
+  praiseEasyHeartRate,
   praiseEfficiency,
   praiseDecoupling,
   praisePacing,

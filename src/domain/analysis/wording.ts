@@ -49,6 +49,10 @@ export function joinSentences(...sentences: (string | false | 0 | null | undefin
     .join(' ');
 }
 
+export function joinParagraphs(...paragraphs: (string | false)[]): string {
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
 /** Stops a line from breaking between a number and its unit. */
 export function bindUnits(text: string): string {
   return text.replace(/(\d) (?=%|(?:W|h|min|g|kg|km|mi|L|ml|mg|rpm|bpm|TSS)\b)/g, '$1\u00A0');
