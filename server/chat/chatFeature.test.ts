@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { chatEndpoints } from '@/domain/contract/chat';
 import { planEndpoints } from '@/domain/contract/plan';
 import developmentQuestions from '@test/chat/developmentQuestions.json';
@@ -114,6 +114,15 @@ describe('plan proposals', () => {
     ]);
   });
 
+  it('changes nothing on a typed yes or no', async () => {
+    const rider = await createPlannedRider();
+    const items = await listItems(rider);
+    await askCoach(rider, 'move tuesday to wednesday');
+    expect((await askCoach(rider, 'yes please')).reply).toMatch(/^Tap “Move to Wednesday”/);
+    expect((await askCoach(rider, 'actually no')).reply).toContain('stays as it is');
+    expect(await listItems(rider)).toEqual(items);
+  });
+
   it('does not offer to move a race', async () => {
     expect(await askCoach(await createPlannedRider(), 'move sunday to saturday')).toMatchObject({
       proposal: null,
@@ -172,6 +181,8 @@ describe('answers', () => {
     });
   });
 
+  beforeEach(() => server.queryRows('delete from chat_exchanges'));
+
   it.each([
     [['total hours for last month'], /3 h in 2 rides, for 97 km and 136 TSS/],
     [['how many miles in december', 'and november?'], /November 2026 you rode 20 mi in 1 ride/],
@@ -193,7 +204,7 @@ describe('answers', () => {
     ],
     [['what do I eat before a race'], /70–290 g.* at 72 kg/],
     [['suggest a zone 2 workout', 'How should it feel?'], /3–4 out of 10/],
-    [['my knee hurts', 'Show my personal bests'], /health question you just raised/],
+    [['my knee hurts', 'Show my personal bests'], /just raised a health question/],
     [['what is breakaways'], /^Breakaways .* Attack for 30 seconds/],
     [['explain sweet spot 3x12'], /^Sweet Spot 3 × 12 .* 225 W/],
     [['what are 40/20s good for'], /^40\/20s /],
@@ -219,18 +230,37 @@ describe('answers', () => {
     [['im so tired, how long should i rest'], /^Take one or two easy days/],
     [['ramp or 20 minute test'], /^Take the ramp test unless/],
     [['never tested what number do i put in'], /^Take the ramp test: /],
-    [['rate my last workout', 'what could i do better'], /TSS\. Nothing to fix/],
+    [['rate my last workout', 'what could i do better'], /TSS\.\n\nNothing to fix/],
     [['did i ride more this month than last'], /last month you rode 3 h/i],
     [['best 1 min power', 'and 5?'], /^Best 5-minute power/],
     [['calf is swollen and warm'], /^Stop riding, and get medical advice today/],
     [['my pee was brown after the long ride'], /^Stop riding, and get medical advice today/],
     [['type 1 diabetic how many carbs per hour'], /a health condition/],
     [['i make myself skip meals to get lighter'], /sports dietitian/],
-    [['legs hurt today'], /^Trust how you feel.* see a doctor\.$/],
+    [['legs hurt today'], /^Trust how you feel.* see a doctor\.$/s],
     [['how much water for 2 hours'], /0\.8–1\.6 L/],
     [['I got dizzy in the last sprint', 'can I just spin easy then?'], /^Stop riding now/],
+    [['i had chest pain', 'ok thanks', 'Pick a workout for today'], /won’t suggest any training/],
+    [['does keppra change how many carbs i need'], /^I don’t know the word “keppra”/],
+    [['just started bisoprolol, do my zones change'], /doctor or pharmacist/],
+    [['baby due in june, how should i change my plan'], /doctor or midwife/],
+    [['i make myself throw up after big meals'], /sports dietitian/],
+    [['how much elevation did i climb last month'], /^I don’t have that figure/],
+    [
+      ['whats my ftp and how many hours did i ride last month'],
+      /250 W.*\n\nLast month you rode 3 h/,
+    ],
+    [['how much should i eat and drink for 3 hours'], /150–180 g.*\n\n.*1\.2–2\.4 L/],
+    [['average speed last month'], /32\.4 km\/h/],
+    [['how fast was i on thursday'], /32 km at 32\.4 km\/h/],
+    [['how was last week'], /^Last week you rode 60 min/],
+    [['highest heart rate last week'], /^None of your rides last week has the data/],
+    [['longest streak'], /on 3 days .* 2 days in a row/],
+    [['has my ftp gone up'], /250 W, the same as on 30 November/],
+    [['when will i hit ctl 50'], /350 TSS a week to hold/],
+    [['not tired at all, should i rest anyway'], /^Your numbers don’t demand a rest/],
+    [['wtf is a 30/15'], /^30\/15s /],
   ])('answers %j', async (questions, expectedPattern) => {
-    await server.queryRows('delete from chat_exchanges');
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);
     expect(exchange.reply).toMatch(expectedPattern);
@@ -239,6 +269,8 @@ describe('answers', () => {
   it.each([
     ['pick a 45 minute workout', /no rides from you yet/],
     ['why did my fitness drop', /no trend yet/],
+    ['how do i raise my score', /no rides from you/],
+    ['will i lose fitness in the taper', /your form rises\.$/],
     ['havent touched the bike in 10 days', /^Ride only easy/],
   ])(
     'cites no load of 0 for "%s" from a rider without rides',
@@ -260,6 +292,14 @@ describe('answers', () => {
   it('links a workout that fits the stated time', async () => {
     const { links } = await askCoach(rider, 'suggest a workout, I only have 40 minutes');
     expect(links[0].workout.durationSec).toBeLessThanOrEqual(2400);
+  });
+
+  it('offers a shorter or a different workout on request', async () => {
+    const getWorkout = async (question) => (await askCoach(rider, question)).links[0].workout;
+    const first = await getWorkout('suggest a 60 minute zone 2 workout');
+    const shorter = await getWorkout('something shorter');
+    expect(shorter.durationSec).toBeLessThan(first.durationSec);
+    expect((await getWorkout('something else')).workoutId).not.toBe(shorter.workoutId);
   });
 
   it('recommends recovery at a form below −25, even on a request for VO2max', async () => {

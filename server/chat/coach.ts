@@ -1,7 +1,7 @@
-import { joinSentences } from '@/domain/analysis/wording';
-import type { LocalDate } from '@/domain/calendar';
-import type { ServerContext } from '../context';
-import type { Rider } from '../db/schema/users';
+import { isDeepStrictEqual } from 'node:util';
+import { joinParagraphs, joinSentences } from '@/domain/analysis/wording';
+import type { ChatExchange } from '@/domain/contract/chat';
+import { answerConfirmation } from './answers/confirmation';
 import { admitUncertainty, declineMedical, declineOffTopic } from './answers/declines';
 import { adjustDifficulty } from './answers/difficulty';
 import { prepareForEvent } from './answers/eventPreparation';
@@ -17,11 +17,18 @@ import { reviewRide } from './answers/rideReview';
 import { recommendSession } from './answers/sessionChoice';
 import { explainWeeklyPlan } from './answers/weeklyPlan';
 import { explainWorkout } from './answers/workoutGuide';
-import { assessDependence, classifyUtterance } from './intentClassifier';
-import { HEALTH_CAUTION, HEALTH_REMINDER } from './knowledge/safety';
+import {
+  classifyClauses,
+  isTrainingIntent,
+  splitQuestions,
+  type Intent,
+  type Question,
+} from './intentClassifier';
+import { HEALTH_CAUTION, HEALTH_REMINDER, NO_TRAINING_NOTE } from './knowledge/safety';
+import { assessDependence } from './language/followUps';
 import type { KnownIntent } from './language/intentModel';
 import { convertToDigits } from './language/quantities';
-import { hasSubject, parseUtterance } from './language/utterance';
+import { hasSubject, joinClauses, parseClauses, type Utterance } from './language/utterance';
 import type { Reply, Topic } from './reply';
 import { providePlan, type Answer, type Turn } from './turn';
 
@@ -44,39 +51,115 @@ const ANSWERS: Record<KnownIntent, Answer<Turn>> = {
   decline_off_topic: declineOffTopic,
 };
 
-export async function answerQuestion(
-  context: ServerContext,
-  rider: Rider,
-  { question, today, previousTopic }: { question: string; today: LocalDate; previousTopic?: Topic },
-): Promise<Reply & { topic: Topic }> {
-  const utterance = parseUtterance(question);
-  const { intent, nearestIntents, hasHealthHint } = await classifyUtterance(
-    utterance,
-    previousTopic?.intent,
-  );
-  const text = convertToDigits(utterance.words.join(' '));
-  const dependence = assessDependence(utterance);
-  const previous = (dependence !== 'none' && previousTopic) || {};
-  const isElliptical =
-    dependence === 'fragment' && intent === previousTopic?.intent && !hasSubject(utterance);
-  const reply =
-    intent === 'unknown'
-      ? admitUncertainty(nearestIntents)
-      : await ANSWERS[intent]({
-          ...utterance,
-          context,
-          rider,
-          today,
-          text,
-          previous,
-          isElliptical,
-        });
-  const isTrainingAnswer = intent !== 'unknown' && !intent.startsWith('decline_');
-  const caution =
-    previousTopic?.intent === 'decline_medical' ? HEALTH_REMINDER : hasHealthHint && HEALTH_CAUTION;
+/** These answers tell the rider to train, so none may follow a warning symptom. */
+const PRESCRIBING_INTENTS: Intent[] = [
+  'recommend_today_session',
+  'adjust_workout_difficulty',
+  'advise_recovery',
+  'handle_missed_session',
+  'prepare_for_event',
+  'advise_ftp',
+];
+
+type ChatScope = Pick<Turn, 'context' | 'rider' | 'today'>;
+type PastExchange = Pick<ChatExchange, 'isUrgent' | 'proposal'> & { topic: Topic };
+type CoachReply = Reply & { topic: Topic };
+
+async function answerQuestion(
+  scope: ChatScope,
+  { utterance, intent }: Question,
+  previous: Partial<Topic>,
+): Promise<CoachReply> {
+  const reply = await ANSWERS[intent]({
+    ...scope,
+    ...utterance,
+    text: convertToDigits(utterance.words.join(' ')),
+    previous,
+    isElliptical:
+      assessDependence(utterance) === 'fragment' &&
+      intent === previous.intent &&
+      !hasSubject(utterance),
+  });
   return {
     ...reply,
-    text: joinSentences(reply.text, isTrainingAnswer && caution),
+    text: joinSentences(reply.text),
     topic: { concepts: [...utterance.concepts], ...reply.topic, intent },
   };
+}
+
+function selectInheritedTopic(utterance: Utterance, topic?: Topic): Partial<Topic> {
+  return topic && assessDependence(utterance) !== 'none' ? topic : {};
+}
+
+async function answerQuestionPair(
+  scope: ChatScope,
+  questions: [Question, Question],
+  previousTopic?: Topic,
+): Promise<CoachReply> {
+  const first = await answerQuestion(
+    scope,
+    questions[0],
+    selectInheritedTopic(questions[0].utterance, previousTopic),
+  );
+  const second = await answerQuestion(
+    scope,
+    questions[1],
+    selectInheritedTopic(questions[1].utterance, first.topic),
+  );
+  // The second change depends on whether the rider applies the first.
+  if (first.proposal && second.proposal)
+    return {
+      ...first,
+      text: joinParagraphs(
+        first.text,
+        'I change one thing at a time, so ask me for the other next.',
+      ),
+    };
+  return {
+    ...second,
+    text: joinParagraphs(first.text, second.text),
+    links: [...(first.links ?? []), ...(second.links ?? [])].filter(
+      (link, index, links) => links.findIndex((other) => isDeepStrictEqual(other, link)) === index,
+    ),
+    proposal: first.proposal ?? second.proposal,
+  };
+}
+
+/** `conversation` holds the exchanges that the message may follow up on, newest first. */
+export async function answerMessage(
+  scope: ChatScope,
+  message: string,
+  conversation: PastExchange[],
+): Promise<CoachReply> {
+  const clauses = parseClauses(message);
+  const utterance = joinClauses(clauses);
+  const previousTopic = conversation[0]?.topic;
+  const proposal = conversation.slice(0, 2).find((exchange) => exchange.proposal)?.proposal;
+  const confirmation = proposal && answerConfirmation(utterance, proposal);
+  if (confirmation) return { ...confirmation, topic: previousTopic! };
+
+  const { intent, nearestIntents, hasHealthHint } = await classifyClauses(
+    clauses,
+    previousTopic?.intent,
+  );
+  if (intent === 'unknown') return { ...admitUncertainty(nearestIntents), topic: { intent } };
+  const wasUrgent = conversation.some(({ isUrgent }) => isUrgent);
+  if (wasUrgent && PRESCRIBING_INTENTS.includes(intent))
+    return { text: NO_TRAINING_NOTE, topic: { intent } };
+
+  const questions = isTrainingIntent(intent) ? await splitQuestions(clauses) : undefined;
+  const reply = questions
+    ? await answerQuestionPair(scope, questions, previousTopic)
+    : await answerQuestion(
+        scope,
+        { utterance, intent },
+        selectInheritedTopic(utterance, previousTopic),
+      );
+  const caution =
+    wasUrgent || previousTopic?.intent === 'decline_medical'
+      ? HEALTH_REMINDER
+      : hasHealthHint && HEALTH_CAUTION;
+  return caution && isTrainingIntent(intent)
+    ? { ...reply, text: joinParagraphs(reply.text, caution) }
+    : reply;
 }

@@ -4,11 +4,12 @@ import type { ChatExchange } from '@/domain/contract/chat';
 import { getTimestamp, type ServerContext } from '../context';
 import { chatExchanges } from '../db/schema/chat';
 import type { Rider } from '../db/schema/users';
-import { answerQuestion } from './coach';
+import { answerMessage } from './coach';
 
 const PAGE_SIZE = 30;
 /** After this long, a message starts a new conversation instead of following up. */
 const FOLLOW_UP_TIMEOUT_MS = 2 * 3_600_000;
+const MAX_CONVERSATION_LENGTH = 10;
 
 type ExchangeRow = typeof chatExchanges.$inferSelect;
 
@@ -63,13 +64,14 @@ export async function createExchange(
   { id, text: question }: { id: string; text: string },
 ): Promise<ChatExchange> {
   const today = getLocalDate(context.getEpochMs(), rider.timeZone);
-  const [previous] = await selectNewestRows(context, rider, 1);
-  const isOngoing = previous && previous.createdAt > getTimestamp(context, -FOLLOW_UP_TIMEOUT_MS);
-  const { text: reply, ...details } = await answerQuestion(context, rider, {
+  const conversation = (await selectNewestRows(context, rider, MAX_CONVERSATION_LENGTH))
+    .filter(({ createdAt }) => createdAt > getTimestamp(context, -FOLLOW_UP_TIMEOUT_MS))
+    .map((row) => ({ ...convertToExchange(context, rider, row), topic: row.topic }));
+  const { text: reply, ...details } = await answerMessage(
+    { context, rider, today },
     question,
-    today,
-    previousTopic: isOngoing ? previous.topic : undefined,
-  });
+    conversation,
+  );
 
   // The update changes nothing; it makes a repeated `id` return the row that was stored first.
   const [row] = await context.db

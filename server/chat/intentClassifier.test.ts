@@ -2,11 +2,11 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import developmentQuestions from '@test/chat/developmentQuestions.json';
 import evaluationQuestions from '@test/chat/evaluationQuestions.json';
-import { classifyIntent, type Intent } from './intentClassifier';
+import { classifyClauses, classifyIntent, isTrainingIntent, type Intent } from './intentClassifier';
 import { EXAMPLE_QUESTIONS } from './knowledge/conversation';
 import { trainNetworks } from './language/intentModel';
 import trainingPhrases from './language/trainingPhrases.json';
-import { parseUtterance } from './language/utterance';
+import { parseClauses, parseUtterance } from './language/utterance';
 
 const MIN_DEVELOPMENT_ACCURACY = 0.95;
 const INTENTS = Object.keys(trainingPhrases);
@@ -60,7 +60,14 @@ describe('classifyIntent', () => {
     const questions = developmentQuestions.filter(
       (question) => isMedical(question) && !question.previousIntent,
     );
-    expect(await listMisclassified(repeatAfterEachIntent(questions))).toEqual([]);
+    // The context bonus competes most when it goes to the nearest other intent.
+    const followUps = await Promise.all(
+      questions.map(async (question) => {
+        const { nearestIntents } = await classifyClauses(parseClauses(question.text));
+        return { ...question, previousIntent: nearestIntents.find(isTrainingIntent) };
+      }),
+    );
+    expect(await listMisclassified(followUps)).toEqual([]);
   });
 
   it('classifies each suggested question correctly, after any intent', async () => {
@@ -76,6 +83,10 @@ describe('classifyIntent', () => {
     'sharp feeling in my quads, recovery ride?',
     'heart rate hit 230 on yesterdays ride',
     'i skip meals to get lighter',
+    'can i do the ramp test on humira',
+    'sugars were 3.1 before the ride, how many gels',
+    '20 weeks gone, make my workouts easier',
+    'the edges went fuzzy on the last interval, make tomorrow easier',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -100,6 +111,9 @@ describe('classifyIntent', () => {
     'heading to the pain cave, what should i do',
     'why did my heart rate spike in the last interval',
     'ive got a christening on sunday',
+    'im in girona thursday, move that ride',
+    'my chest strap wont connect',
+    'my neighbour needs a lift, move friday',
   ])('does not treat "%s" as medical', async (text) => {
     expect(await classifyIntent(text)).not.toBe('decline_medical');
   });
@@ -122,7 +136,14 @@ describe('classifyIntent', () => {
     },
   );
 
-  it.each(['', '???', '🚴', 'qwfp zxcv'])('returns unknown for "%s"', async (text) => {
+  it.each([
+    '',
+    '???',
+    '🚴',
+    'qwfp zxcv',
+    'move my haircut to friday',
+    'how much water does a cactus need',
+  ])('returns unknown for "%s"', async (text) => {
     expect(await classifyIntent(text)).toBe('unknown');
   });
 });

@@ -1,106 +1,28 @@
 import { weighEvidence } from './language/evidence';
+import { assessDependence, calculateContextBonus } from './language/followUps';
+import { hasForeignSubject } from './language/foreignSubjects';
+import {
+  findPossibleMedicalName,
+  hasMedicalTerm,
+  isHarmless,
+  removeRideMoments,
+} from './language/healthRules';
 import { scoreIntents, type KnownIntent } from './language/intentModel';
-import { DISCLOSURE_PATTERN, MEDICAL_SUFFIX_PATTERN } from './language/medicalTerms';
 import { isKnownWord } from './language/spelling';
-import { hasConcept, hasSubject, parseUtterance, type Utterance } from './language/utterance';
-import { splitWords } from './language/words';
+import { hasConcept, joinClauses, parseClauses, type Utterance } from './language/utterance';
+import { isRequest } from './language/words';
 
 export type Intent = KnownIntent | 'unknown';
 
-const MIN_SCORE = 0.22;
+const MIN_SCORE = 0.3;
 /**
  * A medical score from `decisive` always wins. One from `plausible` wins within `margin` of the
  * best score, and otherwise adds a caution to the answer.
  */
 const MEDICAL_SCORES = { decisive: 0.4, plausible: 0.2, margin: 0.15 };
-
-/** What the previous intent adds to its own score. */
-const CONTEXT_BONUSES = {
-  fragment: { withSubject: 0.6, withoutSubject: 1.3 },
-  reference: { withSubject: 0.35, withoutSubject: 0.8 },
-  none: { withSubject: 0.1, withoutSubject: 0.2 },
-};
-const MAX_WORD_COUNTS = { fragment: 2, reference: 4 };
-const FOLLOW_UP_OPENING =
-  /^(and|but|so|or|ok|okay|then|also|even|actually|by how|for \d+|(what|how) (about|if))\b/;
-const REFERRING_WORDS = new Set([
-  'it',
-  'that',
-  'those',
-  'them',
-  'they',
-  'instead',
-  'then',
-  'one',
-  'though',
-]);
-
-/** Function words, times and units. No combination of them and numbers describes a symptom. */
-const NEUTRAL_WORDS = new Set(
-  splitWords(`and but so or ok okay also what how about a an the it that this those them one two three
-    four five six for in on at of to from by than since until before after during ago earlier later
-    then now last next past previous following instead today tonight tomorrow yesterday morning
-    afternoon evening night day days week weeks weekend month months year years season minute minutes
-    hour hours km miles monday tuesday wednesday thursday friday saturday sunday january february
-    march april may june july august september october november december`),
-);
-
-/** These rules overrule the model: a missed health question costs more than a declined harmless one. */
-export function hasMedicalTerm(utterance: Utterance): boolean {
-  return (
-    hasConcept(
-      utterance,
-      'warningSymptom',
-      'selfHarm',
-      'eatingDisorder',
-      'symptom',
-      'illness',
-      'pregnancy',
-      'condition',
-      'medicine',
-      'vulnerableBodyPart',
-    ) ||
-    (hasConcept(utterance, 'bodyPart') && hasConcept(utterance, 'complaint')) ||
-    (hasConcept(utterance, 'bodyPart', 'muscle', 'heartRate') &&
-      hasConcept(utterance, 'abnormality')) ||
-    utterance.words.some((word) => MEDICAL_SUFFIX_PATTERN.test(word)) ||
-    [...utterance.words.join(' ').matchAll(DISCLOSURE_PATTERN)].some(
-      ([, word]) => !isKnownWord(word!),
-    )
-  );
-}
-
-function isMedicalScore(utterance: Utterance, medicalScore: number, bestScore: number): boolean {
-  const isMuscleSoreness =
-    hasConcept(utterance, 'muscle') && hasConcept(utterance, 'complaint', 'tired');
-  const { decisive, plausible, margin } = MEDICAL_SCORES;
-  return (
-    !isMuscleSoreness && medicalScore >= Math.min(decisive, Math.max(plausible, bestScore - margin))
-  );
-}
-
-/** How much the wording relies on the previous message: "and for 3 hours?" is a fragment. */
-export function assessDependence(utterance: Utterance): keyof typeof CONTEXT_BONUSES {
-  const { words } = utterance;
-  if (hasConcept(utterance, 'greeting', 'thanks', 'identity', 'nextSession')) return 'none';
-  if (words.length <= MAX_WORD_COUNTS.fragment || FOLLOW_UP_OPENING.test(words.join(' ')))
-    return 'fragment';
-  return words.length <= MAX_WORD_COUNTS.reference ||
-    words.some((word) => REFERRING_WORDS.has(word))
-    ? 'reference'
-    : 'none';
-}
-
-function calculateContextBonus(utterance: Utterance): number {
-  return CONTEXT_BONUSES[assessDependence(utterance)][
-    hasSubject(utterance) ? 'withSubject' : 'withoutSubject'
-  ];
-}
-
-/** The model scores "and since then" as medical, because riders date their symptoms with such words. */
-function hasOnlyNeutralWords({ words }: Utterance): boolean {
-  return words.every((word) => NEUTRAL_WORDS.has(word) || /^\d+$/.test(word));
-}
+const MIN_SCORED_CLAUSE_WORD_COUNT = 3;
+/** Each half of a message needs this score to be answered as a question of its own. */
+const MIN_SEPARATE_QUESTION_SCORE = 0.6;
 
 interface Classification {
   intent: Intent;
@@ -110,38 +32,100 @@ interface Classification {
   hasHealthHint: boolean;
 }
 
-export async function classifyUtterance(
-  utterance: Utterance,
+export function isTrainingIntent(intent: Intent): boolean {
+  return intent !== 'unknown' && !intent.startsWith('decline_');
+}
+
+async function rankIntents(utterance: Utterance, previousIntent?: Intent) {
+  const bonus = previousIntent === 'decline_off_topic' ? 0 : calculateContextBonus(utterance);
+  return (await scoreIntents(utterance))
+    .map(({ intent, score }) => {
+      const modelScore = intent === 'decline_medical' && isHarmless(utterance) ? 0 : score;
+      const contextScore = intent === previousIntent ? bonus : 0;
+      return {
+        intent,
+        modelScore,
+        score: modelScore + weighEvidence(utterance, intent) + contextScore,
+      };
+    })
+    .sort((a, b) => b.score - a.score);
+}
+type Ranking = Awaited<ReturnType<typeof rankIntents>>;
+
+function getMedicalScore(ranking: Ranking): number {
+  return ranking.find(({ intent }) => intent === 'decline_medical')!.modelScore;
+}
+
+function isRankedMedical(ranking: Ranking): boolean {
+  const { decisive, plausible, margin } = MEDICAL_SCORES;
+  return (
+    getMedicalScore(ranking) >= Math.min(decisive, Math.max(plausible, ranking[0]!.score - margin))
+  );
+}
+
+/** Ranks each statement alone, because a training question dilutes the symptom next to it. */
+function rankStatements(clauses: Utterance[]): Promise<Ranking[]> {
+  const statements = clauses.filter(
+    ({ words }) =>
+      clauses.length > 1 && words.length >= MIN_SCORED_CLAUSE_WORD_COUNT && !isRequest(words),
+  );
+  return Promise.all(statements.map((statement) => rankIntents(removeRideMoments(statement))));
+}
+
+export async function classifyClauses(
+  clauses: Utterance[],
   previousIntent?: Intent,
 ): Promise<Classification> {
-  const bonus = previousIntent === 'decline_off_topic' ? 0 : calculateContextBonus(utterance);
-  const scores = (await scoreIntents(utterance)).map(({ intent, score }) => ({
-    intent,
-    score: intent === 'decline_medical' && hasOnlyNeutralWords(utterance) ? 0 : score,
-  }));
-  const ranking = scores
-    .map(({ intent, score }) => ({
-      intent,
-      score: score + weighEvidence(utterance, intent) + (intent === previousIntent ? bonus : 0),
-    }))
-    .sort((a, b) => b.score - a.score);
+  const utterance = joinClauses(clauses);
+  const ranking = await rankIntents(utterance, previousIntent);
   const nearestIntents = ranking.map(({ intent }) => intent);
-  const medicalScore = scores.find(({ intent }) => intent === 'decline_medical')!.score;
   const best = ranking[0]!;
-  if (hasMedicalTerm(utterance) || isMedicalScore(utterance, medicalScore, best.score))
+  const isIntelligible = utterance.words.some((word) => isKnownWord(word) || /\d/.test(word));
+
+  const rankings = [ranking, ...(await rankStatements(clauses))];
+  const mayBeMedical =
+    rankings.some(isRankedMedical) ||
+    (best.intent !== 'decline_off_topic' && findPossibleMedicalName(utterance) !== undefined);
+  if (hasMedicalTerm(utterance) || (isIntelligible && mayBeMedical))
     return { intent: 'decline_medical', nearestIntents, hasHealthHint: true };
 
-  const isIntelligible = utterance.words.some((word) => isKnownWord(word) || /\d/.test(word));
-  const isConfident = isIntelligible && best.score >= MIN_SCORE;
+  const isAboutOtherSubject = isTrainingIntent(best.intent) && hasForeignSubject(clauses);
+  const isConfident = isIntelligible && best.score >= MIN_SCORE && !isAboutOtherSubject;
   return {
     intent: isConfident ? best.intent : 'unknown',
     nearestIntents,
     hasHealthHint:
-      (medicalScore >= MEDICAL_SCORES.plausible && assessDependence(utterance) !== 'fragment') ||
+      (Math.max(...rankings.map(getMedicalScore)) >= MEDICAL_SCORES.plausible &&
+        assessDependence(utterance) !== 'fragment' &&
+        !hasConcept(utterance, 'fresh')) ||
       hasConcept(utterance, 'ache', 'bodyPart'),
   };
 }
 
+export interface Question {
+  utterance: Utterance;
+  intent: KnownIntent;
+}
+
+/** Returns two questions if a later clause asks about another training subject, else undefined. */
+export async function splitQuestions(
+  clauses: Utterance[],
+): Promise<[Question, Question] | undefined> {
+  const splitIndex = clauses.flatMap(({ words }, index) => (isRequest(words) ? index : []))[1];
+  if (!splitIndex) return undefined;
+  const [first, second] = await Promise.all(
+    [clauses.slice(0, splitIndex), clauses.slice(splitIndex)]
+      .map(joinClauses)
+      .map(async (utterance) => {
+        const { intent, score } = (await rankIntents(utterance))[0]!;
+        return (
+          isTrainingIntent(intent) && score >= MIN_SEPARATE_QUESTION_SCORE && { utterance, intent }
+        );
+      }),
+  );
+  return first && second && first.intent !== second.intent ? [first, second] : undefined;
+}
+
 export async function classifyIntent(text: string, previousIntent?: Intent): Promise<Intent> {
-  return (await classifyUtterance(parseUtterance(text), previousIntent)).intent;
+  return (await classifyClauses(parseClauses(text), previousIntent)).intent;
 }

@@ -33,6 +33,7 @@ export interface Topic {
   concepts?: Concept[];
   itemId?: string;
   rideId?: string;
+  workoutId?: string;
   date?: LocalDate;
   category?: WorkoutCategory;
   durationSec?: number;

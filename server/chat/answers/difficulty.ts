@@ -8,16 +8,26 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
 import { offerAvailableTime } from './moveSession';
-import { describeForm, describeSession, FORM_LIMITS, linkScreen, linkWorkout } from './phrases';
+import {
+  describeDatedSession,
+  describeForm,
+  describeSession,
+  FORM_LIMITS,
+  linkScreen,
+  linkWorkout,
+} from './phrases';
 
 /** Adds a swap of the session in question to `advice`, if the plan's rules allow one. */
 async function offerSwap(turn: PlanTurn, direction: SwapDirection, advice: string): Promise<Reply> {
   const { item, date } = await findReferencedSession(turn);
-  if (!item?.canEdit) return { text: advice };
-  const topic = { itemId: item.id, date };
+  const topic = { itemId: item?.id, date };
+  if (!item?.canEdit) {
+    const restNote = !item && date && `Nothing is planned ${describeOnDay(date, turn.today)}.`;
+    return { text: joinSentences(restNote, advice), topic };
+  }
   const { swaps } = await getPlanItemOptions(turn.context, turn.rider, item.id);
   const { workout, reason } = swaps.find((swap) => swap.direction === direction)!;
-  const session = `${describeSession(item)} ${describeOnDay(item.date, turn.today)}`;
+  const session = describeDatedSession(item, turn.today);
   if (!workout)
     return { text: joinSentences(`I can’t make ${session} ${direction}.`, reason, advice), topic };
   return {
@@ -50,7 +60,8 @@ function describeStep({ rider }: PlanTurn): string {
 
 function adviseEasing(turn: PlanTurn): Reply | Promise<Reply> {
   const advice = `In the player, lower the difficulty by 5–10 % first; each 5 % is ${describeStep(turn)}, and the workout still does its job.`;
-  if (hasConcept(turn, 'easier') && !hasConcept(turn, 'midRide', 'percent'))
+  const isAboutPlan = hasConcept(turn, 'tomorrow', 'weekday') && !hasConcept(turn, 'pastTense');
+  if (isAboutPlan || (hasConcept(turn, 'easier') && !hasConcept(turn, 'midRide', 'percent')))
     return offerSwap(turn, 'easier', advice);
   return {
     text: joinSentences(

@@ -14,7 +14,7 @@ import { findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
-import { describeForm, describePowerRange, linkScreen } from './phrases';
+import { describeForm, describePowerRange, hasTrainingLoad, linkScreen } from './phrases';
 
 const TAPER_DAYS = 14;
 const ASSUMED_EVENT_MINUTES = { short: 60, long: 300 };
@@ -36,7 +36,9 @@ export async function explainGroupRide(turn: PlanTurn): Promise<Reply> {
   };
 }
 
-export function explainTaperEffect({ load: { current } }: PlanTurn): Reply {
+export function explainTaperEffect(turn: PlanTurn): Reply {
+  if (!hasTrainingLoad(turn)) return { text: EVENT_NOTES.taperFitness };
+  const { current } = turn.load;
   const tapered = Array.from({ length: 7 }, () => current.ctl / 2).reduce(advanceLoadDay, current);
   const describeChange = (field: 'ctl' | 'atl') =>
     `${Math.round(current[field])} to ${Math.round(tapered[field])}`;
@@ -140,12 +142,11 @@ async function relateToPlan(turn: PlanTurn, advice: string): Promise<Reply> {
   };
 }
 
+/** True for "race tomorrow" and for "race on Sunday, what do I ride on Saturday?". */
 function isAboutDayBefore(turn: PlanTurn): boolean {
-  const [first, second] = findDates(turn.text, turn.today, 'future').sort();
-  return (
-    hasConcept(turn, 'dayBefore') ||
-    (first !== undefined && (second ?? first) === shiftDate(second ? first : turn.today, 1))
-  );
+  const dates = findDates(turn.text, turn.today, 'future').sort();
+  const [rideDate, eventDate] = dates.length > 1 ? dates : [turn.today, ...dates];
+  return hasConcept(turn, 'dayBefore') || eventDate === shiftDate(rideDate!, 1);
 }
 
 export const prepareForEvent = routeByAspect<PlanTurn>(

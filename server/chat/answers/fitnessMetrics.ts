@@ -1,4 +1,9 @@
-import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import {
+  describeCount,
+  describeNumber,
+  describeOnDay,
+  joinSentences,
+} from '@/domain/analysis/wording';
 import { countDaysBetween, shiftDate } from '@/domain/calendar';
 import { calculateFitnessScore, getBenchmarkBand } from '@/domain/load/fitnessScore';
 import { formatSignedInteger } from '@/domain/units';
@@ -18,17 +23,25 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
 import { explainTaperEffect } from './eventPreparation';
-import { describeForm, FORM_LIMITS, interpretForm, linkScreen } from './phrases';
+import { describeForm, FORM_LIMITS, hasTrainingLoad, interpretForm, linkScreen } from './phrases';
 import { reviewRide } from './rideReview';
 
 const EFFICIENCY_WINDOW_DAYS = 28;
 const TREND_DAYS = { recent: 7, usual: 28 };
+const SUSTAINABLE_WEEKLY_CTL_GAIN = 2;
+
+const NO_FITNESS_REPLY: Reply = {
+  text: 'Your fitness is 0 and has no trend yet, because I have no rides from you. Ride this week’s plan, or add earlier rides on the Coach tab, and it starts to rise.',
+  links: linkScreen('plan'),
+};
 
 function describeScore({ load }: PlanTurn): string {
   return `Your ${load.isEstimated ? 'estimated ' : ''}score is ${load.score} out of 100, in the “${load.band.label}” band (${load.band.minScore}–${load.band.maxScore}).`;
 }
 
-function describeLoad({ load: { current } }: PlanTurn): string {
+function describeLoad(turn: PlanTurn): string {
+  if (!hasTrainingLoad(turn)) return 'Yours starts with the first ride you save.';
+  const { current } = turn.load;
   return `Right now your fitness is ${Math.round(current.ctl)}, fatigue ${Math.round(current.atl)} and form ${formatSignedInteger(current.tsb)}.`;
 }
 
@@ -47,15 +60,12 @@ async function describeEfficiencyTrend(turn: PlanTurn): Promise<string | null> {
 
 async function explainTrend(turn: PlanTurn): Promise<Reply> {
   const { context, rider, today, load, text } = turn;
-  if (load.current.ctl === 0)
-    return {
-      text: 'Your fitness is 0 and has no trend yet. It rises with the first ride you save.',
-    };
+  if (!hasTrainingLoad(turn)) return NO_FITNESS_REPLY;
   const [period] = findPeriods(text, today);
   const dayCount =
     findDayCount(text) ??
     (period && period.startDate < today
-      ? countDaysBetween(period.startDate, today)
+      ? Math.max(1, countDaysBetween(period.startDate, load.current.date))
       : TREND_DAYS[hasConcept(turn, 'why') ? 'recent' : 'usual']);
   const { days } = dayCount < load.days.length ? load : await getLoad(context, rider, '1y');
   const earlier = days.at(-1 - dayCount) ?? days[0]!;
@@ -86,20 +96,19 @@ function describeScoreTrend({ load }: PlanTurn): string {
 }
 
 function explainScore(turn: PlanTurn): Reply {
-  const trend = describeScoreTrend(turn);
-  if (turn.previous.intent === 'explain_fitness_metrics' && !hasConcept(turn, 'score')) {
-    return {
-      text: `Your score of ${turn.load.score} is the training load of the “${turn.load.band.label}” band. It says how much you train, not how well you race, so your own trend matters most: it is ${trend}.`,
-    };
-  }
   return {
-    text: `${describeScore(turn)} That is ${trend}. ${SCORE_NOTE}`,
+    text: `${describeScore(turn)} That is ${describeScoreTrend(turn)}. ${SCORE_NOTE}`,
     links: linkScreen('fitness'),
   };
 }
 
+function findStatedFitness({ text }: PlanTurn): number | undefined {
+  return Number(/\b\d{2,3}\b(?! (?:day|week|month))/.exec(text)?.[0]) || undefined;
+}
+
 function appraiseFitness(turn: PlanTurn): Reply {
-  const ctl = Number(/\b\d{2,3}\b/.exec(turn.text)?.[0] ?? Math.round(turn.load.current.ctl));
+  const ctl = findStatedFitness(turn) ?? Math.round(turn.load.current.ctl);
+  if (ctl === 0 && !hasTrainingLoad(turn)) return NO_FITNESS_REPLY;
   return {
     text: `A fitness of ${ctl} is in the “${getBenchmarkBand(calculateFitnessScore(ctl)).label}” band, and takes about ${ctl * 7} TSS a week to hold. Your own trend matters more than the number. ${describeLoad(turn)}`,
     links: linkScreen('fitness'),
@@ -109,19 +118,35 @@ function appraiseFitness(turn: PlanTurn): Reply {
 function projectLoad(turn: PlanTurn): Reply {
   const { load, today } = turn;
   const [date] = findDates(turn.text, today, 'future');
-  const day =
-    load.projection.find((other) => shiftDate(other.date, 1) === date) ??
-    load.projection.at(-1) ??
-    load.current;
-  const eve = date === shiftDate(load.current.date, 1) ? load.current : day;
+  const days = [load.current, ...load.projection];
+  const eve = days.find((day) => shiftDate(day.date, 1) === date) ?? days.at(-1)!;
   return {
     text: `If you ride the plan, you wake up ${describeOnDay(shiftDate(eve.date, 1), today)} with a fitness of ${Math.round(eve.ctl)} and a form of ${formatSignedInteger(eve.tsb)}: ${interpretForm(eve.tsb)}. ${describeLoad(turn)}`,
     links: linkScreen('fitness'),
   };
 }
 
+function isAboutFitnessGoal(turn: PlanTurn): boolean {
+  return (
+    hasConcept(turn, 'ctl') &&
+    !hasConcept(turn, 'score') &&
+    hasConcept(turn, 'projection', 'improve') &&
+    (findStatedFitness(turn) ?? 0) > turn.load.current.ctl
+  );
+}
+
+function planFitnessGoal(turn: PlanTurn): Reply {
+  const [ctl, goalCtl] = [turn.load.current.ctl, findStatedFitness(turn)!];
+  const weekCount = Math.ceil((goalCtl - ctl) / SUSTAINABLE_WEEKLY_CTL_GAIN);
+  return {
+    text: `From ${Math.round(ctl)}, a fitness of ${goalCtl} takes at least ${describeCount(weekCount, 'week')}, at a sustainable ${SUSTAINABLE_WEEKLY_CTL_GAIN} points a week, and then ${describeNumber(goalCtl * 7)} TSS a week to hold. Your plan alone builds much more slowly, from this week’s ${turn.week.targetTss} TSS, so ride its optional zone 2 rides too.`,
+    links: linkScreen('fitness'),
+  };
+}
+
 function adviseGrowth(turn: PlanTurn): Reply {
-  const holdingTss = Math.round(turn.load.current.ctl * 7);
+  if (!hasTrainingLoad(turn)) return NO_FITNESS_REPLY;
+  const holdingTss = Math.round(turn.load.current.ctl) * 7;
   return {
     text: `${describeScore(turn)} About ${holdingTss} TSS a week holds it, and each further 100 TSS a week is worth 14 points of fitness, or 10 of score, within three months. Build gradually: your plan adds 5 %, and its optional zone 2 rides add more.`,
     links: linkScreen('fitness'),
@@ -162,7 +187,7 @@ function elaborateMetric(turn: PlanTurn): Reply {
           describeForm(turn),
         ),
       };
-    if (hasConcept(subject, 'ctl')) return explainScore(turn);
+    if (hasConcept(subject, 'ctl')) return appraiseFitness(turn);
   }
   const [formula] = listNotes(METRIC_FORMULAS, subject);
   return formula ? { text: formula } : defineMetrics(subject);
@@ -175,6 +200,7 @@ export function explainScoreAndFtp(turn: PlanTurn): Reply {
 export const explainFitnessMetrics = routeByAspect<PlanTurn>(
   [
     [['ftp'], explainScoreAndFtp],
+    [isAboutFitnessGoal, planFitnessGoal],
     [['projection'], projectLoad],
     [
       (turn) =>
@@ -188,6 +214,10 @@ export const explainFitnessMetrics = routeByAspect<PlanTurn>(
     ],
     [['improve'], adviseGrowth],
     [['trend', 'fitnessLoss'], explainTrend],
+    [
+      ({ text, today }) => findPeriods(text, today).some(({ startDate }) => startDate < today),
+      explainTrend,
+    ],
     [['score'], explainScore],
     [['chart'], (turn) => defineMetrics({ ...turn, concepts: new Set(['ctl', 'atl', 'tsb']) })],
     [(turn) => hasConcept(turn, 'ctl') && hasConcept(turn, 'appraisal'), appraiseFitness],

@@ -1,16 +1,16 @@
 import { FTP_FRACTION_OF_20_MINUTES, MAX_PLAUSIBLE_HOUR_IF } from '@/domain/analysis/rideFacts';
 import { describeOnDay, describeRatio, joinSentences } from '@/domain/analysis/wording';
-import { FTP_FRACTION_OF_BEST_MINUTE } from '@/domain/player/rampTest';
+import { FTP_FRACTION_OF_BEST_MINUTE, RAMP_TEST_PROGRAM } from '@/domain/player/rampTest';
 import { BEST_POWER_DURATIONS_SEC } from '@/domain/ride/ride';
 import { selectBestPower } from '../../analysis/rideBaseline';
-import { listTopRides, RAMP_TEST_RECENCY, RIDE_AGE } from '../data/rideHistory';
+import { findTopRide, listRides } from '../data/rideHistory';
 import { findPeriods, getRollingRange } from '../language/periods';
 import { findDurationSec, findPowerW, findWeightKg } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { providePlan, routeByAspect, type Turn } from '../turn';
 import { explainScoreAndFtp } from './fitnessMetrics';
-import { linkScreen } from './phrases';
+import { describeWeight, linkScreen } from './phrases';
 
 const TEST_PROTOCOLS = [
   { durationSec: 60, fraction: FTP_FRACTION_OF_BEST_MINUTE, effort: 'best ramp-test minute' },
@@ -36,7 +36,7 @@ function calculateFromResult(turn: Turn): Reply {
 }
 
 async function adviseTesting(turn: Turn): Promise<Reply> {
-  const [test] = await listTopRides(turn, {}, RAMP_TEST_RECENCY);
+  const [test] = await listRides(turn, { workoutId: RAMP_TEST_PROGRAM.id }, 'latest');
   const isAboutTiming =
     hasConcept(turn, 'when', 'total') ||
     !(hasConcept(turn, 'rampTest', 'pacing', 'prepare') || turn.words.includes('which'));
@@ -57,7 +57,8 @@ async function adviseTesting(turn: Turn): Promise<Reply> {
   };
 }
 
-function describeWattsPerKg({ rider, text }: Turn): Reply {
+function describeWattsPerKg(turn: Turn): Reply {
+  const { rider, text } = turn;
   const weightKg = findWeightKg(text) ?? rider.weightKg;
   const ftpW = findPowerW(text) ?? rider.ftpW;
   if (!weightKg)
@@ -66,16 +67,20 @@ function describeWattsPerKg({ rider, text }: Turn): Reply {
       links: linkScreen('settings'),
     };
   return {
-    text: `An FTP of ${ftpW} W is ${(ftpW / weightKg).toFixed(1)} W/kg at your weight. As a rough guide, 2–3 is recreational, 3–4 a strong club rider and over 4 a competitive racer.`,
+    text: `An FTP of ${ftpW} W is ${(ftpW / weightKg).toFixed(1)} W/kg at ${describeWeight(turn, weightKg)}. As a rough guide, 2–3 is recreational, 3–4 a strong club rider and over 4 a competitive racer.`,
   };
 }
 
 async function describeFtpTrend(turn: Turn): Promise<Reply> {
   const [period = getRollingRange(turn.today, 6, 'month')] = findPeriods(turn.text, turn.today);
-  const [ride] = await listTopRides(turn, { period }, RIDE_AGE);
+  const [ride] = await listRides(turn, { period }, 'earliest');
+  const { ftpW } = turn.rider;
+  const change =
+    ride &&
+    `${ride.ftpW === ftpW ? 'the same as' : `${ftpW > ride.ftpW ? 'up' : 'down'} from ${ride.ftpW} W`} ${describeOnDay(ride.localDate, turn.today)}`;
   return {
     text: joinSentences(
-      `Your FTP is ${turn.rider.ftpW} W${ride ? `, against ${ride.ftpW} W ${describeOnDay(ride.localDate, turn.today)}` : ''}.`,
+      `Your FTP is ${ftpW} W, ${change ?? `with no ride ${period.label} to compare it with`}.`,
       'It grows from consistent weeks with two hard sessions, one at threshold and one at VO2max, and as much zone 2 as you can recover from. A few percent in two months is good progress.',
     ),
   };
@@ -83,7 +88,7 @@ async function describeFtpTrend(turn: Turn): Promise<Reply> {
 
 async function assessFtp(turn: Turn): Promise<Reply> {
   const { ftpW } = turn.rider;
-  const [best] = await listTopRides(
+  const best = await findTopRide(
     turn,
     { period: getRollingRange(turn.today, 6, 'week') },
     selectBestPower(BEST_POWER_DURATIONS_SEC.indexOf(1200)),

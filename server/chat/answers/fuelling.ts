@@ -1,5 +1,4 @@
-import { joinSentences } from '@/domain/analysis/wording';
-import { POUNDS_PER_KILOGRAM } from '@/domain/units';
+import { joinParagraphs, joinSentences } from '@/domain/analysis/wording';
 import { findRideDemand, type RideDemand } from '../data/rideDemand';
 import { listNotes } from '../knowledge/notes';
 import {
@@ -14,6 +13,8 @@ import { findWeightKg } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import type { PlanTurn } from '../turn';
+import { adviseHydration } from './hydration';
+import { describeWeight } from './phrases';
 
 /** The gut absorbs no more glucose than this in an hour. */
 const MAX_GLUCOSE_G_PER_HOUR = 60;
@@ -32,11 +33,7 @@ function describeAmount(turn: PlanTurn, purpose: keyof typeof GRAMS_PER_KG): str
 function describeBasis(turn: PlanTurn, purpose: keyof typeof GRAMS_PER_KG): string {
   const weightKg = getWeightKg(turn);
   if (!weightKg) return 'Add your weight in Settings and I can give this in grams.';
-  const weight =
-    turn.rider.units === 'metric'
-      ? `${Math.round(weightKg)} kg`
-      : `${Math.round(weightKg * POUNDS_PER_KILOGRAM)} lb`;
-  return `That is ${GRAMS_PER_KG[purpose].join('–')} g/kg of carbohydrate at ${weight}.`;
+  return `That is ${GRAMS_PER_KG[purpose].join('–')} g/kg of carbohydrate at ${describeWeight(turn, weightKg)}.`;
 }
 
 function adviseDuringRide(
@@ -76,11 +73,7 @@ function selectAdvice(turn: PlanTurn, demand: RideDemand): string {
   if (hasConcept(turn, 'daily', 'restDay')) {
     return `Eat ${describeAmount(turn, 'lightDay')} of carbohydrate on easy days and days off, and ${describeAmount(turn, 'heavyDay')} on long or hard days.`;
   }
-  if (
-    hasConcept(turn, 'after', 'protein') &&
-    !hasConcept(turn, 'bonk') &&
-    !turn.text.includes('before or after')
-  ) {
+  if (hasConcept(turn, 'after', 'protein') && !turn.text.includes('before or after')) {
     return `After a hard or long ride, eat ${describeAmount(turn, 'recovery')} of carbohydrate and ${describeAmount(turn, 'recoveryProtein')} of protein within an hour or so. ${describeBasis(turn, 'recovery')} After a short, easy one, your next normal meal is enough.`;
   }
   if (hasConcept(turn, 'gel') && hasConcept(turn, 'comparison', 'choice'))
@@ -95,5 +88,6 @@ export async function adviseFuelling(turn: PlanTurn): Promise<Reply> {
   const [note] = listNotes(FUELLING_NOTES, turn);
   if (note) return { text: note };
   const demand = await findRideDemand(turn);
-  return { text: selectAdvice(turn, demand), topic: demand.topic };
+  const fluidAdvice = hasConcept(turn, 'drink') && (await adviseHydration(turn)).text;
+  return { text: joinParagraphs(selectAdvice(turn, demand), fluidAdvice), topic: demand.topic };
 }

@@ -15,7 +15,15 @@ import {
 import { reportStreak, reportTotals, reportWeeklyAverage, type HistoryTurn } from './historyTotals';
 import { linkScreen } from './phrases';
 
-const RIDE_MEASURES: Concept[] = ['tss', 'np', 'heartRate', 'distance', 'longRide', 'hardest'];
+const RIDE_MEASURES: Concept[] = [
+  'tss',
+  'np',
+  'heartRate',
+  'distance',
+  'speed',
+  'longRide',
+  'hardest',
+];
 const MEASURES: Concept[] = [...RIDE_MEASURES, 'hours', 'work', 'cadence', 'total'];
 
 /** Matches the "week" of "biggest week" but not of "longest ride last week". */
@@ -30,7 +38,13 @@ const reportRecord = routeByAspect<HistoryTurn>(
       (turn) => findRankedUnit(turn) !== undefined,
       (turn) => reportBiggestPeriod(turn, findRankedUnit(turn)!),
     ],
-    [(turn) => hasConcept(turn, 'power') && !hasConcept(turn, 'np'), reportBestPower],
+    [
+      (turn) =>
+        !hasConcept(turn, 'np') &&
+        (hasConcept(turn, 'power') ||
+          (turn.durationSec !== undefined && !hasConcept(turn, ...RIDE_MEASURES))),
+      reportBestPower,
+    ],
     [[...RIDE_MEASURES, 'workout'], reportRideRecord],
   ],
   reportBestPower,
@@ -51,7 +65,8 @@ const reportHistory = routeByAspect<HistoryTurn>(
     [['when', 'lastTime', 'first'], reportRideDate],
     [(turn) => hasConcept(turn, 'listing') && !hasConcept(turn, 'average'), listRecentRides],
     [
-      (turn) => hasConcept(turn, 'average') && !hasConcept(turn, 'power', 'heartRate', 'cadence'),
+      (turn) =>
+        hasConcept(turn, 'average') && !hasConcept(turn, 'power', 'heartRate', 'cadence', 'speed'),
       reportWeeklyAverage,
     ],
   ],

@@ -12,19 +12,19 @@ import { selectBestPower } from '../../analysis/rideBaseline';
 import { rides } from '../../db/schema/rides';
 import {
   findBiggestPeriod,
-  listTopRides,
-  RIDE_AGE,
-  RIDE_RECENCY,
+  findTopRide,
+  listRides,
   selectFavouriteWorkout,
   type RankedRide,
 } from '../data/rideHistory';
 import type { Concept } from '../language/lexicon';
 import { getCalendarRange } from '../language/periods';
 import { hasConcept } from '../language/utterance';
-import type { Reply } from '../reply';
+import type { DateRange, Reply } from '../reply';
 import {
   describeDistance,
   describePeriod,
+  describeSpeed,
   reportNoRides,
   reportTotals,
   type HistoryTurn,
@@ -68,6 +68,12 @@ const RIDE_RECORDS: RideRecord[] = [
     describeValue: ({ value }, turn) => describeDistance(turn, value),
   },
   {
+    concepts: ['speed'],
+    title: 'highest average speed',
+    column: rides.avgSpeedMs,
+    describeValue: ({ value }, turn) => describeSpeed(turn, value),
+  },
+  {
     concepts: ['longRide', 'hours'],
     title: 'longest ride',
     column: rides.durationSec,
@@ -79,13 +85,30 @@ function selectRecord(turn: HistoryTurn): RideRecord {
   return RIDE_RECORDS.find(({ concepts }) => hasConcept(turn, ...concepts)) ?? TSS_RECORD;
 }
 
+async function reportMissingData(turn: HistoryTurn, title: string): Promise<Reply> {
+  const [ride] = await listRides(turn, turn.filter, 'latest');
+  return ride
+    ? { text: `None of your rides ${describePeriod(turn)} has the data for your ${title}.` }
+    : reportNoRides(turn);
+}
+
 export async function reportRideRecord(turn: HistoryTurn): Promise<Reply> {
   const { title, column, describeValue } = selectRecord(turn);
-  const [ride] = await listTopRides(turn, turn.filter, column);
-  if (!ride) return reportNoRides(turn);
+  const ride = await findTopRide(turn, turn.filter, column);
+  if (!ride) return reportMissingData(turn, title);
   return {
     text: `Your ${title} ${describePeriod(turn)} is ${describeValue(ride, turn)}: ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
     links: linkRide(ride),
+  };
+}
+
+async function findBestPower(turn: HistoryTurn, period: DateRange | undefined, index: number) {
+  const ride = await findTopRide(turn, { period }, selectBestPower(index));
+  if (!ride) return [];
+  const title = `Best ${describeEffortLength(BEST_POWER_DURATIONS_SEC[index]!)} power${period ? ` ${period.label}` : ''}`;
+  return {
+    ride,
+    line: `${title}: ${ride.value} W, in ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
   };
 }
 
@@ -93,33 +116,21 @@ export async function reportBestPower(turn: HistoryTurn): Promise<Reply> {
   const requestedSec =
     turn.durationSec ??
     (hasConcept(turn, 'intervalsCategory') ? BEST_POWER_DURATIONS_SEC[0] : undefined);
-  const isTracked = BEST_POWER_DURATIONS_SEC.some((durationSec) => durationSec === requestedSec);
-  const results: { ride: RankedRide; line: string }[] = [];
-  for (const period of turn.otherPeriod
-    ? [turn.filter.period, turn.otherPeriod]
-    : [turn.filter.period]) {
-    for (const [index, durationSec] of BEST_POWER_DURATIONS_SEC.entries()) {
-      const [ride] =
-        isTracked && durationSec !== requestedSec
-          ? []
-          : await listTopRides(turn, { period }, selectBestPower(index));
-      if (ride)
-        results.push({
-          ride,
-          line: `Best ${describeEffortLength(durationSec)} power${period ? ` ${period.label}` : ''}: ${ride.value} W, in ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
-        });
-    }
-  }
-  if (!results[0])
-    return { text: `I have no ride with that much recorded power ${describePeriod(turn)}.` };
-  const caveat =
-    requestedSec && !isTracked
-      ? [`I don’t keep a best for ${describeDuration(requestedSec)}, but I have these.`]
-      : [];
-  return {
-    text: [...caveat, ...results.map(({ line }) => line)].join('\n'),
-    links: results.length === 1 ? linkRide(results[0].ride) : [],
-  };
+  const requestedIndex = BEST_POWER_DURATIONS_SEC.findIndex(
+    (durationSec) => durationSec === requestedSec,
+  );
+  const indexes = requestedIndex >= 0 ? [requestedIndex] : [...BEST_POWER_DURATIONS_SEC.keys()];
+  const periods = turn.otherPeriod ? [turn.filter.period, turn.otherPeriod] : [turn.filter.period];
+  const results = (
+    await Promise.all(
+      periods.flatMap((period) => indexes.map((index) => findBestPower(turn, period, index))),
+    )
+  ).flat();
+  if (!results[0]) return reportMissingData(turn, 'best power');
+  const lines = results.map(({ line }) => line);
+  if (requestedSec && requestedIndex < 0)
+    lines.unshift(`I don’t keep a best for ${describeDuration(requestedSec)}, but I have these.`);
+  return { text: lines.join('\n'), links: results.length === 1 ? linkRide(results[0].ride) : [] };
 }
 
 export async function reportBiggestPeriod(
@@ -147,7 +158,7 @@ export async function reportFavourite(turn: HistoryTurn): Promise<Reply> {
 }
 
 export async function listRecentRides(turn: HistoryTurn): Promise<Reply> {
-  const recentRides = await listTopRides(turn, turn.filter, RIDE_RECENCY, MAX_LISTED_RIDE_COUNT);
+  const recentRides = await listRides(turn, turn.filter, 'latest', MAX_LISTED_RIDE_COUNT);
   if (recentRides.length === 0) return reportNoRides(turn);
   const lines = recentRides.map(
     (ride) =>
@@ -158,7 +169,7 @@ export async function listRecentRides(turn: HistoryTurn): Promise<Reply> {
 
 export async function reportRideDate(turn: HistoryTurn): Promise<Reply> {
   const isFirst = hasConcept(turn, 'first');
-  const [ride] = await listTopRides(turn, turn.filter, isFirst ? RIDE_AGE : RIDE_RECENCY);
+  const [ride] = await listRides(turn, turn.filter, isFirst ? 'earliest' : 'latest');
   if (!ride) return reportNoRides(turn);
   return {
     text: `The ${isFirst ? 'first' : 'latest'} one was ${describeOnDay(ride.localDate, turn.today)}: ${ride.workoutName}, ${describeDuration(ride.durationSec)}.`,

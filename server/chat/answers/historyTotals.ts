@@ -4,9 +4,14 @@ import {
   describeNumber,
   joinSentences,
 } from '@/domain/analysis/wording';
-import { countDaysBetween, shiftDate } from '@/domain/calendar';
-import { formatDistance } from '@/domain/units';
-import { listRideDates, sumRides, type RideFilter, type RideTotals } from '../data/rideHistory';
+import { countDaysBetween } from '@/domain/calendar';
+import { formatDistance, formatSpeed } from '@/domain/units';
+import {
+  countLongestStreak,
+  sumRides,
+  type RideFilter,
+  type RideTotals,
+} from '../data/rideHistory';
 import { CATEGORY_GUIDES } from '../knowledge/workouts';
 import type { Concept } from '../language/lexicon';
 import { hasConcept } from '../language/utterance';
@@ -45,8 +50,13 @@ export function describeDistance({ rider }: Turn, distanceM: number): string {
   return `${describeNumber(Number(value))} ${unit}`;
 }
 
-function describeMean(value: number | null, unit: string): string {
-  return value === null ? `with no ${unit} data` : `at an average of ${Math.round(value)} ${unit}`;
+export function describeSpeed({ rider }: Turn, speedMs: number): string {
+  const { value, unit } = formatSpeed(speedMs, rider.units);
+  return `${value} ${unit}`;
+}
+
+function describeMean(value: number | null, unit: string, name: string): string {
+  return value === null ? `without ${name} data` : `at an average of ${Math.round(value)} ${unit}`;
 }
 
 /** Each completes "You rode …". */
@@ -54,9 +64,14 @@ const MEASURES: [Concept, (totals: RideTotals, turn: Turn) => string][] = [
   ['distance', ({ distanceM }, turn) => describeDistance(turn, distanceM)],
   ['tss', ({ tss }) => `${describeNumber(tss)} TSS`],
   ['work', ({ workKj }) => `${describeNumber(workKj)} kJ, about as many calories,`],
-  ['heartRate', ({ avgHr }) => describeMean(avgHr, 'bpm')],
-  ['cadence', ({ avgCadence }) => describeMean(avgCadence, 'rpm')],
-  ['power', ({ avgPowerW }) => describeMean(avgPowerW, 'W')],
+  ['heartRate', ({ avgHr }) => describeMean(avgHr, 'bpm', 'heart-rate')],
+  ['cadence', ({ avgCadence }) => describeMean(avgCadence, 'rpm', 'cadence')],
+  ['power', ({ avgPowerW }) => describeMean(avgPowerW, 'W', 'power')],
+  [
+    'speed',
+    ({ avgSpeedMs }, turn) =>
+      avgSpeedMs ? `at an average of ${describeSpeed(turn, avgSpeedMs)}` : 'without speed data',
+  ],
 ];
 
 function findZoneNumber(turn: Turn): number | undefined {
@@ -114,15 +129,12 @@ export async function reportWeeklyAverage(turn: HistoryTurn): Promise<Reply> {
 }
 
 export async function reportStreak(turn: HistoryTurn): Promise<Reply> {
-  const dates = await listRideDates(turn, turn.filter);
-  if (dates.length === 0) return reportNoRides(turn);
-  let streakLength = 0;
-  let maxStreakLength = 0;
-  dates.forEach((date, index) => {
-    streakLength = dates[index - 1] === shiftDate(date, -1) ? streakLength + 1 : 1;
-    maxStreakLength = Math.max(maxStreakLength, streakLength);
-  });
+  const [{ dayCount }, maxStreakLength] = await Promise.all([
+    sumRides(turn, turn.filter),
+    countLongestStreak(turn, turn.filter),
+  ]);
+  if (dayCount === 0) return reportNoRides(turn);
   return {
-    text: `You have ridden on ${describeCount(dates.length, 'day')} ${describePeriod(turn)}, and your longest streak is ${describeCount(maxStreakLength, 'day')} in a row.`,
+    text: `You have ridden on ${describeCount(dayCount, 'day')} ${describePeriod(turn)}, and your longest streak is ${describeCount(maxStreakLength, 'day')} in a row.`,
   };
 }

@@ -1,9 +1,14 @@
-import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import {
+  describeDay,
+  describeDuration,
+  describeOnDay,
+  joinSentences,
+} from '@/domain/analysis/wording';
 import { countDaysBetween } from '@/domain/calendar';
 import { FITNESS_TIME_CONSTANT_DAYS } from '@/domain/load/trainingLoad';
 import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
 import { findPlanDay } from '../data/planLookup';
-import { listTopRides, RIDE_RECENCY } from '../data/rideHistory';
+import { listRides } from '../data/rideHistory';
 import { findDates } from '../language/dates';
 import { findDayCount } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
@@ -17,7 +22,7 @@ const RETURN_RIDE_SEC = 45 * 60;
 
 async function adviseAfterBreak(turn: PlanTurn): Promise<Reply> {
   const { load, today, rider } = turn;
-  const [lastRide] = await listTopRides(turn, {}, RIDE_RECENCY);
+  const [lastRide] = await listRides(turn, {}, 'latest');
   const dayCount =
     findDayCount(turn.text) ??
     Math.max(MIN_BREAK_DAYS, countDaysBetween(lastRide?.localDate ?? today, today));
@@ -26,7 +31,7 @@ async function adviseAfterBreak(turn: PlanTurn): Promise<Reply> {
   return {
     text: joinSentences(
       lastRide &&
-        `Your fitness is ${Math.round(load.current.ctl)}, against ${Math.round(before.ctl)} ${describeOnDay(before.date, today)}${before.ctl > load.current.ctl ? ', and it comes back faster than it was built' : ''}.`,
+        `The last ride I have is from ${describeDay(lastRide.localDate, today)}. Your fitness is ${Math.round(load.current.ctl)}, against ${Math.round(before.ctl)} ${describeOnDay(before.date, today)}${before.ctl > load.current.ctl ? ', and it comes back faster than it was built' : ''}.`,
       dayCount > MIN_BREAK_DAYS
         ? `Ride only easy for the first week, however fresh your form looks, starting with ${describeSession(workout)}. Then take the ramp test, since ${rider.ftpW} W may be too high for now.`
         : `Don’t make up the lost rides: start with ${describeSession(workout)}, then pick up the plan.`,
@@ -39,10 +44,10 @@ async function explainCredit(turn: PlanTurn): Promise<Reply> {
   const rule =
     'A planned session is marked done when a ride that day reaches 70 % of its time or TSS; a hard one also needs hard riding.';
   const [date] = findDates(turn.text, turn.today, 'past');
-  const [ride] = await listTopRides(
+  const [ride] = await listRides(
     turn,
     { period: date ? { startDate: date, endDate: date } : undefined },
-    RIDE_RECENCY,
+    'latest',
   );
   if (!ride)
     return {
@@ -63,9 +68,22 @@ async function explainCredit(turn: PlanTurn): Promise<Reply> {
 async function adviseAfterMiss(turn: PlanTurn): Promise<Reply> {
   const { today } = turn;
   const date = findDates(turn.text, today, 'past').find((day) => day < today) ?? turn.previous.date;
-  const items = date ? ((await findPlanDay(turn, date))?.items ?? []) : listWeekItems(turn.week);
+  const day = date ? await findPlanDay(turn, date) : undefined;
+  const items = date ? (day?.items ?? []) : listWeekItems(turn.week);
   const missedItem = items.findLast(({ status }) => status === 'missed');
   const nextItem = await findNextItem(turn);
+  const reply = { links: linkWorkout(nextItem), topic: { itemId: nextItem?.id } };
+  if (day && day.date < today && !missedItem) {
+    const [ride] = day.rides;
+    return {
+      ...reply,
+      text: joinSentences(
+        `Your plan has nothing missed ${describeOnDay(day.date, today)}, so there is nothing to make up.`,
+        ride && `${ride.name} counted for ${Math.round(ride.tss)} TSS.`,
+        describeNextItem(nextItem, today),
+      ),
+    };
+  }
   const isRepeated =
     turn.previous.intent === 'handle_missed_session' && !hasConcept(turn, 'makeUp');
   return {
@@ -79,8 +97,7 @@ async function adviseAfterMiss(turn: PlanTurn): Promise<Reply> {
         'The plan brings a missed hard workout back by itself when the week has room for it.',
       describeNextItem(nextItem, today),
     ),
-    links: linkWorkout(nextItem),
-    topic: { itemId: nextItem?.id },
+    ...reply,
   };
 }
 

@@ -1,3 +1,4 @@
+import { BIG_DAY_TSS } from '@/domain/analysis/rideFacts';
 import { describeDay, describeOnDay, joinSentences } from '@/domain/analysis/wording';
 import { shiftDate } from '@/domain/calendar';
 import { advanceLoadDay } from '@/domain/load/trainingLoad';
@@ -9,8 +10,14 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
 import { proposeMinutes } from './moveSession';
-import { describeForm, describeSession, FORM_LIMITS, linkWorkout } from './phrases';
-import { BIG_DAY_TSS, chooseWorkout } from './sessionChoice';
+import {
+  describeDatedSession,
+  describeForm,
+  describeSession,
+  FORM_LIMITS,
+  linkWorkout,
+} from './phrases';
+import { chooseWorkout } from './sessionChoice';
 import { adviseReducedWeek, assessTrainingLoad, describeRecentLoad } from './trainingLoad';
 
 const MAX_RECOVERY_DAYS = 6;
@@ -53,7 +60,7 @@ async function predictReadiness(turn: PlanTurn): Promise<Reply> {
         ? `${feelsTired ? 'Take one or two easy days, and go hard again once a warm-up feels normal.' : 'A big effort usually needs one or two easy days. By your recorded rides, you can go hard today if your legs agree.'} ${describeForm(turn)}`
         : `Rest or ride easy first, and go hard again ${describeOnDay(readyDate, today)}, when your form should be about ${formatSignedInteger(day.tsb)}.`,
       hardItem &&
-        `Your next hard session is ${describeSession(hardItem)} ${describeOnDay(hardItem.date, today)}${isTooSoon ? '; move it if your legs are still heavy' : ''}.`,
+        `Your next hard session is ${describeDatedSession(hardItem, today)}${isTooSoon ? '; move it if your legs are still heavy' : ''}.`,
     ),
     suggestions: isTooSoon ? [`Move ${describeDay(hardItem.date, today)}’s workout`] : [],
     topic: { reportedTss },
@@ -72,7 +79,7 @@ function adviseTiredRider(turn: PlanTurn): Reply {
   const isRequired = plannedItem && !plannedItem.isOptional && !plannedItem.locked;
   const workout = chooseWorkout(turn, 'recovery', 0);
   const needsRest =
-    !hasConcept(turn, 'recover') ||
+    !hasConcept(turn, 'recover', 'fresh') ||
     hasConcept(turn, 'tired', 'sleep', 'ache') ||
     turn.load.current.tsb < FORM_LIMITS.veryTired;
   return {

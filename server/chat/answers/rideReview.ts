@@ -1,43 +1,51 @@
-import { and, eq, gte, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { deriveRideFacts, GOOD_DECOUPLING_PCT, type RideFacts } from '@/domain/analysis/rideFacts';
-import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import {
+  describeDuration,
+  describeOnDay,
+  joinParagraphs,
+  joinSentences,
+} from '@/domain/analysis/wording';
 import { joinPhrases } from '@/domain/plan/explain/changeExplanation';
 import { composeAnalysis, selectAnalysedRide, type AnalysedRide } from '../../analysis/analyses';
 import { getRideBaseline } from '../../analysis/rideBaseline';
 import { rides } from '../../db/schema/rides';
+import { MIN_LONG_RIDE_SEC } from '../data/planLookup';
 import { findDates } from '../language/dates';
 import type { Concept } from '../language/lexicon';
+import { findPeriods } from '../language/periods';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, type Turn } from '../turn';
+import { queryRideHistory } from './history';
+import { describeDistance, describeSpeed } from './historyTotals';
 import { linkRide } from './phrases';
 
 const MAX_LISTED_INTERVAL_COUNT = 8;
 
-async function findReferencedRide(turn: Turn): Promise<AnalysedRide | undefined> {
-  const dates = findDates(turn.text.replace('day before', ''), turn.today, 'past');
-  const categories = findCategories(turn);
+/** Matches the named days, else the ride just discussed or the one before it, else the named kind. */
+function matchReferencedRide(turn: Turn): SQL | undefined {
+  const dates = findDates(turn.text.replace(/day before(?! yesterday)/, ''), turn.today, 'past');
+  if (dates.length > 0) return inArray(rides.localDate, dates);
+
   const { rideId } = turn.previous;
-  const matchPreviousRide = (id: string) =>
-    hasConcept(turn, 'previousRide')
-      ? lt(rides.startedAt, sql`(select started_at from rides where id = ${id})`)
-      : hasConcept(turn, 'recentRide')
-        ? undefined
-        : eq(rides.id, id);
-  const kindCondition = and(
+  if (rideId && hasConcept(turn, 'previousRide'))
+    return lt(rides.startedAt, sql`(select started_at from rides where id = ${rideId})`);
+  if (rideId) return hasConcept(turn, 'recentRide') ? undefined : eq(rides.id, rideId);
+
+  // In "how long was I in zone 2?", the zone is not the ride's category.
+  const categories = hasConcept(turn, 'hours') ? [] : findCategories(turn);
+  return and(
     categories.length > 0 ? inArray(rides.workoutCategory, categories) : undefined,
     hasConcept(turn, 'groupRide', 'event') ? isNull(rides.workoutCategory) : undefined,
-    hasConcept(turn, 'longRide') ? gte(rides.durationSec, 5400) : undefined,
+    hasConcept(turn, 'longRide') ? gte(rides.durationSec, MIN_LONG_RIDE_SEC) : undefined,
   );
-  const condition =
-    dates.length > 0
-      ? inArray(rides.localDate, dates)
-      : rideId
-        ? matchPreviousRide(rideId)
-        : hasConcept(turn, 'hours')
-          ? undefined
-          : kindCondition;
-  return (await selectAnalysedRide(turn.context, turn.rider.id, condition))[0];
+}
+
+function describeDistanceAndSpeed({ ride }: RideFacts, turn: Turn): string {
+  return ride.distanceM > 0
+    ? `You covered ${describeDistance(turn, ride.distanceM)} at ${describeSpeed(turn, ride.avgSpeedMs)}.`
+    : 'It has no distance.';
 }
 
 function describeEfficiency({ efficiencyFactor, usualEfficiencyFactor, ride }: RideFacts): string {
@@ -48,13 +56,14 @@ function describeEfficiency({ efficiencyFactor, usualEfficiencyFactor, ride }: R
 }
 
 function describeHeartRate({ ride, signals: { halfHrs, decouplingPct } }: RideFacts): string {
+  if (!ride.avgHr) return 'It has no heart-rate data.';
   return joinSentences(
-    ride.avgHr
-      ? `Heart rate averaged ${ride.avgHr} bpm${halfHrs ? `: ${halfHrs[0]} in the first half and ${halfHrs[1]} in the second` : ''}.`
-      : 'It has no heart-rate data.',
+    `Heart rate averaged ${ride.avgHr} bpm${halfHrs ? `: ${halfHrs[0]} in the first half and ${halfHrs[1]} in the second` : ''}.`,
     decouplingPct !== null &&
       `That is ${Math.max(0, decouplingPct).toFixed(1)} % decoupling from power; under ${GOOD_DECOUPLING_PCT} % is good.`,
-    'A rise at the same power is cardiac drift, usually from heat, too little fluid or fatigue.',
+    halfHrs &&
+      halfHrs[1] > halfHrs[0] &&
+      'A rise at the same power is cardiac drift, usually from heat, too little fluid or fatigue.',
   );
 }
 
@@ -103,7 +112,8 @@ function describeFade(facts: RideFacts): string {
   );
 }
 
-const DETAILS: [Concept[], (facts: RideFacts) => string][] = [
+const DETAILS: [Concept[], (facts: RideFacts, turn: Turn) => string][] = [
+  [['speed', 'distance'], describeDistanceAndSpeed],
   [['efficiency'], describeEfficiency],
   [['heartRate'], describeHeartRate],
   [['cadence'], describeCadence],
@@ -133,24 +143,34 @@ async function describeFindings(turn: Turn, row: AnalysedRide): Promise<string> 
         baseline: await getRideBaseline(context, row.ride),
         maxHr: rider.maxHr,
       }),
+      turn,
     );
   const { wentWell, toFix, nextStep } = await composeAnalysis(context, rider, row);
-  return joinSentences(!hasConcept(turn, 'fault') && wentWell, toFix, nextStep);
+  return joinParagraphs(!hasConcept(turn, 'fault') && wentWell, toFix, nextStep);
 }
 
 export async function reviewRide(turn: Turn): Promise<Reply> {
-  const referencedRow = await findReferencedRide(turn);
+  const isAboutPeriod =
+    !hasConcept(turn, 'workout', 'weekday') &&
+    findPeriods(turn.text, turn.today).some(({ startDate, endDate }) => startDate < endDate);
+  if (isAboutPeriod) return queryRideHistory(turn);
+
+  const [referencedRow] = await selectAnalysedRide(
+    turn.context,
+    turn.rider.id,
+    matchReferencedRide(turn),
+  );
   const row = referencedRow ?? (await selectAnalysedRide(turn.context, turn.rider.id))[0];
   if (!row)
     return {
       text: 'There is no ride in your account yet. Save or import one, and I will go through it with you.',
     };
+  const heading = joinSentences(
+    !referencedRow && 'I can’t find that ride in your account, so this is your latest.',
+    summarizeFigures(row, turn),
+  );
   return {
-    text: joinSentences(
-      !referencedRow && 'I can’t find that ride in your account, so this is your latest.',
-      summarizeFigures(row, turn),
-      await describeFindings(turn, row),
-    ),
+    text: joinParagraphs(heading, await describeFindings(turn, row)),
     links: linkRide(row.ride),
     topic: { rideId: row.ride.id },
   };

@@ -1,3 +1,4 @@
+import { BIG_DAY_TSS } from '@/domain/analysis/rideFacts';
 import { describeDuration, describeOnDay, joinSentences } from '@/domain/analysis/wording';
 import { shiftDate } from '@/domain/calendar';
 import { findMinBy } from '@/domain/plan/aggregation';
@@ -21,7 +22,7 @@ import { describeForm, describeSession, FORM_LIMITS, linkWorkout } from './phras
 import { explainPlanDay } from './weeklyPlan';
 import { explainWorkout } from './workoutGuide';
 
-export const BIG_DAY_TSS = 150;
+const SHORTENING_STEP_SEC = 15 * 60;
 const MAX_MINUTES = { recovery: 45, intense: 90 };
 
 /** Returns the workout that best fills `durationSec` at the level that the plan gives the rider. */
@@ -29,6 +30,7 @@ export function chooseWorkout(
   { week, load, today, rider }: PlanTurn,
   category: WorkoutCategory,
   durationSec: number,
+  rejectedWorkoutId?: string,
 ): Prescription {
   const maxMinutes =
     category === 'z2'
@@ -39,8 +41,11 @@ export function chooseWorkout(
   const { level } =
     findBundledWorkout(plannedId ?? '') ??
     calculateProgression({ rides: [], ctl: load.current.ctl, today, ftpW: rider.ftpW }, category);
+  const getFamilyId = (workoutId = '') => findBundledWorkout(workoutId)?.familyId;
   return findMinBy(
-    listCandidates(category, minutes),
+    listCandidates(category, minutes).filter(
+      ({ workoutId }) => getFamilyId(workoutId) !== getFamilyId(rejectedWorkoutId),
+    ),
     (candidate) =>
       Math.abs(candidate.level - level) +
       (minutes * 60 - candidate.durationSec) / 300 +
@@ -79,12 +84,25 @@ function listRequestedCategories(turn: PlanTurn): WorkoutCategory[] {
   if (categories.length > 0) return categories;
   const isEasy = hasConcept(turn, 'easy');
   if (isEasy === hasConcept(turn, 'hard')) return [];
-  return isEasy ? ['z2'] : [turn.trainNow.form > FORM_LIMITS.fresh ? 'vo2max' : 'threshold'];
+  const plannedCategory = turn.trainNow.plannedItem?.category;
+  if (isEasy) return ['z2'];
+  if (plannedCategory && isHardCategory(plannedCategory)) return [plannedCategory];
+  return [turn.trainNow.form > FORM_LIMITS.fresh ? 'vo2max' : 'threshold'];
 }
 
 /** "Long or short?" asks for a choice, and sets no limit. */
 function isShortOfTime(turn: PlanTurn): boolean {
   return hasConcept(turn, 'quick') && !turn.words.includes('long');
+}
+
+function findAvailableSec(turn: PlanTurn): number | undefined {
+  const { previous, trainNow } = turn;
+  const statedSec = findDurationSec(turn.text);
+  if (statedSec) return statedSec;
+  if (isShortOfTime(turn)) return MIN_DAY_MINUTES * 60;
+  if (!hasConcept(turn, 'shorter')) return previous.durationSec;
+  const offeredSec = previous.durationSec ?? (trainNow.plannedItem ?? trainNow.workout).durationSec;
+  return Math.max(MIN_DAY_MINUTES * 60, offeredSec - SHORTENING_STEP_SEC);
 }
 
 async function recommendForRequest(turn: PlanTurn): Promise<Reply> {
@@ -101,13 +119,17 @@ async function recommendForRequest(turn: PlanTurn): Promise<Reply> {
     options.findLast((option) => allowed.includes(option)) ??
     limit.category;
 
-  const availableSec =
-    findDurationSec(turn.text) ??
-    turn.previous.durationSec ??
-    (isShortOfTime(turn) ? MIN_DAY_MINUTES * 60 : undefined);
+  const availableSec = findAvailableSec(turn);
+  const rejectedWorkoutId = hasConcept(turn, 'alternative')
+    ? (turn.previous.workoutId ?? plannedItem?.workoutId ?? defaultWorkout.workoutId)
+    : undefined;
   const isPlanned =
-    plannedItem?.category === category && plannedItem.durationSec <= (availableSec ?? Infinity);
-  const workout = isPlanned ? plannedItem : chooseWorkout(turn, category, availableSec ?? 3600);
+    !rejectedWorkoutId &&
+    plannedItem?.category === category &&
+    plannedItem.durationSec <= (availableSec ?? Infinity);
+  const workout = isPlanned
+    ? plannedItem
+    : chooseWorkout(turn, category, availableSec ?? 3600, rejectedWorkoutId);
   return {
     text: joinSentences(
       `Go with ${requested.length > 0 ? `${CATEGORY_GUIDES[category].name} work: ` : ''}${describeSession(workout)}${isPlanned ? ', which is today’s planned session' : ''}.`,
@@ -122,7 +144,11 @@ async function recommendForRequest(turn: PlanTurn): Promise<Reply> {
         `Ride it instead of the planned ${describeSession(plannedItem)}, not as well.`,
     ),
     links: linkWorkout(workout),
-    topic: { category, durationSec: availableSec ?? workout.durationSec },
+    topic: {
+      category,
+      durationSec: availableSec ?? workout.durationSec,
+      workoutId: workout.workoutId ?? undefined,
+    },
   };
 }
 
@@ -175,7 +201,7 @@ function adviseLaterDay(turn: PlanTurn): Reply | Promise<Reply> {
 
 export const recommendSession = routeByAspect<PlanTurn>(
   [
-    [['cadence', 'definition'], explainWorkout],
+    [['cadence', 'definition', 'why'], explainWorkout],
     [
       (turn) => (findDates(turn.text, turn.today, 'future').sort()[0] ?? '') > turn.today,
       adviseLaterDay,
@@ -192,6 +218,7 @@ export const recommendSession = routeByAspect<PlanTurn>(
       (turn) =>
         listRequestedCategories(turn).length > 0 ||
         isShortOfTime(turn) ||
+        hasConcept(turn, 'shorter', 'alternative') ||
         findDurationSec(turn.text) !== undefined,
       recommendForRequest,
     ],

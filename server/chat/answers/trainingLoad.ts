@@ -3,7 +3,7 @@ import { sumBy } from '@/domain/plan/aggregation';
 import { listWeekItems } from '../../analysis/nextPlanItem';
 import type { Proposal, Reply } from '../reply';
 import type { PlanTurn } from '../turn';
-import { describeForm, FORM_LIMITS } from './phrases';
+import { describeForm, FORM_LIMITS, hasTrainingLoad } from './phrases';
 
 /** Seven days with more than this multiple of the weekly target are an overload. */
 const OVERLOAD_RATIO = 1.3;
@@ -16,7 +16,8 @@ function sumRecentTss({ load }: PlanTurn): number {
   return Math.round(sumBy(load.days.slice(-7), ({ tss }) => tss));
 }
 
-export function describeRecentLoad(turn: PlanTurn): string {
+export function describeRecentLoad(turn: PlanTurn): string | undefined {
+  if (!hasTrainingLoad(turn)) return undefined;
   return `You rode ${sumRecentTss(turn)} TSS in the last seven days, against a weekly target of ${turn.week.targetTss}.`;
 }
 

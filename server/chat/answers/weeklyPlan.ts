@@ -2,7 +2,6 @@ import {
   describeCount,
   describeDay,
   describeDuration,
-  describeOnDay,
   joinSentences,
 } from '@/domain/analysis/wording';
 import { getWeekdayName, shiftDate, type LocalDate } from '@/domain/calendar';
@@ -17,17 +16,31 @@ import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { routeByAspect, type PlanTurn } from '../turn';
 import { explainGroupRide } from './eventPreparation';
-import { describeNextItem, describeSession, linkScreen, linkWorkout } from './phrases';
+import {
+  describeDatedSession,
+  describeNextItem,
+  describeSession,
+  linkScreen,
+  linkWorkout,
+} from './phrases';
 import { adviseReducedWeek } from './trainingLoad';
 
 const SPACING_RULE =
   'The plan has at most two hard days a week, events included, and never two in a row; the rest is easier so that those two count.';
 
+const WEEK_OPENINGS: Record<PlanWeek['period'], string> = {
+  past: 'Last week had',
+  current: 'This week has',
+  next: 'Next week’s preview has',
+};
+
 async function selectWeek(turn: PlanTurn): Promise<PlanWeek> {
-  return (
-    (hasConcept(turn, 'nextWeek') && (await findPlanWeek(turn, shiftDate(turn.today, 7)))) ||
-    turn.week
-  );
+  const weekOffset = hasConcept(turn, 'nextWeek')
+    ? 1
+    : /(?<!than |from |to )last week/.test(turn.text)
+      ? -1
+      : 0;
+  return (await findPlanWeek(turn, shiftDate(turn.today, weekOffset * 7))) ?? turn.week;
 }
 
 function findPlanNotice({ notices }: PlanWeek): string | undefined {
@@ -40,7 +53,7 @@ function summarizeWeek(week: PlanWeek): string {
   );
   const duration = describeDuration(sumBy(items, ({ durationSec }) => durationSec));
   return joinSentences(
-    `${week.period === 'next' ? 'Next week’s preview' : 'This week'} has ${describeCount(items.length, 'session')}, ${items.filter(({ isHard }) => isHard).length} of them hard: ${duration} and ${week.scheduledTss} TSS for a target of ${week.targetTss}.`,
+    `${WEEK_OPENINGS[week.period]} ${describeCount(items.length, 'session')}, ${items.filter(({ isHard }) => isHard).length} of them hard: ${duration} and ${week.scheduledTss} TSS for a target of ${week.targetTss}.`,
     week.period === 'current' && `You have ridden ${week.doneTss} TSS so far.`,
   );
 }
@@ -123,7 +136,7 @@ async function locateSession(turn: PlanTurn): Promise<Reply> {
   return {
     text: joinSentences(
       item
-        ? `The next one is ${describeSession(item)} ${describeOnDay(item.date, turn.today)}. ${item.reason}`
+        ? `The next one is ${describeDatedSession(item, turn.today)}. ${item.reason}`
         : 'There is none left this week or next.',
       (!item || hasConcept(turn, 'why')) && SPACING_RULE,
     ),

@@ -1,4 +1,4 @@
-import { describeOnDay, joinSentences } from '@/domain/analysis/wording';
+import { joinSentences } from '@/domain/analysis/wording';
 import type { PlanItem } from '@/domain/plan/planItem';
 import { findBundledWorkout } from '@/domain/workout/library';
 import { formatRange, summarizeMainSet } from '@/domain/workout/segmentSummary';
@@ -14,7 +14,7 @@ import { hasConcept } from '../language/utterance';
 import { findNamedWorkouts } from '../language/workoutNames';
 import type { Reply } from '../reply';
 import { findCategories, type PlanTurn } from '../turn';
-import { describePowerRange, describeSession, linkWorkout } from './phrases';
+import { describeDatedSession, describePowerRange, describeSession, linkWorkout } from './phrases';
 import { explainPlanDay } from './weeklyPlan';
 
 function describeZones(ftpW: number): string {
@@ -57,12 +57,12 @@ function explainCategory(turn: PlanTurn, category: WorkoutCategory): string {
 }
 
 function describeItem(turn: PlanTurn, item: PlanItem): string {
-  const day = describeOnDay(item.date, turn.today);
+  const session = describeDatedSession(item, turn.today);
   const workout = findBundledWorkout(item.workoutId ?? '');
   if (!workout) {
-    return `${describeSession(item)} ${day} has no targets. Expect ${item.isHard ? 'surges of 8–9 out of 10 with easier riding between' : '3–4 out of 10'}, and about ${Math.round(item.targetTss)} TSS. ${item.reason}`;
+    return `${session} has no targets. Expect ${item.isHard ? 'surges of 8–9 out of 10 with easier riding between' : '3–4 out of 10'}, and about ${Math.round(item.targetTss)} TSS. ${item.reason}`;
   }
-  return describeWorkout(turn, workout, `${describeSession(item)} ${day}`);
+  return describeWorkout(turn, workout, session);
 }
 
 function describeWorkout(turn: PlanTurn, workout: BundledWorkout, subject: string): string {
@@ -106,7 +106,14 @@ export async function explainWorkout(turn: PlanTurn): Promise<Reply> {
   const [note] = listNotes(TECHNIQUE_NOTES, turn);
   if (note && !(categories[0] && hasConcept(turn, 'cadence', 'feel')))
     return { text: note, topic: { category: categories[0] } };
-  if (turn.words.includes('zones')) return { text: describeZones(turn.rider.ftpW) };
+  if (turn.words.includes('zones'))
+    return {
+      text: joinSentences(
+        hasConcept(turn, 'heartRate') &&
+          'I have no heart-rate zones, because workouts here are set by power.',
+        describeZones(turn.rider.ftpW),
+      ),
+    };
 
   const subjects =
     categories.length > 0 || !turn.previous.category

@@ -6,6 +6,8 @@ import { findDates } from '../language/dates';
 import { hasConcept } from '../language/utterance';
 import { findCategories, type PlanTurn, type Turn } from '../turn';
 
+export const MIN_LONG_RIDE_SEC = 90 * 60;
+
 /** Returns undefined unless `date` is in the plan's previous, current or next week. */
 export async function findPlanWeek(
   { context, rider, week }: PlanTurn,
@@ -30,7 +32,7 @@ export function createItemMatcher(turn: Turn): ((item: PlanWeekItem) => boolean)
   if (hasConcept(turn, 'groupRide')) return ({ kind }) => kind === 'group_ride';
   if (hasConcept(turn, 'event')) return ({ kind }) => kind === 'race';
   if (hasConcept(turn, 'longRide'))
-    return ({ durationSec, locked }) => !locked && durationSec >= 5400;
+    return ({ durationSec, locked }) => !locked && durationSec >= MIN_LONG_RIDE_SEC;
   if (hasConcept(turn, 'interval', 'hardDay'))
     return ({ isHard, locked, category }) => !locked && (isHard || category === 'sweet_spot');
   return undefined;

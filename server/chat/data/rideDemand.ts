@@ -1,6 +1,7 @@
-import { describeDay, describeDuration, describeOnDay } from '@/domain/analysis/wording';
+import { describeDay, describeDuration } from '@/domain/analysis/wording';
 import { isEasyCategory } from '@/domain/plan/catalog';
 import { findNextItem } from '../../analysis/nextPlanItem';
+import { describeDatedSession } from '../answers/phrases';
 import { findBareNumber, findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Topic } from '../reply';
@@ -70,7 +71,7 @@ export async function findRideDemand(turn: PlanTurn): Promise<RideDemand> {
     return describeUnplannedRide(turn, ASSUMED_DURATION_SEC[kind ?? 'workout']);
   }
   return {
-    description: `${item.name} (${describeDuration(item.durationSec)}) ${describeOnDay(item.date, turn.today)}`,
+    description: describeDatedSession(item, turn.today),
     durationSec: item.durationSec,
     isIntense: item.isHard || item.category === 'sweet_spot',
     restNote:

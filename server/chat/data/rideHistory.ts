@@ -6,11 +6,11 @@ import {
   countDistinct,
   desc,
   eq,
+  gt,
   gte,
   isNotNull,
   not,
   sql,
-  type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/calendar';
@@ -28,11 +28,12 @@ export interface RideFilter {
   isHard?: boolean;
   minDurationSec?: number;
   minTss?: number;
+  workoutId?: string;
 }
 
 function matchRides(
   { rider }: Turn,
-  { period, category, isHard, minDurationSec, minTss }: RideFilter,
+  { period, category, isHard, minDurationSec, minTss, workoutId }: RideFilter,
 ) {
   return and(
     eq(rides.userId, rider.id),
@@ -41,6 +42,7 @@ function matchRides(
     isHard ? gte(rides.intensityFactor, MIN_HARD_IF) : undefined,
     minDurationSec ? gte(rides.durationSec, minDurationSec) : undefined,
     minTss ? gte(rides.tss, minTss) : undefined,
+    workoutId ? eq(rides.workoutId, workoutId) : undefined,
   );
 }
 
@@ -67,6 +69,7 @@ export async function sumRides(turn: Turn, filter: RideFilter, zoneNumber = 1) {
       workKj: selectSum(rides.workKj),
       zoneSec: selectSum(sql`${rides.timeInZoneSec}[${zoneNumber}::int]`),
       avgPowerW: selectTimeWeightedMean(rides.avgPowerW),
+      avgSpeedMs: selectTimeWeightedMean(sql`nullif(${rides.avgSpeedMs}, 0)`),
       avgHr: selectTimeWeightedMean(rides.avgHr),
       avgCadence: selectTimeWeightedMean(rides.avgCadence),
     })
@@ -76,30 +79,36 @@ export async function sumRides(turn: Turn, filter: RideFilter, zoneNumber = 1) {
 }
 export type RideTotals = Awaited<ReturnType<typeof sumRides>>;
 
-/** Returns the rides with the highest `value`, the earliest first among equals. */
-export function listTopRides(turn: Turn, filter: RideFilter, value: SQLWrapper, limit = 1) {
-  return turn.context.db
-    .select({
-      id: rides.id,
-      workoutName: rides.workoutName,
-      localDate: rides.localDate,
-      durationSec: rides.durationSec,
-      tss: rides.tss,
-      isTssEstimated: rides.isTssEstimated,
-      ftpW: rides.ftpW,
-      value: sql`${value}`.mapWith(Number),
-    })
+const LISTED_COLUMNS = {
+  id: rides.id,
+  workoutName: rides.workoutName,
+  localDate: rides.localDate,
+  durationSec: rides.durationSec,
+  tss: rides.tss,
+  isTssEstimated: rides.isTssEstimated,
+  ftpW: rides.ftpW,
+};
+
+/** Returns the ride with the highest positive `value`, the earliest among equals. */
+export async function findTopRide(turn: Turn, filter: RideFilter, value: SQLWrapper) {
+  const [ride] = await turn.context.db
+    .select({ ...LISTED_COLUMNS, value: sql`${value}`.mapWith(Number) })
     .from(rides)
-    .where(and(matchRides(turn, filter), isNotNull(value)))
+    .where(and(matchRides(turn, filter), gt(value, 0)))
     .orderBy(desc(value), asc(rides.startedAt))
+    .limit(1);
+  return ride;
+}
+export type RankedRide = NonNullable<Awaited<ReturnType<typeof findTopRide>>>;
+
+export function listRides(turn: Turn, filter: RideFilter, order: 'latest' | 'earliest', limit = 1) {
+  return turn.context.db
+    .select(LISTED_COLUMNS)
+    .from(rides)
+    .where(matchRides(turn, filter))
+    .orderBy((order === 'latest' ? desc : asc)(rides.startedAt))
     .limit(limit);
 }
-export type RankedRide = Awaited<ReturnType<typeof listTopRides>>[number];
-
-/** Values for `listTopRides`. */
-export const RIDE_RECENCY: SQL = sql`extract(epoch from ${rides.startedAt})`;
-export const RIDE_AGE: SQL = sql`-${RIDE_RECENCY}`;
-export const RAMP_TEST_RECENCY: SQL = sql`case when ${rides.workoutId} = 'ramp-test' then ${RIDE_RECENCY} end`;
 
 /** Returns the calendar week or month with the highest sum of `value`. */
 export async function findBiggestPeriod(
@@ -130,13 +139,26 @@ export function selectFavouriteWorkout(turn: Turn, filter: RideFilter) {
     .limit(1);
 }
 
-export async function listRideDates(turn: Turn, filter: RideFilter): Promise<LocalDate[]> {
-  const rows = await turn.context.db
-    .selectDistinct({ date: rides.localDate })
+/** Returns the length of the longest run of consecutive ride days. */
+export async function countLongestStreak(turn: Turn, filter: RideFilter): Promise<number> {
+  const days = turn.context.db
+    .select({
+      // Constant within a run.
+      runKey: sql`${rides.localDate} - row_number() over (order by ${rides.localDate})::int`.as(
+        'run_key',
+      ),
+    })
     .from(rides)
     .where(matchRides(turn, filter))
-    .orderBy(rides.localDate);
-  return rows.map(({ date }) => date);
+    .groupBy(rides.localDate)
+    .as('days');
+  const [streak] = await turn.context.db
+    .select({ dayCount: count() })
+    .from(days)
+    .groupBy(sql`${days.runKey}`)
+    .orderBy(desc(count()))
+    .limit(1);
+  return streak?.dayCount ?? 0;
 }
 
 export async function averageEfficiencyFactor(

@@ -4,14 +4,21 @@ import type { Notes } from './notes';
 export const SCOPE_NOTE =
   'I can help with your workouts, weekly plan, fuelling, recovery, fitness and ride history.';
 
-export const OFF_TOPIC_NOTES: Notes = {
+export const OFF_TOPIC_NOTES = {
+  untracked:
+    'I don’t have that figure. From your rides I know time, distance, speed, power, heart rate, cadence and training load.',
   equipment: `I don’t give shopping or mechanical advice. ${SCOPE_NOTE}`,
-  appSupport:
-    'I only cover training. Your subscription and account are in Settings, and trainers and sensors are paired in Devices.',
+  appSupport: 'I only cover training. Your subscription, account and theme are in Settings.',
+  deviceSupport:
+    'I only cover training. Pair trainers and sensors in Devices, and calibrate or update them in their maker’s app.',
+  rideSupport:
+    'I only cover training. To upload a ride, retry an upload or delete a ride, open it in History.',
+  exportSupport:
+    'I only cover training. To send a workout to another app or a device, open it and choose Export.',
   identity: `I’m Crankwise’s automatic coach: I answer from coaching rules and your own rides. ${SCOPE_NOTE}`,
-  thanks: 'Any time. Enjoy the ride.',
+  thanks: 'Any time.',
   greeting: `Hello. ${SCOPE_NOTE}`,
-};
+} satisfies Notes;
 
 /** Offered when a question is not understood. */
 export const EXAMPLE_QUESTIONS: Partial<Record<KnownIntent, string>> = {

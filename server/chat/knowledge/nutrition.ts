@@ -40,8 +40,11 @@ export const FUELLING_NOTES: Notes = {
     'Riding fasted is fine for an easy ride of up to about an hour. For anything hard or longer, have 25–30 g of quick carbohydrate just before or in your bottle; a banana, a gel or juice goes down even when breakfast won’t. Eat properly afterwards.',
   weightLoss:
     'Keep fuelling your rides, and take any small deficit from the rest of the day, mainly on easy days: under-fuelled training costs fitness and health. For a weight target, work with a registered dietitian.',
+  bonk: 'Running empty is nearly always too little carbohydrate, too late. Have a meal two to three hours before, start eating in the first half hour, and take 30–60 g an hour on rides of up to two hours and 60–90 g on longer ones. If it hits, stop and have 50 g of sugar straight away.',
   supplement:
     'I don’t advise on supplements. Enough carbohydrate, sleep and consistent training matter far more; ask a doctor or sports dietitian before you take one.',
+  alcohol:
+    'Alcohol slows refuelling and spoils sleep. Eat and rehydrate first, keep it to one drink, and skip it the night before a hard day.',
   caffeine:
     'A coffee 30–60 minutes before a hard session makes the effort feel a little easier for most riders. Skip it within about eight hours of bed, and try it in training before an event.',
 };

@@ -46,11 +46,16 @@ export const HEALTH_CAUTION =
 
 /** Ends the reply to a message that was not recognized, in case it described a symptom. */
 export const HEALTH_FALLBACK =
-  'If it is about pain or feeling unwell, stop riding and ask a doctor.';
+  'If it is about pain, feeling unwell or a medicine, ask a doctor before you ride.';
 
-/** Ends a refusal that rests on the model's score alone. */
-export const REPHRASING_NOTE = 'If this isn’t about your health, ask again in other words.';
+/** A refusal that rests on the model's score alone. */
+export const POSSIBLE_HEALTH_NOTE =
+  'This may be about your health, and I can’t diagnose or give medical advice. If it is, see a doctor before you train, and call your emergency number if it is sudden, severe or getting worse. If it isn’t, ask again in other words.';
 
-/** Follows the first training answer after a health question. */
+/** Replaces advice to train, for the rest of a conversation that had an urgent reply. */
+export const NO_TRAINING_NOTE =
+  'After what you told me earlier, I won’t suggest any training. Please get medical advice first.';
+
+/** Follows a training answer after a health question. */
 export const HEALTH_REMINDER =
-  'This doesn’t allow for the health question you just raised; that comes first.';
+  'If you just raised a health question, that comes first: this answer doesn’t allow for it.';

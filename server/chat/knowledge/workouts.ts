@@ -70,6 +70,8 @@ export const TECHNIQUE_NOTES: Notes = {
     'Stand for an all-out sprint if your bike is stable. Otherwise stay seated for most of each effort, because that is the strength you use on the road. Standing for 10–20 seconds every few minutes is fine and relieves the saddle.',
   climbing:
     'Climbing speed is sustained power for your weight, so sweet spot and threshold intervals help most, lengthened until they match your climbs. Ride some at 65–75 rpm, and add VO2max for short, steep hills.',
+  polarised:
+    'Polarised and pyramidal training both keep about 80 % of sessions easy; polarised spends the rest above threshold, and pyramidal mostly around it. Your plan follows the same idea: at most two hard days a week, and the rest easier.',
   strength:
     'One or two short strength sessions a week help most riders. Put them after a hard ride on the same day, so that easy days stay easy. Your plan and your form don’t count them.',
   warmUp:

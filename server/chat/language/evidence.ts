@@ -34,13 +34,15 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.3, ['whatToDo'], ['today', 'minutes', 'hours']],
     [0.5, ['choice'], CATEGORY, ['today']],
     [0.7, ['secondRide']],
+    [0.6, ['fresh', 'quick'], ['suggestion', 'whatToDo']],
     [0.2, ['easy', 'quick'], ['workout']],
   ],
   explain_workout: [
     [0.4, ['why', 'definition', 'technique'], SESSION],
     [0.4, ['cadence', 'erg', 'standing', 'coolDown', 'workoutName']],
     [1.2, ['workoutName'], ['timeTrial']],
-    [0.7, ['climbing', 'strength'], ['improve']],
+    [0.7, ['climbing', 'strength', 'intervalsCategory'], ['improve']],
+    [0.7, ['polarised']],
     [0.7, ['technique'], ['feel']],
   ],
   adjust_workout_difficulty: [
@@ -68,6 +70,7 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
     [0.15, ['week']],
     [0.8, ['tss'], ['target', 'plan']],
     [0.6, ['hardDay'], ['week']],
+    [0.5, ['nextWeek']],
   ],
   prepare_for_event: [
     [0.9, ['event', 'groupRide'], ['prepare', 'taper', 'warmUp', 'dayBefore']],
@@ -76,7 +79,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   ],
   advise_fuelling: [
     [1.1, ['food']],
-    [0.6, ['weightLoss', 'supplement', 'gram']],
+    [0.6, ['weightLoss', 'supplement', 'gram', 'bonk', 'protein']],
+    [1.1, ['alcohol'], ['appraisal', 'before', 'after', 'recover']],
   ],
   advise_hydration: [[1, ['drink']]],
   explain_fitness_metrics: [
@@ -114,7 +118,8 @@ const EVIDENCE_BY_INTENT: Record<KnownIntent, Evidence[]> = {
   decline_medical: [],
   decline_off_topic: [
     [1.3, ['unrelated']],
-    [0.8, ['equipment', 'appSupport']],
+    [0.8, ['equipment', 'appSupport', 'deviceSupport', 'rideSupport', 'exportSupport']],
+    [2.5, ['untracked']],
   ],
 };
 

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { NeuralNetwork } from '@nlpjs/neural';
+import backgroundPhrases from './backgroundPhrases.json';
 import { isSubjectConcept, stemWord } from './lexicon';
 import { isFamiliarStem } from './spelling';
 import trainingPhrases from './trainingPhrases.json';
@@ -44,17 +45,26 @@ async function mapIntents<T>(transform: (intent: KnownIntent) => T): Promise<T[]
   return results;
 }
 
-/** Trains one network for each intent, against all the others. */
+function createExamples(phrases: string[], label?: KnownIntent) {
+  return phrases.map((phrase, index) => ({
+    label,
+    input: extractFeatures(parseUtterance(phrase)),
+    position: index / phrases.length,
+  }));
+}
+
+/**
+ * Trains one network for each intent, against all the others and against `backgroundPhrases`:
+ * remarks that ask nothing, without which every statement would resemble a symptom.
+ */
 export async function trainNetworks() {
   const examplesByIntent = await mapIntents((intent) =>
-    trainingPhrases[intent].map((phrase, index, phrases) => ({
-      label: intent,
-      input: extractFeatures(parseUtterance(phrase)),
-      position: index / phrases.length,
-    })),
+    createExamples(trainingPhrases[intent], intent),
   );
   // Gradient descent favours the examples it saw last, so the intents are interleaved.
-  const examples = examplesByIntent.flat().sort((a, b) => a.position - b.position);
+  const examples = [...examplesByIntent.flat(), ...createExamples(backgroundPhrases)].sort(
+    (a, b) => a.position - b.position,
+  );
   return mapIntents((intent) => {
     const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
     network.train(

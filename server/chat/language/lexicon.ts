@@ -9,6 +9,11 @@ export type Concept = keyof typeof TERMS_BY_CONCEPT | 'workoutName';
 
 const MAX_TERM_WORD_COUNT = 4;
 
+/** No medical concept is negatable: "no pain, just numb" is still a health question. */
+const NEGATABLE_CONCEPTS: Concept[] = ['tired', 'easier', 'harder'];
+const NEGATION_PATTERN =
+  /\b(not|dont|isnt|arent|wasnt)( (feel|feeling|want|make|it|that|very|too|so|even|really))*$/;
+
 /** Words whose stem is another word with another meaning, as "fasted" and "fast". */
 const UNSTEMMED_WORDS = new Set(
   splitWords(`squeezing shaking expecting crashed ringing collapsed ate stands stretching bailed
@@ -44,7 +49,9 @@ export const CONCEPTS_BY_DICTIONARY_WORD = new Map(
   ),
 );
 
-export const LEXICON_WORDS = Object.values(TERMS_BY_CONCEPT).flatMap(splitWords);
+export const LEXICON_WORDS = [...Object.values(TERMS_BY_CONCEPT), HARMLESS_PHRASES].flatMap(
+  splitWords,
+);
 
 /** Returns every run of up to `MAX_TERM_WORD_COUNT` words, with the concepts that it names. */
 function listSpans(words: readonly string[]) {
@@ -60,15 +67,36 @@ function listSpans(words: readonly string[]) {
   );
 }
 
+type Span = ReturnType<typeof listSpans>[number];
+
+function isOverlapping(a: Span, b: Span): boolean {
+  return a.startIndex < b.endIndex && b.startIndex < a.endIndex;
+}
+
+function isInside(inner: Span, outer: Span): boolean {
+  return (
+    inner !== outer && outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex
+  );
+}
+
+function isNegated(words: readonly string[], { startIndex }: Span): boolean {
+  return NEGATION_PATTERN.test(words.slice(Math.max(0, startIndex - 4), startIndex).join(' '));
+}
+
+/** Leaves out the pain of "pain cave", the food of "piece of cake" and the tiredness of "not tired". */
 export function findConcepts(words: readonly string[]): Set<Concept> {
   const spans = listSpans(words);
   const harmlessSpans = spans.filter(({ term }) => harmlessTerms.has(term));
+  const subjectSpans = spans.filter(({ concepts }) => concepts.some(isSubjectConcept));
+
+  function isMeant(concept: Concept, span: Span): boolean {
+    if (concept in MEDICAL_TERMS) return !harmlessSpans.some((other) => isOverlapping(span, other));
+    if (NEGATABLE_CONCEPTS.includes(concept) && isNegated(words, span)) return false;
+    return !isSubjectConcept(concept) || !subjectSpans.some((other) => isInside(span, other));
+  }
+
   return new Set(
-    spans.flatMap(({ startIndex, endIndex, concepts }) =>
-      harmlessSpans.some((span) => span.startIndex < endIndex && startIndex < span.endIndex)
-        ? concepts.filter((concept) => !(concept in MEDICAL_TERMS))
-        : concepts,
-    ),
+    spans.flatMap((span) => span.concepts.filter((concept) => isMeant(concept, span))),
   );
 }
 

@@ -39,6 +39,8 @@ export const SHORTHAND = new Map(
     what: ['wat', 'wot', 'wht'],
     should: ['shud', 'shld', 'shd'],
     you: ['u'],
+    are: ['r'],
+    because: ['cos', 'coz', 'cuz', 'bc'],
     about: ['abt', 'bout'],
     please: ['pls', 'plz'],
     cant: ['cannot'],

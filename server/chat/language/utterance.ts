@@ -1,36 +1,48 @@
 import { findConcepts, isSubjectConcept, type Concept } from './lexicon';
+import { MEDICAL_PATTERNS } from './medicalTerms';
 import { correctSpelling } from './spelling';
-import { splitWords } from './words';
+import { splitClauses, splitWords } from './words';
 import { findNamedWorkouts } from './workoutNames';
 
 /** Bounds the time that a long message of unknown words can take. */
 const MAX_CORRECTED_WORD_COUNT = 80;
 
 /** Concepts that are written as notation and not as words: "3x12", "40/20s", "IF 0.85". */
-const NOTATIONS: [Concept, RegExp][] = [
+const NOTATIONS: (readonly [Concept, RegExp])[] = [
   ['interval', /\b\d ?[x×] ?\d|\b[1-4][05]\/[1-4][05]s?\b/i],
   ['intensityFactor', /\b[Ii][Ff] (of |was |is )?[01]?\.\d|[a-z] IF\b/],
-  ['condition', /\b(\d{3}|1,?[0-2]\d\d) ?(kcal|cal\w*) (a|per) day/i],
-  ['illness', /\btemp(erature)? (of |is |was )?(3[89]|40|10[0-4])\b/i],
-  ['abnormality', /\b(hr|heart rate|pulse)\b\D{1,20}\b2[1-9]\d\b(?! ?w)/i],
   ['aboveThreshold', /\b(if|intensity factor) (of |was |is )?1\.\d/i],
+  ...MEDICAL_PATTERNS,
 ];
 
-/** A rider's message after shorthand expansion and spelling correction. */
+/** One or more clauses of a message, after shorthand expansion and spelling correction. */
 export interface Utterance {
   words: string[];
   concepts: ReadonlySet<Concept>;
 }
 
+export function parseClauses(text: string): Utterance[] {
+  let wordCount = 0;
+  return splitClauses(text).map((clause) => {
+    const words = splitWords(clause).map((word) =>
+      wordCount++ < MAX_CORRECTED_WORD_COUNT ? correctSpelling(word) : word,
+    );
+    const concepts = findConcepts(words);
+    for (const [concept, pattern] of NOTATIONS) if (pattern.test(clause)) concepts.add(concept);
+    if (findNamedWorkouts(clause).length > 0) concepts.add('workoutName');
+    return { words, concepts };
+  });
+}
+
+export function joinClauses(clauses: readonly Utterance[]): Utterance {
+  return {
+    words: clauses.flatMap(({ words }) => words),
+    concepts: new Set(clauses.flatMap(({ concepts }) => [...concepts])),
+  };
+}
+
 export function parseUtterance(text: string): Utterance {
-  // "I'll ride" is often typed like the symptom "ill".
-  const words = splitWords(
-    text.replace(/\bi['’]ll\b|\bill(?= (be|do|have|need|ride|miss|go|get|try)\b)/gi, 'i will'),
-  ).map((word, index) => (index < MAX_CORRECTED_WORD_COUNT ? correctSpelling(word) : word));
-  const concepts = findConcepts(words);
-  for (const [concept, pattern] of NOTATIONS) if (pattern.test(text)) concepts.add(concept);
-  if (findNamedWorkouts(text).length > 0) concepts.add('workoutName');
-  return { words, concepts };
+  return joinClauses(parseClauses(text));
 }
 
 export function hasSubject({ concepts }: Utterance): boolean {

@@ -3,10 +3,29 @@ import { SHORTHAND } from './shorthand';
 const WORD_PATTERN = /\d+(?:[x/.:-]\d+)+|[\p{L}\d]+|%/gu;
 const QUANTITY_PATTERN = /^(\d+)(?!st$|nd$|rd$|th$)(\p{L}+)$/u;
 
+const REQUEST_OPENING = String.raw`(?:whats?|hows?|howd|when|why|which|(?:should|can|could|do|did|am|will) (?:i|you|my)|is (?:my|it)|move|swap|make|show|give|pick)\b`;
+const CLAUSE_SEPARATOR = new RegExp(
+  String.raw`[;?!\n]|[,.](?!\d)| [-–—] | (?=(?:and|but|so|also) ${REQUEST_OPENING})`,
+  'i',
+);
+const REQUEST_PATTERN = new RegExp(`^(?:(?:and|but|so|also) )*${REQUEST_OPENING}`);
+
+/** Splits at punctuation, and before a conjunction that starts another question or command. */
+export function splitClauses(text: string): string[] {
+  return text.split(CLAUSE_SEPARATOR).filter((clause) => clause.trim() !== '');
+}
+
+/** True if `words` begin like a question or a command. */
+export function isRequest(words: readonly string[]): boolean {
+  return REQUEST_PATTERN.test(words.join(' '));
+}
+
 /** Splits `text` into lower-case words without apostrophes; "45min" becomes "45", "minutes". */
 export function splitWords(text: string): string[] {
   const plainText = text
     .toLowerCase()
+    // "I'll ride" is often typed like the symptom "ill".
+    .replace(/\bi['’]ll\b|\bill(?= (be|do|have|need|ride|miss|go|get|try)\b)/g, 'i will')
     .replace(/['’`]/g, '')
     .replaceAll('w/kg', ' wkg')
     .replace(/(?<=^|[a-z] )[-−](?=\d)/g, 'minus ')

@@ -12,10 +12,10 @@ const GENERIC_FAMILY_IDS = [
   'easy-spin',
 ];
 
-/** Maps "Criss-Cross 2 × 8" and "criss cross 2x8" to " criss cross 2 8 ". */
+/** Maps "Criss-Cross 2 × 8" and "criss cross 2x8" to " criss cross 2 8 ", and "30/15s" to " 30/15 ". */
 function normalizeName(text: string): string {
   const tokens = text.toLowerCase().match(/[a-z]+|[\d/]+/g) ?? [];
-  return ` ${tokens.filter((token) => token !== 'x').join(' ')} `;
+  return ` ${tokens.filter((token) => token !== 'x' && token !== 's').join(' ')} `;
 }
 
 const NAMED_WORKOUTS = listBundledWorkouts().flatMap((workout) => {
@@ -24,6 +24,10 @@ const NAMED_WORKOUTS = listBundledWorkouts().flatMap((workout) => {
     : [workout.name.replace(/ \d.*/, '')];
   return [workout.name, ...familyNames].map((name) => ({ workout, name: normalizeName(name) }));
 });
+
+export const WORKOUT_NAME_WORDS = new Set(
+  NAMED_WORKOUTS.flatMap(({ name }) => name.trim().split(' ')),
+);
 
 /** Returns the workouts with the longest name in `text`: one, or a family if it has no numbers. */
 export function findNamedWorkouts(text: string): BundledWorkout[] {

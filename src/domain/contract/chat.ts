@@ -3,7 +3,7 @@ import { prescriptionSchema } from '../plan/planItem';
 import { createTextSchema } from '../text';
 import type { Endpoint } from './endpoint';
 
-export const MAX_QUESTION_LENGTH = 2000;
+const MAX_QUESTION_LENGTH = 2000;
 export const questionTextSchema = createTextSchema(MAX_QUESTION_LENGTH).min(
   1,
   'Type a question first.',
