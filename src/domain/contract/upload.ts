@@ -22,6 +22,10 @@ export const uploadStatusSchema = z.object({
 });
 export type UploadStatus = z.infer<typeof uploadStatusSchema>;
 
+export function isUploadUnfinished({ uploadState }: Pick<UploadStatus, 'uploadState'>): boolean {
+  return uploadState === 'pending' || uploadState === 'uploading';
+}
+
 export const uploadEndpoints = {
   /** Queues the Strava upload of a synced ride, or retries a failed one. Idempotent otherwise. */
   requestUpload: {

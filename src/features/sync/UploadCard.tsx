@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { Linking, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
-import type { UploadStatus } from '@/domain/contract/upload';
+import { Text } from '@/components/ui/Text';
+import { isUploadUnfinished, type UploadStatus } from '@/domain/contract/upload';
 import { ConnectButton } from '@/features/account/ConnectButton';
 import { useAccount } from '@/features/account/useAccount';
 import { useCurrentUserId } from '@/storage/sessionStore';
@@ -17,8 +18,7 @@ function describeUpload(
   { uploadState, externalActivityId, failure }: UploadStatus,
   needsConnection: boolean,
 ): string {
-  if (needsConnection && (uploadState === 'pending' || uploadState === 'uploading'))
-    return 'Connect again to finish it.';
+  if (needsConnection && isUploadUnfinished({ uploadState })) return 'Connect again to finish it.';
   return {
     none: 'Send this ride to Strava.',
     pending: 'It goes to Strava when the connection is back.',
@@ -37,7 +37,7 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
   const upload = useMutation({ mutationFn: () => rideSync.requestUpload(ride) });
 
   const { uploadState, externalActivityId } = status;
-  const { label, icon } = UPLOAD_BADGES[uploadState];
+  const { label, icon, tone } = UPLOAD_BADGES[uploadState];
   const isOfAnotherAccount = userId !== null && (ride.ownerUserId ?? userId) !== userId;
   const needsConnection =
     userId === null ||
@@ -73,16 +73,20 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
   return (
     <Card testID="upload-card" aria-live="polite">
       <Row gap="sm" justify="flex-end" wrap>
-        <MenuRow
-          icon={icon}
-          title={label}
-          detail={
-            isOfAnotherAccount
-              ? 'This ride belongs to another account.'
-              : describeUpload(status, needsConnection)
-          }
-          style={styles.status}
-        />
+        <Row
+          gap="md"
+          style={[styles.status, needsConnection && uploadState === 'failed' && styles.longStatus]}
+        >
+          <Icon icon={icon} tone={tone} size={22} />
+          <Column fill>
+            <Text variant="strong">{label}</Text>
+            <Text variant="detail">
+              {isOfAnotherAccount
+                ? 'This ride belongs to another account.'
+                : describeUpload(status, needsConnection)}
+            </Text>
+          </Column>
+        </Row>
         {renderAction()}
       </Row>
       <RequestErrorNotice error={upload.error} />
@@ -92,4 +96,5 @@ export function UploadCard({ ride }: { ride: SyncedRide }) {
 
 const styles = StyleSheet.create({
   status: { flexGrow: 1, flexBasis: 150 },
+  longStatus: { flexBasis: 260 },
 });

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { showToast } from '@/components/ui/toast';
 import { syncProfile } from '@/features/account/profileSync';
 import type { Services } from '@/services/services';
 import { useProfileStore } from '@/storage/profileStore';
@@ -25,7 +26,9 @@ export function startAccountSync(services: Services): () => void {
   const subscriptions = [
     onlineManager.subscribe((isOnline) => isOnline && void requestFullSync()),
     focusManager.subscribe((isFocused) => isFocused && void requestFullSync()),
-    useSessionStore.subscribe(({ session }, previous) => {
+    useSessionStore.subscribe(({ session, expiredUserId }, previous) => {
+      if (previous.session && expiredUserId !== null)
+        showToast('Signed out. Connect with Strava again to sync your rides.', 'warning');
       if (session === null || session.token === previous.session?.token) return;
       void getRideSync(services).retryUnauthorizedUploads();
       void requestFullSync().then(() => offerUnownedRides(services));

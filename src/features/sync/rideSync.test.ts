@@ -7,6 +7,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createApi } from '@/api/api';
 import { accountEndpoints } from '@/domain/contract/account';
 import { rideEndpoints } from '@/domain/contract/rides';
+import { uploadEndpoints } from '@/domain/contract/upload';
 import { convertToSamples } from '@/domain/ride/sampleColumns';
 import { summarizeRide } from '@/domain/ride/summarizeRide';
 import { createRideRepository } from '@/storage/rides/createRideRepository';
@@ -55,6 +56,9 @@ const failInternally = (_request, response) =>
 const dropConnection = (request) => request.socket.destroy();
 
 beforeEach(async () => {
+  // The job of an earlier test's upload must not reach this test's interceptors.
+  await server.queryRows('delete from uploads');
+  await server.runJobs();
   const database = await createMemoryDatabase();
   repository = createRideRepository(() => openRideTables(connectToDatabase(database)));
   rider = await server.signInRider();
@@ -107,6 +111,21 @@ it('resumes an upload that lacked permission once the rider has connected again'
   await rideSync.retryUnauthorizedUploads();
   await waitForRequest(UPLOAD_REQUEST);
   await waitForRide(ride, { uploadState: 'uploading' });
+});
+
+it('tracks an upload that another device requested, and learns why it failed', async () => {
+  const ride = await saveRide();
+  await waitForRide(ride, { syncState: 'synced' });
+  const heldResponse = new Promise((resolve) =>
+    server.interceptRequests(UPLOAD_REQUEST, (_request, response) => resolve(response)),
+  );
+  await rider.call(uploadEndpoints.requestUpload, { params: { rideId: ride.id } });
+  rideSync.trackUploads(rider.userId, await listAccountRides(rider));
+
+  (await heldResponse).status(400).json({ error: 'Unreadable file' });
+  await retryUntil(() =>
+    expect(useTaskStore.getState().tasks[0].status.failure.message).toContain('Unreadable file'),
+  );
 });
 
 it('sends a ride again after a 500, without an action of the rider', async () => {

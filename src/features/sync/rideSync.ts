@@ -1,12 +1,14 @@
 import type { Api } from '@/api/api';
 import type { Clock } from '@/domain/clock';
 import { accountEndpoints } from '@/domain/contract/account';
-import type { EffortRating, RideSummary, Sample } from '@/domain/ride/ride';
+import type { AccountRideListItem } from '@/domain/contract/rides';
+import { isUploadUnfinished } from '@/domain/contract/upload';
+import type { EffortRating, RideSummary, Sample, UploadState } from '@/domain/ride/ride';
 import type { RideOverview, RideRepository } from '@/storage/rides/rideRepository';
 import { getCurrentUserId } from '@/storage/sessionStore';
 import { createRetryLoop } from './retryLoop';
 import { runSyncPass } from './syncPass';
-import { addTask, removeTasks, useTaskStore } from './taskStore';
+import { addTask, findUploadTask, removeTasks, useTaskStore } from './taskStore';
 
 type OwnedRide = Pick<RideOverview, 'id' | 'ownerUserId'>;
 
@@ -42,6 +44,12 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
     );
   }
 
+  function enqueueUpload(userId: string, rideId: string, uploadState: UploadState) {
+    const status = { uploadState, externalActivityId: null, failure: null };
+    addTask({ kind: 'upload', userId, rideId, status });
+    requestSync();
+  }
+
   /** Also retries a failed upload. */
   async function requestUpload({ id: rideId, ownerUserId }: OwnedRide) {
     const userId = getCurrentUserId();
@@ -49,13 +57,7 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
       throw new Error(`ride ${rideId} does not belong to user ${userId}`);
     await addRidesToAccount([rideId]);
     await repository.updateSyncFields({ rideIds: [rideId] }, { uploadState: 'pending' });
-    addTask({
-      kind: 'upload',
-      userId,
-      rideId,
-      status: { uploadState: 'pending', externalActivityId: null, failure: null },
-    });
-    requestSync();
+    enqueueUpload(userId, rideId, 'pending');
   }
 
   return {
@@ -83,6 +85,14 @@ export function createRideSync(api: Api, repository: RideRepository, clock: Cloc
           task.kind === 'upload' && task.status.failure?.reason === 'reconnect_required';
         if (isUnauthorized && task.userId === getCurrentUserId())
           await requestUpload({ id: task.rideId, ownerUserId: task.userId });
+      }
+    },
+
+    /** Polls the unfinished uploads among `accountRides` that another device has requested. */
+    trackUploads(userId: string, accountRides: readonly AccountRideListItem[]) {
+      const { tasks } = useTaskStore.getState();
+      for (const { id: rideId } of accountRides.filter(isUploadUnfinished)) {
+        if (!findUploadTask(tasks, rideId)) enqueueUpload(userId, rideId, 'uploading');
       }
     },
 
