@@ -15,13 +15,13 @@ export function SettingsScreen() {
         first={
           <>
             <RiderCard />
-            <AccountCard />
+            <DisplayCard />
           </>
         }
         second={
           <>
+            <AccountCard />
             <ExportConnectionsCard />
-            <DisplayCard />
             <CountdownCard />
           </>
         }

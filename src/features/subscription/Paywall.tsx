@@ -4,9 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { QueryStatus } from '@/components/ui/QueryView';
+import { Text } from '@/components/ui/Text';
 import type { SubscriptionPlan } from '@/domain/contract/entitlement';
 import { OfferOption } from './OfferOption';
-import { describeOffer } from './offerText';
+import { describeOffer, describeTerms } from './offerText';
 import { usePurchase, type PaywallOutcome } from './usePurchase';
 
 const OUTCOME_NOTICES: Record<PaywallOutcome, { title: string; message: string }> = {
@@ -67,13 +68,18 @@ export function Paywall() {
         />
       )}
       {selectedOffer && (
-        <Button
-          label="Subscribe"
-          variant="accent"
-          disabled={isPending}
-          isBusy={isPending && variables !== 'restore'}
-          onPress={() => transaction.mutate(selectedOffer.plan)}
-        />
+        <>
+          <Button
+            label="Subscribe"
+            variant="accent"
+            disabled={isPending}
+            isBusy={isPending && variables !== 'restore'}
+            onPress={() => transaction.mutate(selectedOffer.plan)}
+          />
+          <Text variant="caption" align="center">
+            {describeTerms(selectedOffer)}
+          </Text>
+        </>
       )}
       <Button
         label="Restore purchase"

@@ -10,7 +10,7 @@ function describeEntitlement({ active, plan, expiresAt, source }: Entitlement): 
   if (plan === null) return 'Not subscribed';
   if (!active) return 'Ended. Your plan and analyses are kept.';
   const origin = source === 'app_store' ? 'in the app store' : 'on the web';
-  return `${PLAN_LABELS[plan]}, bought ${origin}. Paid until ${dayjs(expiresAt).format('D MMM YYYY')}.`;
+  return `${PLAN_LABELS[plan]}, bought ${origin}. Paid until ${dayjs(expiresAt).format('D\u00a0MMM\u00a0YYYY')}.`;
 }
 
 export function SubscriptionRow() {

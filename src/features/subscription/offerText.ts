@@ -18,3 +18,8 @@ export function describeOffer(offer: Offer, offers: readonly Offer[]): string {
   const description = `${formatPrice({ ...offer, price: pricePerMonth })} a month`;
   return savingPct > 0 ? `${description} · Save ${savingPct} %` : description;
 }
+
+export function describeTerms(offer: Offer): string {
+  const period = offer.plan === 'monthly' ? 'month' : 'year';
+  return `${formatPrice(offer)} every ${period} until you cancel. One subscription covers the app and the web.`;
+}
