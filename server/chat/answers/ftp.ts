@@ -2,7 +2,7 @@ import { FTP_FRACTION_OF_20_MINUTES, MAX_PLAUSIBLE_HOUR_IF } from '@/domain/anal
 import { describeOnDay, describeRatio, joinSentences } from '@/domain/analysis/wording';
 import { FTP_FRACTION_OF_BEST_MINUTE, RAMP_TEST_PROGRAM } from '@/domain/player/rampTest';
 import { BEST_POWER_DURATIONS_SEC } from '@/domain/ride/ride';
-import { selectBestPower } from '../../analysis/rideBaseline';
+import { selectBestPower } from '../../rides/rideQueries';
 import { findTopRide, listRides } from '../data/rideHistory';
 import { findPeriods, getRollingRange } from '../language/periods';
 import { findDurationSec, findPowerW, findWeightKg } from '../language/quantities';

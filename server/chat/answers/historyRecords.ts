@@ -8,7 +8,7 @@ import {
   joinSentences,
 } from '@/domain/analysis/wording';
 import { BEST_POWER_DURATIONS_SEC } from '@/domain/ride/ride';
-import { selectBestPower } from '../../analysis/rideBaseline';
+import { selectBestPower } from '../../rides/rideQueries';
 import { rides } from '../../db/schema/rides';
 import {
   findBiggestPeriod,
