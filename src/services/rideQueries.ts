@@ -1,4 +1,9 @@
-import { infiniteQueryOptions, type QueryKey, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  type QueryClient,
+  type QueryKey,
+  useQuery,
+} from '@tanstack/react-query';
 import type { RideRepository } from '@/storage/rides/rideRepository';
 import { RIDE_QUERY_KEY, useRideRepository } from './rideStorage';
 
@@ -33,4 +38,12 @@ export function useRideQuery<Data>(
 
 export function useRideEntry(rideId: string, options: { enabled: boolean }) {
   return useRideQuery(['entry', rideId], ({ findEntry }) => findEntry(rideId), options);
+}
+
+/** Resolves once the queries have the latest change, so that the next screen shows no stale ride. */
+export function waitForRideQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { queryKey: RIDE_QUERY_KEY, fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
 }

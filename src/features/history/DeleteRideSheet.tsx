@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Ride } from '@/domain/ride/ride';
 import { useRideSync } from '@/features/sync/useRideSync';
+import { waitForRideQueries } from '@/services/rideQueries';
 import { useRideRepository } from '@/services/rideStorage';
 import { useCurrentUserId } from '@/storage/sessionStore';
 
@@ -18,13 +19,17 @@ interface DeleteRideSheetProps {
 
 export function DeleteRideSheet({ ride, onClose, onDeleted }: DeleteRideSheetProps) {
   const repository = useRideRepository();
+  const queryClient = useQueryClient();
   const rideSync = useRideSync();
   const userId = useCurrentUserId();
   const [isRemovedFromAccount, setIsRemovedFromAccount] = useState(false);
   const deletion = useMutation({
-    mutationFn: () => repository.deleteRide(ride.id),
-    onSuccess() {
+    async mutationFn() {
+      await repository.deleteRide(ride.id);
       if (isRemovedFromAccount) rideSync.removeFromAccount(ride);
+      await waitForRideQueries(queryClient);
+    },
+    onSuccess() {
       onClose();
       onDeleted?.();
     },
@@ -47,7 +52,7 @@ export function DeleteRideSheet({ ride, onClose, onDeleted }: DeleteRideSheetPro
       }
     >
       <Text tone="secondary">
-        {ride.workoutName} will be removed from this device for good.
+        “{ride.workoutName}” will be removed from this device for good.
         {ride.uploadState === 'uploaded' && ' The copy on Strava stays.'}
       </Text>
       {userId !== null && ride.ownerUserId === userId && (

@@ -13,6 +13,11 @@ it.each([
   expect(formatRideStart({ localDate, startedAt }, TODAY)).toBe(expectedText);
 });
 
+it('shows no time for a manual entry', () => {
+  const ride = { localDate: TODAY, source: 'imported', distanceM: 0, isTssEstimated: true };
+  expect(formatRideStart(ride, TODAY)).toBe('Today');
+});
+
 it.each([
   ['2026-01-12', 'This week'],
   ['2026-01-05', 'Last week'],

@@ -8,16 +8,20 @@ import {
 } from '@/domain/calendar';
 import type { RideSummary } from '@/domain/ride/ride';
 
+type RideStart = Pick<
+  RideSummary,
+  'startedAt' | 'localDate' | 'source' | 'distanceM' | 'isTssEstimated'
+>;
+
 /** Formats as `Today, 18:05` or `Mon 4 Jan, 18:05`. */
-export function formatRideStart(
-  ride: Pick<RideSummary, 'startedAt' | 'localDate'>,
-  today: LocalDate,
-): string {
-  const { startedAt, localDate } = ride;
+export function formatRideStart(ride: RideStart, today: LocalDate): string {
+  const { startedAt, localDate, source, distanceM, isTssEstimated } = ride;
   const dayText =
     ['Today', 'Yesterday'][countDaysBetween(localDate, today)] ??
     formatCalendarDate(localDate, today, 'ddd D MMM');
-  return `${dayText}, ${dayjs(startedAt).format('HH:mm')}`;
+  // The rider gives a manual entry only a date, so its time is an assumption.
+  const canBeManualEntry = source === 'imported' && distanceM === 0 && isTssEstimated;
+  return canBeManualEntry ? dayText : `${dayText}, ${dayjs(startedAt).format('HH:mm')}`;
 }
 
 /** Formats as `This week` or `21 Dec – 27 Dec`. */

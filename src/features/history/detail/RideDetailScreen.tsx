@@ -18,8 +18,11 @@ import { useHistoryRide } from './useHistoryRide';
 export function RideDetailScreen() {
   const { rideId } = useLocalSearchParams<{ rideId: string }>();
   const today = useToday();
-  const { ride, isSettled, deviceQuery, accountQuery } = useHistoryRide(rideId);
+  const { ride: foundRide, isSettled, deviceQuery, accountQuery } = useHistoryRide(rideId);
   const [rideToDelete, setRideToDelete] = useState<HistoryRide | null>(null);
+  // A deleted ride stays on screen while the screen slides away.
+  const [deletedRide, setDeletedRide] = useState<HistoryRide>();
+  const ride = foundRide ?? deletedRide;
 
   function renderContent() {
     if (ride) return <RideDetails key={rideId} listedRide={ride} />;
@@ -52,7 +55,10 @@ export function RideDetailScreen() {
         <DeleteRideSheet
           ride={rideToDelete}
           onClose={() => setRideToDelete(null)}
-          onDeleted={() => navigateBack('/history')}
+          onDeleted={() => {
+            setDeletedRide(rideToDelete);
+            navigateBack('/history');
+          }}
         />
       )}
     </Screen>

@@ -10,6 +10,7 @@ import type { HistoryRide } from '../list/historyItems';
 import { RideReport } from '../report/RideReport';
 import { SavedEffortCard } from '../report/SavedEffortCard';
 import { StorageErrorView } from '../StorageErrorView';
+import { RideAgainButton } from './RideAgainButton';
 import { SAMPLE_QUERY, useAccountRide } from './useHistoryRide';
 
 /** Reads the ride from this device, or from the account if this device lacks a readable copy. */
@@ -46,6 +47,7 @@ export function RideDetails({ listedRide }: { listedRide: HistoryRide }) {
       uploadCard={details.samples.length > 0 && <UploadCard ride={listedRide} />}
       effortCard={<SavedEffortCard ride={{ ...ride, ownerUserId }} />}
       analysisCard={<AnalysisCard rideId={rideId} isSynced={isInAccount} />}
+      repeatButton={ride.workoutId !== null && <RideAgainButton workoutId={ride.workoutId} />}
     />
   );
 }

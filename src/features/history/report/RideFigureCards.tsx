@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
@@ -13,7 +14,8 @@ function explainTss({ tss, isTssEstimated, avgPowerW }: RideSummary): string | n
   return `TSS is estimated, because ${avgPowerW === null ? 'this ride' : 'part of this ride'} has no power data.`;
 }
 
-export function RideLoadCard({ ride }: { ride: RideSummary }) {
+/** `children` are the figures beside the TSS. */
+function TssCard({ ride, children }: PropsWithChildren<{ ride: RideSummary }>) {
   const explanation = explainTss(ride);
   return (
     <Card isTinted>
@@ -25,49 +27,39 @@ export function RideLoadCard({ ride }: { ride: RideSummary }) {
           variant="metric"
           value={formatTss(ride)}
         />
-        <Figure
-          testID="summary-np"
-          label="NP"
-          term="np"
-          variant="metric"
-          value={ride.npW}
-          unit="W"
-        />
-        <Figure
-          testID="summary-if"
-          label="IF"
-          term="if"
-          variant="metric"
-          value={ride.intensityFactor?.toFixed(2) ?? null}
-        />
+        {children}
       </Row>
       {explanation !== null && <Text variant="detail">{explanation}</Text>}
     </Card>
   );
 }
 
+export function RideLoadCard({ ride }: { ride: RideSummary }) {
+  return (
+    <TssCard ride={ride}>
+      <Figure testID="summary-np" label="NP" term="np" variant="metric" value={ride.npW} unit="W" />
+      <Figure
+        testID="summary-if"
+        label="IF"
+        term="if"
+        variant="metric"
+        value={ride.intensityFactor?.toFixed(2) ?? null}
+      />
+    </TssCard>
+  );
+}
+
 /** A ride without samples has only these two figures. */
 export function ManualEntryCard({ ride }: { ride: RideSummary }) {
-  const explanation = explainTss(ride);
   return (
-    <Card isTinted>
-      <Row gap="xs" align="flex-start">
-        <Figure
-          testID="summary-tss"
-          label="TSS"
-          term="tss"
-          variant="metric"
-          value={formatTss(ride)}
-        />
-        <Figure
-          testID="summary-duration"
-          label="Time"
-          variant="metric"
-          value={formatClockTime(ride.durationSec)}
-        />
-      </Row>
-      {explanation !== null && <Text variant="detail">{explanation}</Text>}
-    </Card>
+    <TssCard ride={ride}>
+      <Figure
+        testID="summary-duration"
+        label="Time"
+        variant="metric"
+        value={formatClockTime(ride.durationSec)}
+      />
+    </TssCard>
   );
 }
 

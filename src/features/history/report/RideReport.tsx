@@ -18,6 +18,7 @@ interface RideReportProps {
   effortCard: ReactNode;
   analysisCard?: ReactNode;
   uploadCard?: ReactNode;
+  repeatButton?: ReactNode;
 }
 
 /** The figures of one ride, as Summary and Ride detail both show them. */
@@ -27,6 +28,7 @@ export function RideReport({
   effortCard,
   analysisCard,
   uploadCard,
+  repeatButton,
 }: RideReportProps) {
   const isWide = useIsWide();
   const chartHeight = isWide ? 220 : 130;
@@ -61,6 +63,7 @@ export function RideReport({
           <ZoneTimeCard timeInZoneSec={ride.timeInZoneSec} />
           <BestPowerCard ride={ride} />
           <IntervalTableCard laps={ride.laps} />
+          {repeatButton}
           <SaveRideFileButton ride={ride} samples={samples} />
         </>
       }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { useRideController } from '@/features/player/controller/useRideController';
 import { useRideSync } from '@/features/sync/useRideSync';
+import { waitForRideQueries } from '@/services/rideQueries';
 import { useCurrentUserId } from '@/storage/sessionStore';
 
 interface SummaryFooterProps {
@@ -18,12 +19,14 @@ interface SummaryFooterProps {
 
 export function SummaryFooter({ rideId, onUploadRequested }: SummaryFooterProps) {
   const controller = useRideController();
+  const queryClient = useQueryClient();
   const rideSync = useRideSync();
   const userId = useCurrentUserId();
 
   const { mutate, variables, isIdle, isError } = useMutation({
     async mutationFn(action: 'save' | 'upload') {
       await controller.saveRide();
+      await waitForRideQueries(queryClient);
       if (action === 'save') return router.dismissTo('/history');
       await rideSync
         .requestUpload({ id: rideId, ownerUserId: userId })
