@@ -159,7 +159,7 @@ describe('a production process', () => {
 describe('a production process with a 160 MB heap', () => {
   let serverProcess, headers;
   beforeAll(async () => {
-    serverProcess = await build.startProcess(server.context.settings);
+    serverProcess = await build.startProcess(server.context.settings, ['--max-old-space-size=160']);
     const { sessionToken } = await server.signInSubscriber();
     headers = { Authorization: `Bearer ${sessionToken}`, 'Content-Type': 'application/json' };
   });

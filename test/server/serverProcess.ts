@@ -7,8 +7,6 @@ import { createInterface } from 'node:readline';
 import type { ServerSettings } from '@server/settings';
 import { buildServer } from '../../scripts/buildServer';
 
-const HEAP_LIMIT_MB = 160;
-
 function convertToEnvironment(settings: ServerSettings) {
   return {
     ...process.env,
@@ -28,8 +26,12 @@ function convertToEnvironment(settings: ServerSettings) {
   };
 }
 
-async function startServerProcess(mainPath: string, settings: ServerSettings) {
-  const child = spawn(process.execPath, [`--max-old-space-size=${HEAP_LIMIT_MB}`, mainPath], {
+async function startServerProcess(
+  mainPath: string,
+  settings: ServerSettings,
+  nodeOptions: string[],
+) {
+  const child = spawn(process.execPath, [...nodeOptions, mainPath], {
     env: convertToEnvironment(settings),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -58,8 +60,9 @@ export async function buildTemporaryServer() {
   const mainPath = join(directory, 'server/main.js');
   return {
     mainPath,
-    /** Starts a process, with a heap limit, on the database and the fakes of `settings`. */
-    startProcess: (settings: ServerSettings) => startServerProcess(mainPath, settings),
+    /** Starts a process on the database and the fakes of `settings`. */
+    startProcess: (settings: ServerSettings, nodeOptions: string[] = []) =>
+      startServerProcess(mainPath, settings, nodeOptions),
     remove: () => rm(directory, { recursive: true }),
   };
 }
