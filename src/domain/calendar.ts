@@ -18,27 +18,46 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ] as const;
 
-const padNumber = (value: number, digitCount: number) => String(value).padStart(digitCount, '0');
+const EPOCH_WEEKDAY_INDEX = WEEKDAY_NAMES.indexOf('Thursday');
+const MAX_CACHED_DATE_COUNT = 10_000;
+
+/** Planning a week converts the same few hundred dates for every rider. */
+function memoizeConversion<Input, Output>(convertValue: (input: Input) => Output) {
+  const outputs = new Map<Input, Output>();
+  return (input: Input): Output => {
+    let output = outputs.get(input);
+    if (output === undefined) {
+      if (outputs.size >= MAX_CACHED_DATE_COUNT) outputs.clear();
+      output = convertValue(input);
+      outputs.set(input, output);
+    }
+    return output;
+  };
+}
 
 // A date-only ISO string parses as UTC midnight, so this arithmetic is free of DST effects.
+const parseEpochDay = memoizeConversion((date: LocalDate) => Date.parse(date) / MS_PER_DAY);
+const formatEpochDay = memoizeConversion(
+  (epochDay: number) => new Date(epochDay * MS_PER_DAY).toISOString().split('T')[0]!,
+);
+
+/** Returns the days since 1970-01-01. Slicing keeps a long, unvalidated `date` out of the cache. */
+function convertToEpochDay(date: LocalDate): number {
+  return parseEpochDay(date.slice(0, 'YYYY-MM-DD'.length));
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  const shiftedDate = new Date(Date.parse(date) + dayCount * MS_PER_DAY);
-  if (Number.isNaN(shiftedDate.getTime()))
-    throw new RangeError(`Cannot shift date ${date} by dayCount ${dayCount}`);
-  // `toISOString` takes more than twice as long.
-  const month = padNumber(shiftedDate.getUTCMonth() + 1, 2);
-  const day = padNumber(shiftedDate.getUTCDate(), 2);
-  return `${padNumber(shiftedDate.getUTCFullYear(), 4)}-${month}-${day}`;
+  return formatEpochDay(convertToEpochDay(date) + dayCount);
 }
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+  return convertToEpochDay(endDate) - convertToEpochDay(startDate);
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
+  return ((convertToEpochDay(date) % 7) + 7 + EPOCH_WEEKDAY_INDEX) % 7;
 }
 
 export function getWeekdayName(date: LocalDate): string {

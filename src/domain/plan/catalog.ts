@@ -15,6 +15,12 @@ export interface Candidate extends Prescription {
   intensityFactor: number;
 }
 
+interface CandidateIndex {
+  candidates: readonly Candidate[];
+  /** A sparse array whose index is `targetTss`. */
+  candidatesByTss: (Candidate[] | undefined)[];
+}
+
 export function isHardCategory(category: WorkoutCategory | null): boolean {
   return category === 'threshold' || category === 'vo2max' || category === 'intervals';
 }
@@ -64,7 +70,7 @@ function listExtraMinutes({ category, durationSec }: BundledWorkout, maxMinutes:
 }
 
 const candidatesByKey = new Map<string, Candidate>();
-const candidateListsByKey = new Map<string, readonly Candidate[]>();
+const candidateIndexesByKey = new Map<string, CandidateIndex>();
 
 function getCandidate(workout: BundledWorkout, extraEnduranceSec: number): Candidate {
   const key = `${workout.id}+${extraEnduranceSec}`;
@@ -73,19 +79,28 @@ function getCandidate(workout: BundledWorkout, extraEnduranceSec: number): Candi
   return candidate;
 }
 
-/** Returns every bundled workout of `category` with each amount of zone 2 that fits. */
-export function listCandidates(category: WorkoutCategory, minutes: number): readonly Candidate[] {
+function createCandidateIndex(category: WorkoutCategory, maxMinutes: number): CandidateIndex {
+  const candidates = listBundledWorkouts()
+    .filter((workout) => workout.category === category)
+    .flatMap((workout) =>
+      listExtraMinutes(workout, maxMinutes).map((extra) => getCandidate(workout, extra * 60)),
+    );
+  const candidatesByTss: CandidateIndex['candidatesByTss'] = [];
+  for (const candidate of candidates) (candidatesByTss[candidate.targetTss] ??= []).push(candidate);
+  return { candidates, candidatesByTss };
+}
+
+/** Indexes every bundled workout of `category` with each amount of zone 2 that fits `minutes`. */
+export function getCandidateIndex(category: WorkoutCategory, minutes: number): CandidateIndex {
   const maxMinutes = minutes - (minutes % MIN_EXTRA_MINUTES);
   const key = `${category}:${maxMinutes}`;
-  const candidates =
-    candidateListsByKey.get(key) ??
-    listBundledWorkouts()
-      .filter((workout) => workout.category === category)
-      .flatMap((workout) =>
-        listExtraMinutes(workout, maxMinutes).map((extra) => getCandidate(workout, extra * 60)),
-      );
-  candidateListsByKey.set(key, candidates);
-  return candidates;
+  const index = candidateIndexesByKey.get(key) ?? createCandidateIndex(category, maxMinutes);
+  candidateIndexesByKey.set(key, index);
+  return index;
+}
+
+export function listCandidates(category: WorkoutCategory, minutes: number): readonly Candidate[] {
+  return getCandidateIndex(category, minutes).candidates;
 }
 
 /** Returns undefined for an event. */
@@ -95,6 +110,6 @@ export function findItemCandidate(item: PlanItem): Candidate | undefined {
 }
 
 export function convertToPrescription(candidate: Candidate): Prescription {
-  const { familyId, level, intensityFactor, ...prescription } = candidate;
-  return prescription;
+  const { workoutId, name, category, durationSec, extraEnduranceSec, targetTss } = candidate;
+  return { workoutId, name, category, durationSec, extraEnduranceSec, targetTss };
 }

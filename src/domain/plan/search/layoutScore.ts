@@ -6,6 +6,7 @@ import {
   getItemRole,
   isIntenseRole,
   type Layout,
+  type Role,
   type SearchSpace,
   type Slot,
 } from './searchSpace';
@@ -73,46 +74,96 @@ function scoreLongRide(space: SearchSpace, layout: Layout): number {
   );
 }
 
-/** Scores how rides and rest alternate, and how much a rebuild changes. */
-export function scoreDaySequence(space: SearchSpace, layout: Layout): number {
-  let cost = scoreLongRide(space, layout);
-  let rideCount = 0;
-  let ridingRunLength = 0;
-  let restRunLength = 0;
-  for (const { day, isOpen, preferredItem } of space.slots) {
-    const role = layout[day.index]!;
-    if (isOpen && isIntenseRole(role) && (ridingRunLength > 0 || day.index === 0)) {
+/** The first days of a layout, from Monday. */
+export interface DaySequence {
+  cost: number;
+  /** Counts the open days, and a recovery ride as half. */
+  rideCount: number;
+  ridingRunLength: number;
+  restRunLength: number;
+}
+
+export const EMPTY_DAY_SEQUENCE: DaySequence = {
+  cost: 0,
+  rideCount: 0,
+  ridingRunLength: 0,
+  restRunLength: 0,
+};
+
+/** A short spin next to a race is routine, so it is neither penalized nor counted as a ride. */
+export function isCountedDay({ day, isOpen }: Slot): boolean {
+  return isOpen && !day.isAfterRace && !day.isBeforeRace;
+}
+
+/** Scores `role` on an open day, whatever the other days have. */
+function scoreOpenDay(space: SearchSpace, slot: Slot, role: Role): number {
+  const { day, preferredItem } = slot;
+  let cost = 0;
+  if (preferredItem !== undefined && getItemRole(preferredItem) !== role) cost += COSTS.changedRole;
+  if (space.isOverBudget && !preferredItem && role !== 'rest')
+    cost += COSTS.increaseWhileOverBudget;
+  if (role === 'endurance' && isFatiguedDay(space.week, day)) cost += COSTS.rideWhileFatigued;
+  if (role === 'rest' && day.isBeforeRace) cost += COSTS.restBeforeRace;
+  if (role === 'recovery' && isCountedDay(slot)) cost += COSTS.recoveryRide;
+  return cost;
+}
+
+/** The weeks repeat, so Monday follows Sunday's event, workout or optional ride. */
+function scoreMondayRide({ week }: SearchSpace, role: Role): number {
+  const { minutes, event } = week.days[6]!;
+  if (minutes === 0 && !event) return 0;
+  return isIntenseRole(role) ? COSTS.intensityAfterWeekend : COSTS.rideAfterWeekend;
+}
+
+/** Scores how rides and rest alternate, and how much a rebuild changes, one day at a time. */
+export function appendDay(
+  space: SearchSpace,
+  sequence: DaySequence,
+  slot: Slot,
+  role: Role,
+): DaySequence {
+  const isMonday = slot.day.index === 0;
+  const isTraining = role !== 'rest' && role !== 'recovery';
+  const ridingRunLength = isTraining ? sequence.ridingRunLength + 1 : 0;
+  const restRunLength = role === 'rest' ? sequence.restRunLength + 1 : 0;
+  let { cost, rideCount } = sequence;
+  if (ridingRunLength > 1) cost += COSTS.consecutiveRidingDays;
+  if (ridingRunLength > 3) cost += COSTS.dayBeyondThreeRidingDays;
+  if (restRunLength > 2) cost += COSTS.dayBeyondTwoRestDays;
+  if (isMonday && isTraining) cost += scoreMondayRide(space, role);
+  if (slot.isOpen) {
+    cost += scoreOpenDay(space, slot, role);
+    if ((ridingRunLength > 1 || isMonday) && isIntenseRole(role))
       cost += COSTS.intensityAfterRidingDay;
-    }
-    ridingRunLength = role === 'rest' || role === 'recovery' ? 0 : ridingRunLength + 1;
-    restRunLength = role === 'rest' ? restRunLength + 1 : 0;
-    if (ridingRunLength > 1) cost += COSTS.consecutiveRidingDays;
-    if (ridingRunLength > 3) cost += COSTS.dayBeyondThreeRidingDays;
-    if (restRunLength > 2) cost += COSTS.dayBeyondTwoRestDays;
-    if (!isOpen) continue;
-    if (preferredItem !== undefined && getItemRole(preferredItem) !== role)
-      cost += COSTS.changedRole;
-    if (space.isOverBudget && !preferredItem && role !== 'rest')
-      cost += COSTS.increaseWhileOverBudget;
-    if (role === 'endurance' && isFatiguedDay(space.week, day)) cost += COSTS.rideWhileFatigued;
-    if (day.isBeforeRace && role === 'rest') cost += COSTS.restBeforeRace;
-    // A short spin next to a race is routine, so it is neither penalized nor counted as one of the week's rides.
-    if (day.isAfterRace || day.isBeforeRace) continue;
-    if (role === 'recovery') cost += COSTS.recoveryRide;
-    if (role !== 'rest') rideCount += role === 'recovery' ? 0.5 : 1;
   }
-  // The weeks repeat, so Monday follows Sunday's event, workout or optional ride.
-  const { minutes, event } = space.week.days[6]!;
-  if ((minutes > 0 || event) && layout[0] !== 'rest' && layout[0] !== 'recovery') {
-    cost += isIntenseRole(layout[0]) ? COSTS.intensityAfterWeekend : COSTS.rideAfterWeekend;
-  }
+  if (role !== 'rest' && isCountedDay(slot)) rideCount += isTraining ? 1 : 0.5;
+  return { cost, rideCount, ridingRunLength, restRunLength };
+}
+
+/** Returns the lowest cost of `sequence` once up to `openDayCount` more rides are added to it. */
+export function scoreDaySequence(
+  { idealRideCount }: SearchSpace,
+  { cost, rideCount }: DaySequence,
+  openDayCount: number,
+): number {
+  const deviation = Math.max(
+    0,
+    rideCount - idealRideCount,
+    idealRideCount - rideCount - openDayCount,
+  );
+  return cost + deviation * COSTS.rideCountDeviation;
+}
+
+/** Scores the long ride, and a week that lacks zone 2 or rest. */
+export function scoreRoleMix(space: SearchSpace, layout: Layout): number {
+  let cost = scoreLongRide(space, layout);
   if (!layout.includes('endurance') && layout.filter(isIntenseRole).length > 1) {
     cost += COSTS.intensityWithoutEndurance;
   }
   if (!layout.includes('rest')) {
     cost += layout.includes('recovery') ? COSTS.noRestDay : COSTS.noRestOrRecoveryDay;
   }
-  return cost + Math.abs(rideCount - space.idealRideCount) * COSTS.rideCountDeviation;
+  return cost;
 }
 
 function estimateTotalTss({ budgetTss }: SearchSpace, rideSlots: readonly RideSlot[]): number {

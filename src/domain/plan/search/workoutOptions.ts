@@ -4,6 +4,7 @@ import type { BundledWorkout, WorkoutCategory } from '../../workout/workout';
 import { MIN_DAY_MINUTES } from '../availability';
 import {
   findItemCandidate,
+  getCandidateIndex,
   isHardCategory,
   isSameMainSet,
   listCandidates,
@@ -26,6 +27,13 @@ const REFERENCE_MONDAY = '2001-01-01';
 export interface WorkoutOption {
   candidate: Candidate;
   cost: number;
+}
+
+/** The options for one ride. Most are far from its ideal TSS, so each is scored on first use. */
+export interface OptionTable {
+  /** No option has a higher TSS. */
+  maxTss: number;
+  listOptions: (tss: number) => readonly WorkoutOption[];
 }
 
 /**
@@ -112,10 +120,12 @@ function createCategoryScorer(
       Math.max(0, intensityFactor - MIN_EASY_INTENSITY_FACTOR) * weight;
   }
   const scoreLevel = createLevelScorer(week, day, category);
-  const workouts = recentWorkouts.filter((workout) => workout.category === category);
+  const mainSets = recentWorkouts
+    .filter((workout) => workout.category === category)
+    .map(({ familyId, level }) => ({ familyId, level }));
   return (candidate) =>
     scoreLevel(candidate.level) +
-    Number(workouts.some((workout) => isSameMainSet(candidate, workout))) * COSTS.repeatedMainSet;
+    Number(mainSets.some((mainSet) => isSameMainSet(candidate, mainSet))) * COSTS.repeatedMainSet;
 }
 
 /** Returns the cost of replacing the slot's preferred workout with `candidate`. */
@@ -134,48 +144,63 @@ function scoreChange(
   );
 }
 
-export type OptionLister = (rideSlot: RideSlot, category: WorkoutCategory) => WorkoutOption[];
+interface RecentWorkouts {
+  ids: ReadonlySet<string | null>;
+  workouts: readonly BundledWorkout[];
+}
 
-/** The result caches its lists, which similar days and the layouts of one search share. */
-export function createOptionLister(space: SearchSpace): OptionLister {
-  const { week, budgetTss } = space;
-  const recentWorkoutIds = collectRecentWorkoutIds(week);
-  const recentWorkouts = [...recentWorkoutIds].flatMap((id) => findBundledWorkout(id ?? '') ?? []);
-  const optionsByKey = new Map<string, WorkoutOption[]>();
+function createOptionTable(
+  space: SearchSpace,
+  rideSlot: RideSlot,
+  category: WorkoutCategory,
+  recent: RecentWorkouts,
+): OptionTable {
+  const { day, preferredItem } = rideSlot.slot;
+  const minutes = getRoleMinutes(day, rideSlot.role);
+  const { candidatesByTss } = getCandidateIndex(category, minutes);
+  const scoreForCategory = createCategoryScorer(space.week, day, category, recent.workouts);
+  const preferred = preferredItem ? findItemCandidate(preferredItem) : undefined;
+  const canKeep = preferred?.category === category && preferred.durationSec <= minutes * 60;
 
-  const listOptions: OptionLister = (rideSlot, category) => {
-    const { day, preferredItem } = rideSlot.slot;
-    const minutes = getRoleMinutes(day, rideSlot.role);
-    const scoreForCategory = createCategoryScorer(week, day, category, recentWorkouts);
-    const preferred = preferredItem ? findItemCandidate(preferredItem) : undefined;
-    const canKeep = preferred?.category === category && preferred.durationSec <= minutes * 60;
-    const options = canKeep ? [{ candidate: preferred, cost: 0 }] : [];
-    for (const candidate of listCandidates(category, minutes)) {
-      const categoryCost = candidate.targetTss > budgetTss ? Infinity : scoreForCategory(candidate);
-      if (categoryCost === Infinity) continue;
+  function scoreOptions(tss: number): WorkoutOption[] {
+    const options =
+      canKeep && preferred.targetTss === tss ? [{ candidate: preferred, cost: 0 }] : [];
+    for (const candidate of candidatesByTss[tss] ?? []) {
       const extraMinutes = candidate.extraEnduranceSec / 60;
       const cost =
-        categoryCost +
+        scoreForCategory(candidate) +
         scoreChange(space, rideSlot, candidate) +
-        (recentWorkoutIds.has(candidate.workoutId) ? COSTS.repeatedWorkout : 0) +
+        (recent.ids.has(candidate.workoutId) ? COSTS.repeatedWorkout : 0) +
         (extraMinutes > 0 ? COSTS.extension + extraMinutes * COSTS.extensionPerMinute : 0);
-      options.push({ candidate, cost });
+      if (cost < Infinity) options.push({ candidate, cost });
     }
     return options;
+  }
+
+  const maxTss = Math.max(candidatesByTss.length - 1, canKeep ? preferred.targetTss : 0);
+  const optionsByTss = new Array<WorkoutOption[] | undefined>(maxTss + 1);
+  return {
+    maxTss: Math.min(maxTss, space.budgetTss),
+    listOptions: (tss) => (optionsByTss[tss] ??= scoreOptions(tss)),
   };
+}
+
+export type GetOptionTable = (rideSlot: RideSlot, category: WorkoutCategory) => OptionTable;
+
+/** Similar days, and the layouts of one search, share their tables. */
+export function createOptionTableCache(space: SearchSpace): GetOptionTable {
+  const ids = collectRecentWorkoutIds(space.week);
+  const workouts = [...ids].flatMap((id) => findBundledWorkout(id ?? '') ?? []);
+  const tablesByKey = new Map<string, OptionTable>();
 
   return (rideSlot, category) => {
     const { day, preferredItem } = rideSlot.slot;
-    const minutes = getRoleMinutes(day, rideSlot.role);
-    const key = [
-      category,
-      minutes,
-      day.phase,
-      getIntensityCostFactor(week, day),
-      preferredItem && [preferredItem.id, rideSlot.isLong],
-    ].join();
-    const options = optionsByKey.get(key) ?? listOptions(rideSlot, category);
-    optionsByKey.set(key, options);
-    return options;
+    const dayKey = `${getRoleMinutes(day, rideSlot.role)} ${day.phase} ${getIntensityCostFactor(space.week, day)}`;
+    const changeKey = preferredItem ? `${preferredItem.id} ${rideSlot.isLong}` : '';
+    const key = `${category} ${dayKey} ${changeKey}`;
+    const table =
+      tablesByKey.get(key) ?? createOptionTable(space, rideSlot, category, { ids, workouts });
+    tablesByKey.set(key, table);
+    return table;
   };
 }

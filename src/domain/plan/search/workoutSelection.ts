@@ -7,8 +7,9 @@ import { findBestLayouts } from './layoutSearch';
 import { isIntenseRole, type Layout, type SearchSpace } from './searchSpace';
 import {
   assignCategories,
-  createOptionLister,
-  type OptionLister,
+  createOptionTableCache,
+  type GetOptionTable,
+  type OptionTable,
   type WorkoutOption,
 } from './workoutOptions';
 
@@ -18,7 +19,7 @@ const FILL_COST_PER_MISSING_TSS = 4;
 
 interface Selection {
   rideSlot: RideSlot;
-  options: WorkoutOption[];
+  table: OptionTable;
   idealTss: number;
   option: WorkoutOption;
 }
@@ -44,28 +45,50 @@ function scoreConflicts(candidate: Candidate, isLong: boolean, others: readonly 
   return cost;
 }
 
+/**
+ * Searches outwards from `idealTss`, until the deviation rules out a better option. `scoreTss` must
+ * not increase with `tss`, up to `availableTss`.
+ */
 function findBestOption(
-  { rideSlot, options, idealTss }: Omit<Selection, 'option'>,
+  { rideSlot, table, idealTss }: Omit<Selection, 'option'>,
   others: readonly Selection[],
+  availableTss: number,
   scoreTss: (tss: number) => number,
 ): WorkoutOption | undefined {
+  const maxTss = Math.min(table.maxTss, availableTss);
+  const minTssCost = scoreTss(maxTss);
   let bestOption: WorkoutOption | undefined;
   let minCost = Infinity;
-  for (const option of options) {
-    const { candidate } = option;
-    let cost = option.cost + scoreDeviation(candidate.targetTss, idealTss);
-    if (cost >= minCost) continue;
-    cost += scoreTss(candidate.targetTss) + scoreConflicts(candidate, rideSlot.isLong, others);
-    if (cost < minCost) [bestOption, minCost] = [option, cost];
+  let lowerTss = Math.min(maxTss, Math.floor(idealTss));
+  let upperTss = lowerTss + 1;
+  while (lowerTss > 0 || upperTss <= maxTss) {
+    const isLowerNearer = lowerTss > 0 && idealTss - lowerTss <= upperTss - idealTss;
+    const tss = isLowerNearer || upperTss > maxTss ? lowerTss-- : upperTss++;
+    const deviationCost = scoreDeviation(tss, idealTss);
+    if (deviationCost + minTssCost >= minCost) break;
+    const tssCost = deviationCost + scoreTss(tss);
+    if (tssCost >= minCost) continue;
+    for (const option of table.listOptions(tss)) {
+      if (tssCost + option.cost >= minCost) continue;
+      const cost =
+        tssCost + option.cost + scoreConflicts(option.candidate, rideSlot.isLong, others);
+      if (cost < minCost) [bestOption, minCost] = [option, cost];
+    }
   }
   return bestOption;
+}
+
+function findMaxOptionTss({ maxTss, listOptions }: OptionTable): number {
+  let tss = maxTss;
+  while (tss > 0 && listOptions(tss).length === 0) tss--;
+  return tss;
 }
 
 /**
  * Chooses the intense workouts first. The last ride absorbs the remainder: normally the long ride,
  * but another easy ride when a rebuild has to remove load.
  */
-function selectInitialWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionLister) {
+function selectInitialWorkouts(space: SearchSpace, layout: Layout, getTable: GetOptionTable) {
   const rideSlots = listRideSlots(space, layout);
   const categories = assignCategories(space, rideSlots);
   const longRideRank = space.isOverBudget ? 1 : 3;
@@ -79,26 +102,29 @@ function selectInitialWorkouts(space: SearchSpace, layout: Layout, listOptions: 
   for (const [index, rideSlot] of orderedSlots.entries()) {
     const remainingTss = space.budgetTss - sumSelectedTss(selections);
     const maxTss = remainingTss - sumBy(orderedSlots.slice(index + 1), ({ minTss }) => minTss);
-    const choice = {
-      rideSlot,
-      options: listOptions(rideSlot, categories[rideSlots.indexOf(rideSlot)]!),
-      idealTss: allocateTss(orderedSlots.slice(index), remainingTss)[0]!,
-    };
-    const option = findBestOption(choice, selections, (tss) => (tss > maxTss ? Infinity : 0));
+    const table = getTable(rideSlot, categories[rideSlots.indexOf(rideSlot)]!);
+    const idealTss = allocateTss(orderedSlots.slice(index), remainingTss)[0]!;
+    const option = findBestOption({ rideSlot, table, idealTss }, selections, maxTss, () => 0);
     if (!option) return null;
-    selections.push({ ...choice, option });
+    selections.push({ rideSlot, table, idealTss, option });
   }
   return selections;
 }
 
 /** Replaces one workout at a time, in place, while that lowers the cost of the whole week. */
-function improveSelections(selections: Selection[], scoreTss: (totalTss: number) => number): void {
+function improveSelections(
+  { budgetTss }: SearchSpace,
+  selections: Selection[],
+  scoreTss: (totalTss: number) => number,
+): void {
   for (let passIndex = 0; passIndex < MAX_IMPROVEMENT_PASS_COUNT; passIndex++) {
     let isImproved = false;
     for (const selection of selections) {
       const others = selections.filter((other) => other !== selection);
       const otherTss = sumSelectedTss(others);
-      const option = findBestOption(selection, others, (tss) => scoreTss(otherTss + tss))!;
+      const option = findBestOption(selection, others, budgetTss - otherTss, (tss) =>
+        scoreTss(otherTss + tss),
+      )!;
       isImproved ||= option !== selection.option;
       selection.option = option;
     }
@@ -110,22 +136,19 @@ function improveSelections(selections: Selection[], scoreTss: (totalTss: number)
 function fillSelections(space: SearchSpace, selections: readonly Selection[]): Selection[] {
   const filledSelections = selections.map((selection) => ({ ...selection }));
   improveSelections(
+    space,
     filledSelections,
     (tss) => scoreTotalTss(space, tss) + (space.budgetTss - tss) * FILL_COST_PER_MISSING_TSS,
   );
   return filledSelections;
 }
 
-function selectWorkouts(space: SearchSpace, layout: Layout, listOptions: OptionLister) {
-  const selections = selectInitialWorkouts(space, layout, listOptions);
+function selectWorkouts(space: SearchSpace, layout: Layout, getTable: GetOptionTable) {
+  const selections = selectInitialWorkouts(space, layout, getTable);
   if (!selections) return null;
-  improveSelections(selections, (tss) => scoreTotalTss(space, tss));
+  improveSelections(space, selections, (tss) => scoreTotalTss(space, tss));
   if (isTargetMet(space, sumSelectedTss(selections))) return selections;
-  const maxTss = sumBy(
-    selections,
-    ({ options }) =>
-      findMinBy(options, ({ candidate }) => -candidate.targetTss)!.candidate.targetTss,
-  );
+  const maxTss = sumBy(selections, ({ table }) => findMaxOptionTss(table));
   if (!isTargetMet(space, maxTss)) return selections;
   const filledSelections = fillSelections(space, selections);
   return findMinBy([selections, filledSelections], (other) => scoreSelections(space, other));
@@ -144,9 +167,9 @@ function scoreSelections(space: SearchSpace, selections: readonly Selection[]): 
 
 /** Fills each of the best layouts with workouts and returns those of the best complete week. */
 export function searchWorkouts(space: SearchSpace): { day: WeekDay; candidate: Candidate }[] {
-  const listOptions = createOptionLister(space);
+  const getTable = createOptionTableCache(space);
   const filledWeeks = findBestLayouts(space).flatMap(({ layout, cost }) => {
-    const selections = selectWorkouts(space, layout, listOptions);
+    const selections = selectWorkouts(space, layout, getTable);
     if (!selections) return [];
     return { selections, cost: cost + scoreSelections(space, selections) };
   });

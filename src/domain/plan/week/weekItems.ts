@@ -17,32 +17,32 @@ const NEW_ITEM_STATE = {
 
 /** The fields of an item that its workout determines. */
 export function createWorkoutFields(candidate: Candidate) {
-  return { ...convertToPrescription(candidate), isHard: isHardCategory(candidate.category) };
+  return { isHard: isHardCategory(candidate.category), ...convertToPrescription(candidate) };
 }
 
 export function createWorkoutDraft(date: LocalDate, candidate: Candidate): ItemDraft {
   return {
-    ...NEW_ITEM_STATE,
-    ...createWorkoutFields(candidate),
     date,
     kind: 'workout',
     locked: false,
+    ...createWorkoutFields(candidate),
+    ...NEW_ITEM_STATE,
   };
 }
 
 function createEventDraft(date: LocalDate, event: ScheduledEvent): ItemDraft {
   return {
-    ...NEW_ITEM_STATE,
     date,
     kind: event.kind,
     locked: true,
+    isHard: event.isHard,
     workoutId: null,
     name: event.name,
     category: null,
     durationSec: event.minutes * 60,
     extraEnduranceSec: 0,
     targetTss: event.tss,
-    isHard: event.isHard,
+    ...NEW_ITEM_STATE,
   };
 }
 
@@ -61,7 +61,7 @@ export function appendItem(
   let itemNumber = getWeekdayIndex(draft.date) + (draft.isOptional ? 1000 : 0);
   // A moved item takes its id to another day.
   while (usedIds.has(formatId(itemNumber))) itemNumber += 10;
-  return [...items, { ...draft, id: formatId(itemNumber) }];
+  return [...items, { id: formatId(itemNumber), ...draft }];
 }
 
 /**
@@ -91,7 +91,7 @@ export function synchronizeEvents(
     if (!isKnownToApply) continue;
     const draft = createEventDraft(date, event);
     items = replaceableItem
-      ? [...items, { ...draft, id: replaceableItem.id, reason: replaceableItem.reason }]
+      ? [...items, { id: replaceableItem.id, ...draft, reason: replaceableItem.reason }]
       : appendItem(input, items, draft);
   }
   return items;
