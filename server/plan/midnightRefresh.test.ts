@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { planEndpoints } from '@/domain/contract/plan';
 import { parseAvailability } from '@test/plan/availabilityFixture';
 import { listViolations } from '@test/plan/ruleChecker';
 import { setUpTestServer } from '@test/server/testServer';
-import { scanDuePlansJob } from './midnightRefresh';
+import { refreshPlansJob, scanDuePlansJob } from './midnightRefresh';
 
 // Sunday 23:30 in Sydney and 12:30 in London.
 const server = setUpTestServer({ time: '2027-01-10T12:30:00Z' });
@@ -43,6 +43,20 @@ describe('the midnight refresh', () => {
     const getTuesdayStatus = async (rider) => (await listStoredWeeks(rider)).at(-1).items[0].status;
     expect(await getTuesdayStatus(sydneyRider)).toBe('missed');
     expect(await getTuesdayStatus(londonRider)).toBe('planned');
+  });
+
+  it('plans the other riders of a batch in which one fails', async () => {
+    const riders = await Promise.all([1, 2, 3].map(() => server.signInSubscriber()));
+    await server.queryRows(`insert into plan_settings (user_id, overrides) values ($1, '{}')`, [
+      riders[1].userId,
+    ]);
+    const logError = vi.spyOn(server.context.logger, 'error').mockImplementation(() => {});
+    onTestFinished(() => logError.mockRestore());
+    await refreshPlansJob.run(server.context, { userIds: riders.map(({ userId }) => userId) });
+
+    const storedWeeks = await Promise.all(riders.map(listStoredWeeks));
+    expect(storedWeeks.map(({ length }) => length)).toEqual([1, 0, 1]);
+    expect(logError.mock.calls).toMatchObject([[{ userId: riders[1].userId }, expect.any(String)]]);
   });
 });
 

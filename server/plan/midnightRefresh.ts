@@ -1,22 +1,27 @@
-import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/calendar';
 import { planWeeks } from '../db/schema/plan';
 import { users } from '../db/schema/users';
 import { matchSubscribers } from '../entitlement/entitlements';
 import { enqueueJob, type JobDefinition } from '../jobs/jobQueue';
-import { updatePlan } from './planRefresh';
+import { updatePlans } from './planRefresh';
 import { getRiderToday } from './planStorage';
 
-const BATCH_SIZE = 100;
+/** A batch holds the locks of its riders until it commits. */
+const BATCH_SIZE = 50;
 
-/** Each rider is one transaction. One that fails stays due, so the next scan retries it. */
+/** After a failure, each rider is tried alone. One that fails again stays due for the next scan. */
 export const refreshPlansJob: JobDefinition<{ userIds: string[] }> = {
   name: 'refresh-plans',
   async run(context, { userIds }) {
-    for (const rider of await context.db.select().from(users).where(inArray(users.id, userIds))) {
-      await updatePlan(context, rider).catch((error: unknown) =>
-        context.logger.error({ err: error, userId: rider.id }, 'Plan refresh failed'),
-      );
+    try {
+      await updatePlans(context, userIds);
+    } catch {
+      for (const userId of userIds) {
+        await updatePlans(context, [userId]).catch((error: unknown) =>
+          context.logger.error({ err: error, userId }, 'Plan refresh failed'),
+        );
+      }
     }
   },
 };

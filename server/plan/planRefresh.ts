@@ -7,22 +7,33 @@ import {
 } from '@/domain/plan/rider/riderPlan';
 import type { ServerContext } from '../context';
 import type { Rider } from '../db/schema/users';
-import { runWithRiderLock } from '../db/transaction';
+import { lockRiders, runInTransaction, runWithRiderLock } from '../db/transaction';
 import { readRiderData, saveStoredWeek } from './planStorage';
 
-/**
- * Refreshes and stores the rider's current week, after `editData` if given. Every write of a week
- * happens here, under the rider's lock.
- */
+/** Every write of a week happens here. `transaction` must hold the rider's lock. */
+async function saveRefreshedPlan(transaction: ServerContext, data: RiderData): Promise<RiderPlan> {
+  const plan = refreshRiderPlan(data);
+  await saveStoredWeek(transaction, data.riderId, plan.storedWeek, data.today);
+  return plan;
+}
+
+/** Refreshes and stores the rider's current week, after `editData` if given. */
 export function updatePlan(
   context: ServerContext,
   rider: Rider,
   editData: (data: RiderData) => RiderData = (data) => data,
 ): Promise<RiderPlan> {
-  return runWithRiderLock(context, rider.id, async (transaction) => {
-    const plan = refreshRiderPlan(editData(await readRiderData(transaction, rider)));
-    await saveStoredWeek(transaction, rider.id, plan.storedWeek, plan.data.today);
-    return plan;
+  return runWithRiderLock(context, rider.id, async (transaction) =>
+    saveRefreshedPlan(transaction, editData(await readRiderData(transaction, rider))),
+  );
+}
+
+/** Refreshes and stores the current weeks of several riders in one transaction. */
+export function updatePlans(context: ServerContext, userIds: string[]): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    for (const rider of await lockRiders(transaction, userIds)) {
+      await saveRefreshedPlan(transaction, await readRiderData(transaction, rider));
+    }
   });
 }
 

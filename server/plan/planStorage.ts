@@ -114,15 +114,17 @@ export async function listPlanRides(
   return row!.rides;
 }
 
-const dailyTssFields = { date: rides.localDate, tss: sql<number>`coalesce(sum(${rides.tss}), 0)` };
-
-function selectDailyTss(db: Database) {
-  return db
-    .select(dailyTssFields)
+/** Two years of rows are a third faster to read as two arrays than as objects. */
+function aggregateDailyTss(db: Database) {
+  const days = db
+    .select({ date: rides.localDate, tss: sql`coalesce(sum(${rides.tss}), 0)` })
     .from(rides)
     .where(matchRidesFrom(sql.placeholder('loadStartDate')))
     .groupBy(rides.localDate)
     .orderBy(rides.localDate);
+  return sql<[LocalDate[], number[]] | [null, null]>`(
+    select json_build_array(array_agg(date), array_agg(tss)) from ${days} as days(date, tss)
+  )`;
 }
 
 const storedWeekFields = { plan: planWeeks.plan };
@@ -168,26 +170,37 @@ export async function findNextWeekStartDate(
   return week?.startDate ?? null;
 }
 
+const getSaveWeekQuery = definePreparedQuery((db) =>
+  db
+    .insert(planWeeks)
+    .values({
+      userId: sql.placeholder('userId'),
+      weekStartDate: sql.placeholder('weekStartDate'),
+      refreshedDate: sql.placeholder('refreshedDate'),
+      plan: sql.placeholder('plan'),
+    })
+    .onConflictDoUpdate({
+      target: [planWeeks.userId, planWeeks.weekStartDate],
+      set: { refreshedDate: sql`excluded.refreshed_date`, plan: sql`excluded.plan` },
+    })
+    .prepare('save_stored_week'),
+);
+
 export async function saveStoredWeek(
   { db }: ServerContext,
   userId: string,
   plan: StoredWeek,
   refreshedDate: LocalDate,
 ): Promise<void> {
-  await db
-    .insert(planWeeks)
-    .values({ userId, weekStartDate: plan.weekStartDate, refreshedDate, plan })
-    .onConflictDoUpdate({
-      target: [planWeeks.userId, planWeeks.weekStartDate],
-      set: { refreshedDate, plan: sql`excluded.plan` },
-    });
+  const { weekStartDate } = plan;
+  await getSaveWeekQuery(db).execute({ userId, weekStartDate, refreshedDate, plan });
 }
 
 const getRiderDataQuery = definePreparedQuery((db) =>
   db
     .select({
       settings: aggregateJsonRows(settingsFields, selectSettings(db)),
-      dailyTss: aggregateJsonRows(dailyTssFields, selectDailyTss(db)),
+      dailyTss: aggregateDailyTss(db),
       rides: aggregateJsonRows(planRideFields, selectPlanRides(db)),
       weeks: aggregateJsonRows(storedWeekFields, selectStoredWeeks(db).limit(RECENT_WEEK_COUNT)),
     })
@@ -205,7 +218,8 @@ export async function readRiderData(context: ServerContext, rider: Rider): Promi
     startDate: shiftDate(weekStartDate, -RIDE_HISTORY_DAYS),
     endDate: today,
   });
-  const { settings, weeks, ...history } = row!;
+  const { settings, weeks, rides } = row!;
+  const [dates, tssValues] = row!.dailyTss;
   const { availability, overrides, fitnessEstimate } = settings[0] ?? DEFAULT_PLAN_SETTINGS;
   return {
     riderId: rider.id,
@@ -215,6 +229,7 @@ export async function readRiderData(context: ServerContext, rider: Rider): Promi
     overrides,
     fitnessEstimate,
     storedWeeks: weeks.map(({ plan }) => plan).reverse(),
-    ...history,
+    dailyTss: dates?.map((date, index) => ({ date, tss: tssValues[index]! })) ?? [],
+    rides,
   };
 }

@@ -4,6 +4,7 @@ import type { PlanItem } from '@/domain/plan/planItem';
 import type { PlanRide } from '@/domain/plan/rideMatching';
 import { extendWithEndurance } from '@/domain/workout/extendWorkout';
 import { findBundledWorkout } from '@/domain/workout/library';
+import type { Workout } from '@/domain/workout/workout';
 import { estimateWorkoutLoad } from '@/domain/workout/workoutLoad';
 
 // This module restates the rules and shares no code with the planner, so that it can judge it.
@@ -60,6 +61,18 @@ function isHardDate(week: CheckedWeek, date: LocalDate): boolean {
   );
 }
 
+const workoutsByKey = new Map<string, Workout>();
+
+/** `estimateWorkoutLoad` caches its result for each workout object. */
+function getExtendedWorkout({ workoutId, extraEnduranceSec }: PlanItem): Workout {
+  const key = `${workoutId}+${extraEnduranceSec}`;
+  const workout =
+    workoutsByKey.get(key) ??
+    extendWithEndurance(findBundledWorkout(workoutId!)!, extraEnduranceSec);
+  workoutsByKey.set(key, workout);
+  return workout;
+}
+
 function listWorkoutViolations(week: CheckedWeek, item: PlanItem): string[] {
   const { date, category } = item;
   const [previousDate, nextDate] = [shiftDate(date, -1), shiftDate(date, 1)];
@@ -72,7 +85,7 @@ function listWorkoutViolations(week: CheckedWeek, item: PlanItem): string[] {
       : week.items.some((other) => other.date === previousDate && other.kind === 'race');
   const isBeforeRace = describeDate(week, nextDate).event?.eventKind === 'race';
   const isEasy = (category === 'recovery' || category === 'z2') && item.durationSec <= 3600;
-  const workout = extendWithEndurance(findBundledWorkout(item.workoutId!)!, item.extraEnduranceSec);
+  const workout = getExtendedWorkout(item);
   return Object.entries({
     'exceeds the available minutes': pendingSec > describeDate(week, date).minutes * 60,
     'is not recovery after a race': isAfterRace && category !== 'recovery',

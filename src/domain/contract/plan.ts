@@ -131,6 +131,7 @@ export type TrainNow = z.infer<typeof trainNowSchema>;
 export const LOAD_RANGE_DAY_COUNTS = { '6w': 42, '3m': 91, '1y': 365 } as const;
 export type LoadRange = keyof typeof LOAD_RANGE_DAY_COUNTS;
 
+/** CTL, ATL and TSB are rounded down to two decimals. */
 const loadResponseSchema = z.object({
   today: localDateSchema,
   /** The figures to show as "now": the end of yesterday, or of today once it has a ride. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { localDateSchema } from '../calendar';
 
-/** Unrounded training load at the end of `date`: fitness (CTL), fatigue (ATL) and form (TSB). */
+/** Training load at the end of `date`: fitness (CTL), fatigue (ATL) and form (TSB). */
 export const loadDaySchema = z.object({
   date: localDateSchema,
   tss: z.number(),

@@ -23,22 +23,21 @@ export interface LoadHistory {
   isEstimated: boolean;
 }
 
-function advanceAverages({ ctl, atl }: Pick<LoadDay, 'ctl' | 'atl'>, tss: number) {
-  return {
-    tss,
-    ctl: ctl + (tss - ctl) / FITNESS_TIME_CONSTANT_DAYS,
-    atl: atl + (tss - atl) / FATIGUE_TIME_CONSTANT_DAYS,
-  };
+const advanceCtl = (ctl: number, tss: number) => ctl + (tss - ctl) / FITNESS_TIME_CONSTANT_DAYS;
+const advanceAtl = (atl: number, tss: number) => atl + (tss - atl) / FATIGUE_TIME_CONSTANT_DAYS;
+
+function createLoadDay(date: LocalDate, tss = 0, ctl = 0, atl = 0): LoadDay {
+  return { date, tss, ctl, atl, tsb: ctl - atl };
 }
 
 /** Returns the day after `loadDay`, with `tss` ridden on it. */
 export function advanceLoadDay(loadDay: LoadDay, tss: number): LoadDay {
-  const { ctl, atl } = advanceAverages(loadDay, tss);
-  return { date: shiftDate(loadDay.date, 1), tss, ctl, atl, tsb: ctl - atl };
+  const { date, ctl, atl } = loadDay;
+  return createLoadDay(shiftDate(date, 1), tss, advanceCtl(ctl, tss), advanceAtl(atl, tss));
 }
 
 /**
- * `dailyTss` is in date order, with one entry per date. The estimate is a lower bound on CTL and
+ * `dailyTss` is in date order; entries of one date add up. The estimate is a lower bound on CTL and
  * ATL from the Sunday before its date to the day before it: it sets that week's target, and rides
  * imported later replace it instead of adding to it.
  */
@@ -53,30 +52,34 @@ export function calculateLoadHistory(
   const startDate = firstRideDate < estimateStartDate ? firstRideDate : estimateStartDate;
   const getIndex = (date: LocalDate) => countDaysBetween(startDate, date);
 
-  const tssByIndex = new Map(dailyTss.map(({ date, tss }) => [getIndex(date), tss]));
   const estimatedLoad = ((estimate?.weeklyHours ?? 0) * ESTIMATED_TSS_PER_HOUR) / 7;
   const estimateStartIndex = getIndex(estimateStartDate);
   const estimateEndIndex = getIndex(estimateDate);
   const endIndex = getIndex(endDate);
 
-  const noLoad = { tss: 0, ctl: 0, atl: 0 };
-  const loads: (typeof noLoad)[] = [];
+  const tssValues = new Float64Array(endIndex + 1);
+  const ctlValues = new Float64Array(endIndex + 1);
+  const atlValues = new Float64Array(endIndex + 1);
+  for (const { date, tss } of dailyTss) tssValues[getIndex(date)]! += tss;
+  let [ctl, atl] = [0, 0];
   let isEstimated = false;
   for (let index = 0; index <= endIndex; index++) {
-    const load = advanceAverages(loads.at(-1) ?? noLoad, tssByIndex.get(index) ?? 0);
-    if (index >= estimateStartIndex && index < estimateEndIndex && load.ctl < estimatedLoad) {
-      load.ctl = estimatedLoad;
-      load.atl = Math.max(load.atl, estimatedLoad);
+    ctl = advanceCtl(ctl, tssValues[index]!);
+    atl = advanceAtl(atl, tssValues[index]!);
+    if (index >= estimateStartIndex && index < estimateEndIndex && ctl < estimatedLoad) {
+      ctl = estimatedLoad;
+      atl = Math.max(atl, estimatedLoad);
       isEstimated = endIndex - index <= FITNESS_TIME_CONSTANT_DAYS;
     }
-    loads.push(load);
+    ctlValues[index] = ctl;
+    atlValues[index] = atl;
   }
 
   return {
     isEstimated,
     getLoadDay: (date) => {
-      const load = loads[getIndex(date)] ?? noLoad;
-      return { date, ...load, tsb: load.ctl - load.atl };
+      const index = getIndex(date);
+      return createLoadDay(date, tssValues[index], ctlValues[index], atlValues[index]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { deepStrictEqual } from 'node:assert';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseAvailability } from '@test/plan/availabilityFixture';
@@ -183,7 +184,8 @@ describe('refreshRiderPlan', () => {
           );
 
           rider.update();
-          expect(rider.plan.storedWeek).toEqual(JSON.parse(JSON.stringify(storedWeek)));
+          // The server makes this comparison to decide whether a read has to write.
+          deepStrictEqual(rider.plan.storedWeek, JSON.parse(JSON.stringify(storedWeek)));
         }
         planEndpoints.getPlan.response.parse(rider.getWeek());
         planEndpoints.getTrainNow.response.parse(rider.getTrainNow());

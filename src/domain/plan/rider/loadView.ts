@@ -1,4 +1,4 @@
-import { shiftDate } from '../../calendar';
+import { countDaysBetween, shiftDate } from '../../calendar';
 import {
   LOAD_RANGE_DAY_COUNTS,
   type CountedRide,
@@ -12,6 +12,16 @@ import { sumTargetTss } from '../aggregation';
 import { listRemainingItems } from '../rideMatching';
 import { previewNextWeek, type RiderPlan } from './riderPlan';
 import { convertToCountedRide, type ListedRide } from './weekView';
+
+/**
+ * Two decimals make the compressed response a third smaller. Rounding down changes neither the
+ * nearest integer nor whether a value is below a limit.
+ */
+const truncateLoad = (value: number) => Math.floor(value * 100) / 100;
+
+function truncateLoadDay({ date, tss, ctl, atl, tsb }: LoadDay): LoadDay {
+  return { date, tss, ctl: truncateLoad(ctl), atl: truncateLoad(atl), tsb: truncateLoad(tsb) };
+}
 
 function projectLoad(plan: RiderPlan): LoadDay[] {
   const { loadHistory, data } = plan;
@@ -39,20 +49,24 @@ export function createLoadResponse(
   const current = getLoadDay(getLoadDay(today).tss > 0 ? today : shiftDate(today, -1));
   const score = calculateFitnessScore(current.ctl);
   const dayCount = LOAD_RANGE_DAY_COUNTS[range];
+  const startDate = shiftDate(current.date, 1 - dayCount);
   const days = Array.from({ length: dayCount }, (_, index) => ({
-    ...getLoadDay(shiftDate(current.date, index + 1 - dayCount)),
     rides: [] as CountedRide[],
+    ...truncateLoadDay(getLoadDay(shiftDate(startDate, index))),
   }));
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  for (const ride of rides) daysByDate.get(ride.localDate)?.rides.push(convertToCountedRide(ride));
+  for (const ride of rides) {
+    days[countDaysBetween(startDate, ride.localDate)]?.rides.push(convertToCountedRide(ride));
+  }
 
   return {
     today,
-    current,
+    current: truncateLoadDay(current),
     score,
     band: getBenchmarkBand(score),
     isEstimated,
     days,
-    projection: projectLoad(plan).filter(({ date }) => date > current.date),
+    projection: projectLoad(plan)
+      .filter(({ date }) => date > current.date)
+      .map(truncateLoadDay),
   };
 }

@@ -121,13 +121,10 @@ export function createPlannedRide(item: PlanItem, ftpW: number): PlanRide {
 export function previewNextWeek(plan: RiderPlan): StoredWeek {
   const { data, storedWeek } = plan;
   const items = listRemainingItems(storedWeek.items, data.rides);
-  const tssByDate = new Map(data.dailyTss.map(({ date, tss }) => [date, tss]));
-  for (const { date, targetTss } of items)
-    tssByDate.set(date, (tssByDate.get(date) ?? 0) + targetTss);
   return refreshRiderPlan({
     ...editCurrentWeek(plan),
     today: shiftDate(storedWeek.weekStartDate, 7),
-    dailyTss: Array.from(tssByDate, ([date, tss]) => ({ date, tss })),
+    dailyTss: [...data.dailyTss, ...items.map(({ date, targetTss }) => ({ date, tss: targetTss }))],
     rides: [...data.rides, ...items.map((item) => createPlannedRide(item, data.ftpW))],
   }).storedWeek;
 }
