@@ -1,16 +1,13 @@
-import { createServer } from 'node:http';
 import { createApp } from './app';
 import { ConfigurationError, readConfiguration } from './configuration';
 import { PoolConnectError } from './db/connectionError';
-import { closeHttpServer, listenOnPort } from './http/httpServer';
+import { closeHttpServer, createHttpServer, listenOnPort } from './http/httpServer';
 import { createLogger } from './logger';
 
 /** The app abandons a request after this time. */
 const REQUEST_DRAIN_TIMEOUT_MS = 15_000;
 /** A job that is still running then is retried by another process. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-/** Above the 60 s for which common reverse proxies reuse an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 async function main(): Promise<void> {
   const { settings, port, host, logLevel } = readConfiguration(process.env, __dirname);
@@ -19,7 +16,7 @@ async function main(): Promise<void> {
   process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
 
   const app = await createApp({ settings, logger, getEpochMs: Date.now });
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app.requestListener);
+  const server = createHttpServer(app.requestListener);
   // The listeners stay, because npm repeats a signal that the terminal has already sent.
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   logger.info({ host, port: await listenOnPort(server, port, host) }, 'Listening');
@@ -31,11 +28,17 @@ async function main(): Promise<void> {
   await app.stop();
 }
 
+/** Returns null for a defect, which is printed with its stack. */
+function describeSetupError(error: NodeJS.ErrnoException): string | null {
+  if (error instanceof ConfigurationError) return error.message;
+  if (error instanceof PoolConnectError) return `${error.message}. Check DATABASE_URL.`;
+  return error.syscall === 'listen' ? `${error.message}. Check HOST and PORT.` : null;
+}
+
 main().then(
   () => process.exit(0),
-  (error: unknown) => {
-    const isSetupError = error instanceof ConfigurationError || error instanceof PoolConnectError;
-    console.error(isSetupError ? error.message : error);
+  (error: NodeJS.ErrnoException) => {
+    console.error(describeSetupError(error) ?? error);
     process.exit(1);
   },
 );

@@ -4,7 +4,7 @@ import { MS_PER_DAY } from '@/domain/calendar';
 import type { Endpoint } from '@/domain/contract/endpoint';
 import { matchConnection } from '../connections/connections';
 import { getTimestamp, type ServerContext } from '../context';
-import { definePreparedQuery } from '../db/preparedQuery';
+import { createBatchLoader } from '../db/batchLoader';
 import { connections } from '../db/schema/connections';
 import { sessions } from '../db/schema/sessions';
 import { users, type Rider } from '../db/schema/users';
@@ -31,53 +31,56 @@ export async function createSessionToken(context: ServerContext, userId: string)
   return token;
 }
 
-const getSessionQuery = definePreparedQuery((db) => {
-  const [tokenHash, now] = [sql.placeholder('tokenHash'), sql.placeholder('now')];
-  return db
+/** Every request of a rider needs this lookup, so simultaneous ones share a query. */
+function createSessionLoader(context: ServerContext) {
+  const [tokenHashes, now] = [sql.placeholder('tokenHashes'), sql.placeholder('now')];
+  const query = context.db
     .select({
       rider: users,
+      tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
       isConnected: sql<boolean>`${connections.userId} is not null`,
       isSubscriber: sql<boolean>`${matchSubscribersAt(now)}`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(connections, matchConnection(users.id, sql.placeholder('providerId')))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)))
-    .prepare('find_session');
-});
+    .leftJoin(connections, matchConnection(users.id, context.rideService.id))
+    .where(and(eq(sessions.tokenHash, sql`any(${tokenHashes})`), gt(sessions.expiresAt, now)))
+    .prepare('find_sessions');
 
-async function findSession(context: ServerContext, tokenHash: string) {
-  const values = { tokenHash, now: getTimestamp(context), providerId: context.rideService.id };
-  const [session] = await getSessionQuery(context.db).execute(values);
-  return session && { ...session, tokenHash };
+  return createBatchLoader(async (hashes: string[]) => {
+    const rows = await query.execute({ tokenHashes: hashes, now: getTimestamp(context) });
+    return new Map(rows.map((row) => [row.tokenHash, row]));
+  });
 }
 
-/** Returns the session of the bearer token in `headers`, or throws the 401 or 403 for `access`. */
-export async function authenticateRequest(
-  context: ServerContext,
-  headers: IncomingHttpHeaders,
-  access: Endpoint['access'],
-): Promise<RiderSession> {
-  const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = token && (await findSession(context, hashToken(token)));
-  if (!session) throw new HttpError('unauthenticated', 'Connect with Strava to continue.');
-  if (access === 'subscriber' && !session.isConnected) {
-    throw new HttpError(
-      'reconnect_required',
-      'Strava access has ended. Connect with Strava again.',
-    );
-  }
-  if (access === 'subscriber' && !session.isSubscriber) {
-    throw new HttpError('subscription_required', 'This is part of the Coach subscription.');
-  }
+/** The result resolves to the session of a request's bearer token, or throws the 401 or 403. */
+export function createAuthenticator(context: ServerContext) {
+  const findSession = createSessionLoader(context);
+  return async (
+    headers: IncomingHttpHeaders,
+    access: Endpoint['access'],
+  ): Promise<RiderSession> => {
+    const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token && (await findSession(hashToken(token)));
+    if (!session) throw new HttpError('unauthenticated', 'Connect with Strava to continue.');
+    if (access === 'subscriber' && !session.isConnected) {
+      throw new HttpError(
+        'reconnect_required',
+        'Strava access has ended. Connect with Strava again.',
+      );
+    }
+    if (access === 'subscriber' && !session.isSubscriber) {
+      throw new HttpError('subscription_required', 'This is part of the Coach subscription.');
+    }
 
-  const { rider, tokenHash, expiresAt } = session;
-  if (expiresAt < getTimestamp(context, SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS)) {
-    await context.db
-      .update(sessions)
-      .set({ expiresAt: getTimestamp(context, SESSION_LIFETIME_MS) })
-      .where(eq(sessions.tokenHash, tokenHash));
-  }
-  return { rider, tokenHash };
+    const { rider, tokenHash, expiresAt } = session;
+    if (expiresAt < getTimestamp(context, SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS)) {
+      await context.db
+        .update(sessions)
+        .set({ expiresAt: getTimestamp(context, SESSION_LIFETIME_MS) })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    return { rider, tokenHash };
+  };
 }

@@ -1,7 +1,6 @@
-import compression from 'compression';
 import { Router, type RequestHandler, type Response } from 'express';
 import type { Endpoint } from '@/domain/contract/endpoint';
-import { authenticateRequest, type RiderSession } from '../auth/sessions';
+import { createAuthenticator, type RiderSession } from '../auth/sessions';
 import { createRedirectRouter } from '../connections/authorization';
 import type { ServerContext } from '../context';
 import type { ServerFeature } from '../feature';
@@ -9,6 +8,7 @@ import { HttpError } from './httpError';
 import { getRouterMethod, type EndpointImplementation } from './implementEndpoint';
 import { createJsonBodyParser } from './jsonBody';
 import { createBodyBudget, createRateLimit } from './rateLimit';
+import { sendJson } from './sendJson';
 import { validateRequest } from './validation';
 
 function getSession(response: Response): RiderSession | undefined {
@@ -17,13 +17,6 @@ function getSession(response: Response): RiderSession | undefined {
 
 const getUserId = (response: Response) => getSession(response)!.rider.id;
 
-function createAccessCheck(context: ServerContext, { access }: Endpoint): RequestHandler {
-  return async (request, response, next) => {
-    response.locals.session = await authenticateRequest(context, request.headers, access);
-    next();
-  };
-}
-
 function createEndpointHandler(
   context: ServerContext,
   { endpoint, handleRequest }: EndpointImplementation,
@@ -31,7 +24,7 @@ function createEndpointHandler(
   return async (request, response) => {
     const input = { ...validateRequest(endpoint, request), ...getSession(response) };
     const result = await handleRequest(context, input as never);
-    response.json(endpoint.response.parse(result ?? null));
+    await sendJson(response, endpoint.response.parse(result ?? null));
   };
 }
 
@@ -45,8 +38,17 @@ export function createApiRouter(context: ServerContext, features: ServerFeature[
     createBodyBudget(getUserId),
   ];
 
+  const authenticateRequest = createAuthenticator(context);
+
+  function createAccessCheck({ access }: Endpoint): RequestHandler {
+    return async (request, response, next) => {
+      response.locals.session = await authenticateRequest(request.headers, access);
+      next();
+    };
+  }
+
   const router = Router({ strict: true });
-  router.use(compression(), (_request, response, next) => {
+  router.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
@@ -61,7 +63,7 @@ export function createApiRouter(context: ServerContext, features: ServerFeature[
     router[getRouterMethod(endpoint)](endpoint.path, [
       ...(endpoint.access === 'public'
         ? [anonymousRateLimit]
-        : [createAccessCheck(context, endpoint), ...riderLimits]),
+        : [createAccessCheck(endpoint), ...riderLimits]),
       ...(endpoint.body ? [createJsonBodyParser(endpoint)] : []),
       createEndpointHandler(context, implementation),
     ]);
