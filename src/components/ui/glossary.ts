@@ -24,6 +24,11 @@ export const GLOSSARY = {
     message:
       'Normalised power divided by average heart rate; it rises on similar rides as you get fitter.',
   },
+  decoupling: {
+    title: 'Decoupling',
+    message:
+      'How much power per heartbeat you lost from the first half of a steady ride to the second; under 5 % shows good endurance.',
+  },
   fitness: {
     title: 'Fitness',
     message:

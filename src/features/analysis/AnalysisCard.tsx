@@ -29,7 +29,12 @@ function AnalysisContent({ analysis }: { analysis: RideAnalysis }) {
             <Figure label="Efficiency" term="ef" value={efficiencyFactor.toFixed(2)} />
           )}
           {decouplingPct !== null && (
-            <Figure label="HR drift" value={Math.max(0, decouplingPct).toFixed(1)} unit="%" />
+            <Figure
+              label="Decoupling"
+              term="decoupling"
+              value={Math.max(0, decouplingPct).toFixed(1)}
+              unit="%"
+            />
           )}
         </Row>
       )}
