@@ -3,6 +3,7 @@ import { callApi, setServerFaults, signIn } from './support/account';
 import { askCoach } from './support/chat';
 import { expect, getPlanDay, openCoach, saveRide, test } from './support/coach';
 import { getButton } from './support/locators';
+import { VIEWPORTS } from './support/viewports';
 
 test('chat answers from the ride history, keeps the conversation and links a workout', async ({
   page,
@@ -20,6 +21,12 @@ test('chat answers from the ride history, keeps the conversation and links a wor
   const link = (await askCoach(page, 'suggest a workout')).getByRole('link').first();
   await expect(link).toBeInViewport();
   await expectAccessiblePage(page);
+
+  await page.setViewportSize(VIEWPORTS['phone-landscape']);
+  const tallReply = await askCoach(page, 'how did my last ride go? and what is my ftp?');
+  await expect(tallReply.getByText(/^Test ride/)).toBeInViewport({ ratio: 1 });
+  await expect(tallReply.getByRole('link').last()).not.toBeInViewport();
+
   await link.click();
   await expect(page.getByTestId('ride-button')).toBeVisible();
 });

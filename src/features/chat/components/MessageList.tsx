@@ -1,36 +1,27 @@
-import { useRef, type PropsWithChildren } from 'react';
+import dayjs from 'dayjs';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
 import { SPACE } from '@/theme/tokens';
 import type { Conversation } from '../useConversation';
+import { useConversationScroll } from '../useConversationScroll';
+import { QuestionBubble } from './Bubble';
 import { ChatWelcome } from './ChatWelcome';
-import { ExchangeView } from './ExchangeView';
+import { CoachReply } from './CoachReply';
+import { DayLabel } from './DayLabel';
 import { PendingQuestion } from './PendingQuestion';
 import { Suggestions } from './Suggestions';
 
-/** Follows the end of the conversation, but stays put when earlier messages are added above. */
-function ConversationScrollView({
-  isEmpty,
-  pageCount,
-  children,
-}: PropsWithChildren<{ isEmpty: boolean; pageCount: number }>) {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef({ height: 0, pageCount });
-
-  function scrollToLatest() {
-    if (!isEmpty) scrollViewRef.current?.scrollToEnd({ animated: false });
-  }
-
-  function followContent(height: number) {
-    const previous = contentRef.current;
-    contentRef.current = { height, pageCount };
-    if (pageCount > previous.pageCount) {
-      scrollViewRef.current?.scrollTo({ y: height - previous.height, animated: false });
-    } else scrollToLatest();
-  }
-
+export function MessageList({ conversation }: { conversation: Conversation }) {
+  const { query, exchanges, pendingQuestions, sendQuestion } = conversation;
+  const isEmpty = exchanges.length + pendingQuestions.length === 0;
+  const isSending = pendingQuestions.some(({ delivery }) => delivery.state === 'sending');
+  const { scrollViewRef, onViewportLayout, onReplyLayout, onContentSizeChange } =
+    useConversationScroll({
+      lastItem: isEmpty ? 'welcome' : pendingQuestions.length > 0 ? 'pending_question' : 'reply',
+      pageCount: query.data?.pages.length ?? 0,
+    });
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -41,20 +32,9 @@ function ConversationScrollView({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={styles.content}
-      onLayout={scrollToLatest}
-      onContentSizeChange={(_width, height) => followContent(height)}
+      onLayout={onViewportLayout}
+      onContentSizeChange={onContentSizeChange}
     >
-      {children}
-    </ScrollView>
-  );
-}
-
-export function MessageList({ conversation }: { conversation: Conversation }) {
-  const { query, exchanges, pendingQuestions, sendQuestion } = conversation;
-  const isEmpty = exchanges.length + pendingQuestions.length === 0;
-  const isSending = pendingQuestions.some(({ delivery }) => delivery.state === 'sending');
-  return (
-    <ConversationScrollView isEmpty={isEmpty} pageCount={query.data?.pages.length ?? 0}>
       {isEmpty && <ChatWelcome onSend={sendQuestion} />}
       {query.isFetchNextPageError && <RequestErrorNotice error={query.error} />}
       {query.hasNextPage && (
@@ -67,12 +47,18 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
       )}
       {exchanges.map((exchange, index) => {
         const isLatest = index === exchanges.length - 1;
+        const startsDay =
+          index === 0 || !dayjs(exchange.createdAt).isSame(exchanges[index - 1]!.createdAt, 'day');
         return (
           <Column key={exchange.id} gap="sm">
-            <ExchangeView exchange={exchange} isLatest={isLatest} />
-            {isLatest && !isSending && (
-              <Suggestions questions={exchange.suggestions} onSend={sendQuestion} />
-            )}
+            {startsDay && <DayLabel timestamp={exchange.createdAt} />}
+            <QuestionBubble text={exchange.question} />
+            <Column gap="sm" onLayout={isLatest ? onReplyLayout : undefined}>
+              <CoachReply exchange={exchange} isLatest={isLatest} />
+              {isLatest && !isSending && (
+                <Suggestions questions={exchange.suggestions} onSend={sendQuestion} />
+              )}
+            </Column>
           </Column>
         );
       })}
@@ -86,7 +72,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
           />
         </Column>
       ))}
-    </ConversationScrollView>
+    </ScrollView>
   );
 }
 
