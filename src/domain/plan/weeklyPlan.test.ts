@@ -88,6 +88,24 @@ describe('buildWeeklyPlan', () => {
     ]);
   });
 
+  it.each([
+    ['0 60 0 0 60 0 0', ['sweet_spot', 'threshold']],
+    ['0 60 0 0 0 G90 0', ['group_ride', 'sweet_spot']],
+    ['0 60 0 0 0 150 0', ['threshold', 'z2']],
+    ['0 0 0 0 0 60 60', ['threshold', 'z2']],
+  ])('gives the two riding days of %s one hard day: %j', (availability, expectedCategories) => {
+    const { requiredItems } = buildPlan(availability, 25);
+    expect(requiredItems.map(({ category, kind }) => category ?? kind).sort()).toEqual(
+      expectedCategories,
+    );
+  });
+
+  it('keeps the only rest day when the target needs nearly every minute of all seven', () => {
+    const { requiredItems, notices } = buildPlan('180 60 198 299 75 180 45', 119.1);
+    expect(requiredItems).toHaveLength(6);
+    expect(notices[0].text).toContain('fits your time with enough recovery');
+  });
+
   it('fills 300-minute days with added zone 2', () => {
     const { days, scheduledTss } = buildPlan('0 100 100 100 0 300 300', 100);
     expect(scheduledTss).toBeGreaterThanOrEqual(735 * 0.95);

@@ -140,6 +140,13 @@ describe('missed days', () => {
     ]);
   });
 
+  it('plans one hard day from Thursday after a hard ride before the first plan', () => {
+    const rider = createRider(3);
+    rider.addRide({ localDate: getDate(1), tss: 70, highIntensitySec: 1200 });
+    rider.update({ storedWeeks: [] });
+    expect(listItemsFrom(rider, 0).filter(({ isHard }) => isHard)).toHaveLength(1);
+  });
+
   it('does not report an event before the first plan as missed training', () => {
     const { notices } = createSimulatedRider('60 60 G90 60 60 120 R120', 50, 3).getWeek();
     expect(notices[0].text).toContain('your plan began on Thursday');

@@ -157,7 +157,11 @@ export function scoreDaySequence(
 /** Scores the long ride, and a week that lacks zone 2 or rest. */
 export function scoreRoleMix(space: SearchSpace, layout: Layout): number {
   let cost = scoreLongRide(space, layout);
-  if (!layout.includes('endurance') && layout.filter(isIntenseRole).length > 1) {
+  if (
+    space.needsEnduranceDay &&
+    !layout.includes('endurance') &&
+    layout.filter(isIntenseRole).length > 1
+  ) {
     cost += COSTS.intensityWithoutEndurance;
   }
   if (!layout.includes('rest')) {

@@ -37,6 +37,8 @@ export interface SearchSpace {
   /** These two limits include the closed days. */
   maxHardCount: number;
   maxIntenseCount: number;
+  /** A week with two intense days should also have a zone 2 day. */
+  needsEnduranceDay: boolean;
   /** How many of the open days should have a ride; not an integer. */
   idealRideCount: number;
   /** The open days that can hold the long ride, best first. */
@@ -46,7 +48,7 @@ export interface SearchSpace {
 export const MIN_LONG_DAY_MINUTES = 75;
 /** Below this CTL the target has room for only one intense day beside a long ride. */
 export const NOVICE_MAX_CTL = 17;
-/** A first plan from Thursday or later has one hard day: the rider's earlier days are unknown. */
+/** A first plan from Thursday or later covers about half a week, so it adds one hard day. */
 const LAST_FULL_INTENSITY_START_INDEX = 2;
 /** Saturday, Sunday, then the latest weekday. */
 const LONG_RIDE_DAY_ORDER = [5, 6, 4, 3, 2, 1, 0];
@@ -105,6 +107,15 @@ function listLongRideIndexes(week: Week, slots: readonly Slot[]): number[] {
     .map(({ day }) => day.index);
 }
 
+/** Two short days leave five for recovery and no time for a long ride, so both may be intense. */
+function needsEnduranceDay({ days }: Week): boolean {
+  const ridingDays = days.filter((day) => day.event || day.minutes + day.cancelledMinutes > 0);
+  return (
+    ridingDays.length > MAX_HARD_DAY_COUNT ||
+    ridingDays.some(({ minutes }) => minutes >= MIN_LONG_DAY_MINUTES)
+  );
+}
+
 /** The limits do not depend on the budget, so intensity is never added to reach the target. */
 function calculateIntensityLimits(week: Week, slots: readonly Slot[]) {
   if (week.ctl < NOVICE_MAX_CTL) {
@@ -117,11 +128,15 @@ function calculateIntensityLimits(week: Week, slots: readonly Slot[]) {
       maxIntenseCount: 1,
     };
   }
-  // A rider with two days or more always has one that is not intense.
-  const ridingDayCount = slots.filter(({ roles }) => roles[0] !== 'rest').length;
   const isLateStart = week.firstPlannedDate > week.days[LAST_FULL_INTENSITY_START_INDEX]!.date;
-  const maxCount = isLateStart || ridingDayCount <= MAX_HARD_DAY_COUNT ? 1 : MAX_HARD_DAY_COUNT;
-  return { maxHardCount: maxCount, maxIntenseCount: maxCount };
+  const hasEarlierHardDay = week.days.some(
+    ({ date, hasHardEffort }) => hasHardEffort && date < week.firstPlannedDate,
+  );
+  if (isLateStart && !hasEarlierHardDay) return { maxHardCount: 1, maxIntenseCount: 1 };
+  if (slots.filter(({ roles }) => roles[0] !== 'rest').length <= MAX_HARD_DAY_COUNT) {
+    return { maxHardCount: 1, maxIntenseCount: needsEnduranceDay(week) ? 1 : 2 };
+  }
+  return { maxHardCount: MAX_HARD_DAY_COUNT, maxIntenseCount: MAX_HARD_DAY_COUNT };
 }
 
 /** `preferredItems` is null when the search should ignore the previous plan. */
@@ -156,6 +171,7 @@ export function createSearchSpace(
     budgetTss,
     isOverBudget: sumTargetTss(preferredItems ?? []) > budgetTss,
     ...calculateIntensityLimits(week, slots),
+    needsEnduranceDay: needsEnduranceDay(week),
     idealRideCount: budgetTss && (budgetTss / (fullTargetTss * workoutScale)) * weeklyRideCount,
     longRideIndexes: listLongRideIndexes(week, slots),
   };
