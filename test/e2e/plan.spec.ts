@@ -6,9 +6,11 @@ import {
   openCoach,
   saveRide,
   setDate,
+  startTouchDrag,
   test,
   TODAY,
 } from './support/coach';
+import { VIEWPORTS } from './support/viewports';
 
 async function openPlan(page) {
   await openCoach(page);
@@ -71,6 +73,30 @@ test('a long press moves a session; a refused day says why; a swap shortens it',
   await shorterOption.click();
   await getPlanDay(page, 'Tuesday').getByText(shorterName).click();
   await expect(page.getByRole('heading', { name: shorterName })).toBeVisible();
+});
+
+test('a touch drag scrolls the week, and moves a session to a day that can take it', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS['small-phone']);
+  await openPlan(page);
+  const tuesdayItem = getPlanDay(page, 'Tuesday').getByTestId('plan-item');
+  const preview = page.getByTestId('drag-preview');
+
+  const refusedDrag = await startTouchDrag(page, tuesdayItem);
+  await refusedDrag.moveTo(getPlanDay(page, 'Wednesday'));
+  await expect(preview).toContainText('two in a row');
+  await refusedDrag.release();
+  await expect(page.getByTestId('toast')).toContainText('Saturday or Sunday would work.');
+
+  const drag = await startTouchDrag(page, tuesdayItem);
+  await drag.moveToPoint({ x: 180, y: 620 });
+  await expect(getButton(page, 'Add an outdoor ride')).toBeInViewport({ ratio: 1 });
+  await drag.moveTo(getPlanDay(page, 'Sunday'));
+  await expect(preview).toContainText('Move to Sunday');
+  await drag.release();
+  await expect(getPlanDay(page, 'Sunday')).toContainText('Moved from Tuesday');
+  await expect(preview).toBeHidden();
 });
 
 test('dated events and time off change the week, and "I rode this" completes an event', async ({

@@ -1,3 +1,4 @@
+import { usePrefetchQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { LoadingView } from '@/components/ui/StatusView';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { planEndpoints } from '@/domain/contract/plan';
 import { LatestAnalysisCard } from '@/features/analysis/LatestAnalysisCard';
+import { gestureViewsQuery } from '@/features/gestures/gestureViewsQuery';
 import { useCurrentWeek } from '@/features/plan/useCurrentWeek';
 import { ReducedWeekNotice } from '@/features/plan/week/PlanNotices';
 import { SubscriberGate } from '@/features/subscription/SubscriberGate';
@@ -19,12 +21,25 @@ import { TodayCard } from './overview/TodayCard';
 import { WeekCard } from './overview/WeekCard';
 import { WeeklyHoursCard } from './overview/WeeklyHoursCard';
 
+function RidingDaysNotice() {
+  return (
+    <Notice message="This plan assumes a typical week. Tell your coach when you can really ride.">
+      <Button
+        label="Set your riding days"
+        isCompact
+        onPress={() => router.navigate('/coach/availability')}
+      />
+    </Notice>
+  );
+}
+
 function CoachOverview() {
   const isWide = useIsWide();
   const { query: weekQuery, today } = useCurrentWeek();
   const load = useEndpointQuery(planEndpoints.getLoad, { query: { range: '6w' } });
   const trainNow = useEndpointQuery(planEndpoints.getTrainNow, {});
   const availability = useEndpointQuery(planEndpoints.getAvailability, {});
+  usePrefetchQuery(gestureViewsQuery);
   const failedQueries = [load, trainNow].filter(({ isError }) => isError);
 
   // The cards appear together, so that none moves under the rider's finger.
@@ -49,7 +64,11 @@ function CoachOverview() {
                   />
                 </Notice>
               )}
-              {week.needsWeeklyHours && <WeeklyHoursCard />}
+              {week.needsWeeklyHours ? (
+                <WeeklyHoursCard />
+              ) : (
+                availability.data?.isDefault && <RidingDaysNotice />
+              )}
               {load.data && <ScoreCard load={load.data} />}
               <TodayCard
                 day={week.days.find(({ date }) => date === today)}
@@ -63,15 +82,6 @@ function CoachOverview() {
           }
           second={
             <>
-              {availability.data?.isDefault && (
-                <Notice message="This plan assumes a typical week. Tell your coach when you can really ride.">
-                  <Button
-                    label="Set your riding days"
-                    isCompact
-                    onPress={() => router.navigate('/coach/availability')}
-                  />
-                </Notice>
-              )}
               <WeekCard week={week} today={today} />
               {!isWide && <CoachLinks />}
               <LatestAnalysisCard />

@@ -52,6 +52,32 @@ export async function openCoach(page) {
   await expect(page.getByTestId('score-value')).toHaveText('33');
 }
 
+/** Touches and holds `source` until its drag starts. Playwright's own touchscreen can only tap. */
+export async function startTouchDrag(page, source) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  async function getTopLeftPoint(locator) {
+    const { x, y } = await locator.boundingBox();
+    return { x: x + 20, y: y + 20 };
+  }
+
+  // Gesture Handler reports no position for the one move that leaves the source's bounds.
+  async function moveToPoint({ x, y }) {
+    await sendTouch('touchMove', { x: x + 1, y });
+    await sendTouch('touchMove', { x, y });
+  }
+
+  await source.scrollIntoViewIfNeeded();
+  await sendTouch('touchStart', await getTopLeftPoint(source));
+  await expect(page.getByTestId('drag-preview')).toBeVisible();
+  return {
+    moveToPoint,
+    moveTo: async (target) => moveToPoint(await getTopLeftPoint(target)),
+    release: () => sendTouch('touchEnd'),
+  };
+}
+
 export function saveRide(page, rideOptions) {
   return callApi(page, 'POST', '/rides', createRideRecording(rideOptions));
 }

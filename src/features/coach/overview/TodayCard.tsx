@@ -1,12 +1,12 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -21,16 +21,21 @@ import { findPrescribedWorkout } from '@/features/plan/prescribedWorkout';
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-interface WorkoutOfferProps {
+interface WorkoutOfferProps extends Partial<Pick<TrainNow, 'warning' | 'alternative'>> {
   prescription: Pick<Prescription, 'workoutId' | 'extraEnduranceSec'>;
   reason: string;
   actionLabel: string;
   isPrimary: boolean;
-  /** Shown above the button. */
-  notice?: ReactNode;
 }
 
-function WorkoutOffer({ prescription, reason, actionLabel, isPrimary, notice }: WorkoutOfferProps) {
+function WorkoutOffer({
+  prescription,
+  reason,
+  warning,
+  alternative,
+  actionLabel,
+  isPrimary,
+}: WorkoutOfferProps) {
   const workout = findPrescribedWorkout(prescription);
   if (!workout) return <Notice message="Update Crankwise to ride today’s workout." />;
   return (
@@ -38,14 +43,30 @@ function WorkoutOffer({ prescription, reason, actionLabel, isPrimary, notice }: 
       <Touchable onPress={() => openWorkoutDetail(prescription)} style={styles.summary}>
         <WorkoutSummary workout={workout} />
       </Touchable>
-      <Text variant="detail">{reason}</Text>
-      {notice}
-      <Button
-        label={actionLabel}
-        icon={Play}
-        variant={isPrimary ? 'accent' : 'neutral'}
-        onPress={() => openPreRideCheck(prescription)}
-      />
+      <Text variant="detail">
+        {reason}
+        {warning ? (
+          <Text variant="label" tone="warning">
+            {` ${warning}${alternative ? ' A recovery spin is safer.' : ''}`}
+          </Text>
+        ) : null}
+      </Text>
+      <Row gap="sm" wrap>
+        {alternative && (
+          <Button
+            label="Ride recovery"
+            style={styles.action}
+            onPress={() => openPreRideCheck(alternative)}
+          />
+        )}
+        <Button
+          label={actionLabel}
+          icon={Play}
+          variant={isPrimary ? 'accent' : 'neutral'}
+          style={styles.action}
+          onPress={() => openPreRideCheck(prescription)}
+        />
+      </Row>
     </>
   );
 }
@@ -79,24 +100,10 @@ function TrainNowSection({ trainNow, isPrimary }: { trainNow: TrainNow; isPrimar
       <WorkoutOffer
         prescription={workout}
         reason={reason}
+        warning={warning}
+        alternative={alternative}
         actionLabel="Train Now"
         isPrimary={isPrimary}
-        notice={
-          warning !== null && (
-            <Notice
-              severity="warning"
-              message={alternative ? `${warning} A recovery spin is safer.` : warning}
-            >
-              {alternative && (
-                <Button
-                  label="Ride recovery instead"
-                  isCompact
-                  onPress={() => openPreRideCheck(alternative)}
-                />
-              )}
-            </Notice>
-          )
-        }
       />
     </Column>
   );
@@ -138,6 +145,7 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
           icon={CircleCheck}
           title={ride.name}
           detail={`${formatRideLoad(ride)} · Done`}
+          onPress={() => router.navigate(`/history/${ride.id}`)}
         />
       ))}
       {restReason ? <MenuRow icon={Moon} title="Rest day" detail={restReason} /> : null}
@@ -159,5 +167,6 @@ export function TodayCard({ day, trainNow }: TodayCardProps) {
 
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_HEIGHT.control },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.md },
   divider: { paddingTop: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -42,7 +42,8 @@ export function WeekCard({ week, today }: { week: PlanWeek; today: LocalDate }) 
   const bars = week.days.map((day) => ({ date: day.date, parts: listBarParts(day) }));
   const dailyTotals = bars.map(({ parts }) => parts.reduce((total, { tss }) => total + tss, 0));
   const pointsPerTss = MAX_BAR_HEIGHT / Math.max(MIN_FULL_SCALE_TSS, ...dailyTotals);
-  const latestNews = week.changes[0] ?? week.notices[0];
+  const message =
+    week.changes.find(({ date }) => date === today) ?? week.notices[0] ?? week.changes[0];
   return (
     <TouchableCard
       aria-label={`${title}: ${week.doneTss} of ${week.targetTss} TSS ridden. Open the weekly plan`}
@@ -69,7 +70,7 @@ export function WeekCard({ week, today }: { week: PlanWeek; today: LocalDate }) 
           </Column>
         ))}
       </Row>
-      {latestNews && <Text variant="detail">{latestNews.text}</Text>}
+      {message && <Text variant="detail">{message.text}</Text>}
     </TouchableCard>
   );
 }

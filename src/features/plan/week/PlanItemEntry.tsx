@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/domain/calendar';
 import type { CountedRide, PlanWeekItem } from '@/domain/contract/plan';
+import { isPending } from '@/domain/plan/planItem';
 import { openWorkoutDetail } from '@/features/library/workoutRoutes';
 import { MIN_HEIGHT, SPACE } from '@/theme/tokens';
 import { useIsWide } from '@/theme/useIsWide';
@@ -78,7 +79,7 @@ export function PlanItemEntry({ item, ride, today, drag, onEdit }: PlanItemEntry
       >
         <View style={isWide ? styles.stackedHeader : styles.header}>
           <Column fill={!isWide}>
-            <Text variant="strong">{formatItemName(item)}</Text>
+            <Text variant="strong">{formatItemName(item).replace(' × ', '\u00A0×\u00A0')}</Text>
             <Text variant="detail">
               {ride ? formatRideLoad(ride) : formatItemLoad(item)}
               {isWide ? '\n' : ' · '}
@@ -89,7 +90,7 @@ export function PlanItemEntry({ item, ride, today, drag, onEdit }: PlanItemEntry
           </Column>
           <ItemGraphic item={item} />
         </View>
-        {(isWide || !ride) && (
+        {(isWide || isPending(item)) && (
           <Text variant="detail" style={item.canEdit && !isWide && styles.reasonBesideButton}>
             {item.reason}
           </Text>
