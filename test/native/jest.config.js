@@ -19,22 +19,13 @@ const SCHEDULING_FUNCTIONS = [
 ];
 
 function createProject(platform) {
-  const babelOptions = {
-    presets: [require.resolve('expo/internal/babel-preset')],
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
-  };
   return {
     preset: `jest-expo/${platform}`,
     rootDir: resolve(__dirname, '../..'),
     roots: ['<rootDir>/test/native'],
-    transform: {
-      '/node_modules/.+\\.m?[jt]sx?$': [
-        'babel-jest',
-        { ...babelOptions, caller: { ...babelOptions.caller, isNodeModule: true } },
-      ],
-      '\\.[jt]sx?$': ['babel-jest', babelOptions],
-    },
+    // With one id, both platforms share a directory of compiled files.
+    id: 'native',
+    transform: { '\\.m?[jt]sx?$': '<rootDir>/test/native/support/transformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',
     testEnvironment: '<rootDir>/test/native/support/environment.js',
@@ -52,6 +43,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: './support/startServer.js',
   globalTeardown: './support/stopServer.js',
-  maxWorkers: 2,
+  // With an empty cache, two workers would compile the same files at the same time.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

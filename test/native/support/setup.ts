@@ -8,6 +8,8 @@ import { useSessionStore } from '@/storage/sessionStore';
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
+// React records a stack trace for every element, and Jest raises their depth to 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 20_000 });
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 AppState.currentState = 'active';
