@@ -181,6 +181,9 @@ it.each([
   });
   await expect(repository.getRide(corruptRide.id)).rejects.toThrow('corrupt');
   expect(await repository.findUnfinishedRide()).toBeNull();
+
+  await repository.eraseRide(corruptRide.id);
+  expect(await repository.listRides()).toMatchObject({ corruptRideIds: [], deletedRideIds: [] });
 });
 
 it('loses only the seconds of a corrupt block of an unfinished ride', async () => {
@@ -200,7 +203,7 @@ it('loses only the seconds of a corrupt block of an unfinished ride', async () =
 });
 
 it.each(['CREATE TABLE', 'insert into "ride_details"'])(
-  'leaves nothing behind when %s fails, and then recovers',
+  'rolls back when %s fails, and then recovers',
   async (failingSql) => {
     let isFailing = true;
     repository = openRepository((sql) => {

@@ -63,6 +63,7 @@ export function createRideRepository(openTables: () => Promise<RideTables>): Rid
     updateSyncFields: (filter, changes) =>
       changeRides((tables) => tables.writeSyncFields(filter, changes)),
     deleteRide: (rideId) => changeRides((tables) => tables.writeTombstone(rideId)),
+    eraseRide: (rideId) => changeRides((tables) => tables.eraseRide(rideId)),
     writeProgress: (progress) => runExclusively((tables) => tables.writeProgress(progress)),
 
     findUnfinishedRide: () =>

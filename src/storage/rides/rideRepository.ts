@@ -13,7 +13,7 @@ export type RideEntry = { rideId: string } & (
 export interface RidePage {
   /** Saved rides, newest first. */
   rides: RideOverview[];
-  /** Rides whose stored values cannot be read. They stay until `deleteRide` is called. */
+  /** Rides whose stored values cannot be read. They stay until `eraseRide` is called. */
   corruptRideIds: string[];
   /** On the first page: the rides deleted on this device, which the account may still list. */
   deletedRideIds: string[];
@@ -79,6 +79,8 @@ export interface RideRepository {
   updateSyncFields: (filter: RideFilter, changes: Partial<SyncFields>) => Promise<void>;
   /** Leaves a tombstone, also for a ride that this device never stored. */
   deleteRide: (rideId: string) => Promise<void>;
+  /** Leaves no tombstone, so that the account's intact copy of a corrupt ride stays in History. */
+  eraseRide: (rideId: string) => Promise<void>;
   /** Atomic, and safe to repeat after a failure. */
   writeProgress: (progress: RideProgress) => Promise<void>;
   /** Returns the newest readable ride that was neither saved nor deleted. */

@@ -61,6 +61,11 @@ async function deleteSamples(executor: Executor, rideId: string) {
   await executor.delete(rideDetails).where(eq(rideDetails.rideId, rideId));
 }
 
+async function deleteRows(executor: Executor, rideId: string) {
+  await deleteSamples(executor, rideId);
+  await executor.delete(rides).where(eq(rides.id, rideId));
+}
+
 /** This statement runs every second of a ride, so its SQL is built only once. */
 function prepareBlockWriter(executor: Executor) {
   const statement = executor
@@ -201,10 +206,13 @@ export async function openRideTables(connection: SqliteConnection) {
       await database.update(rides).set(changes).where(matchFilter(filter));
     },
 
+    async eraseRide(rideId: string) {
+      await database.transaction((transaction) => deleteRows(transaction, rideId));
+    },
+
     async writeTombstone(rideId: string) {
       await database.transaction(async (transaction) => {
-        await deleteSamples(transaction, rideId);
-        await transaction.delete(rides).where(eq(rides.id, rideId));
+        await deleteRows(transaction, rideId);
         await transaction.insert(rides).values({ id: rideId, state: 'discarded' });
       });
     },

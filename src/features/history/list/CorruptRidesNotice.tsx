@@ -17,7 +17,7 @@ export function CorruptRidesNotice({ rideIds }: { rideIds: string[] }) {
         confirmLabel: 'Remove',
         isDestructive: true,
       });
-      if (isConfirmed) await Promise.all(rideIds.map(repository.deleteRide));
+      if (isConfirmed) await Promise.all(rideIds.map(repository.eraseRide));
     },
     onError: () => showToast('Could not remove the damaged data. Try again.', 'error'),
   });
