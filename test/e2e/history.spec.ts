@@ -81,7 +81,7 @@ test('a ramp test ends in a stall and changes the FTP only on confirmation', asy
   await expect(page.getByRole('textbox', { name: /FTP/ })).toHaveValue('270');
 });
 
-test('History reports a corrupt ride, shows the others and deletes after a question', async ({
+test('History reports a corrupt ride, shows the others and deletes on confirmation', async ({
   page,
 }) => {
   const rides = [
