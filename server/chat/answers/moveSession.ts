@@ -10,7 +10,7 @@ import {
 } from '@/domain/plan/availability';
 import { listWeekItems } from '../../analysis/nextPlanItem';
 import { getPlanItemOptions } from '../../plan/planQueries';
-import { findPlanRefusal } from '../planChanges';
+import { findOverrideMoveRefusal } from '../planChanges';
 import type { Proposal, Reply } from '../reply';
 import type { PlanTurn } from '../turn';
 import { describeSession, linkScreen } from './phrases';
@@ -110,12 +110,7 @@ async function offerMoveWithExtraTime(
     date,
     minutes: Math.ceil(item.durationSec / 60),
   } as const;
-  const refusal = await findPlanRefusal(turn.context, turn.rider, {
-    kind: 'move',
-    itemId: item.id,
-    date,
-    override,
-  });
+  const refusal = await findOverrideMoveRefusal(turn.context, turn.rider, item.id, override);
   const effect = `Your availability doesn’t allow for it ${describeOnDay(date, turn.today)}, so this also opens that day for ${describeDuration(item.durationSec)}, this week only.`;
   return refusal ?? offerMove(turn, item, date, effect, override);
 }
