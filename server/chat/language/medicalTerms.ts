@@ -99,7 +99,7 @@ export const MEDICAL_TERMS = {
     flecainide, amiodarone, ivabradine, furosemide, spironolactone, pregabalin, lamotrigine,
     levetiracetam, amitriptyline, venlafaxine, mirtazapine, bupropion, quetiapine, escitalopram,
     montelukast, cetirizine, loratadine, finasteride, tamsulosin, tamoxifen, isotretinoin,
-    allopurinol, tirzepatide, jardiance, xarelto, wellbutrin, symbicort, concerta`,
+    allopurinol, tirzepatide, jardiance, xarelto, wellbutrin, symbicort, concerta, edible`,
   /** Parts that training does not make sore, so a rider names them only when something is wrong. */
   vulnerableBodyPart: `knee, kneecap, hip, ankle, achilles, tendon, ligament, joint, wrist, elbow,
     shoulder, neck, spine, my back, lower back, bad back, rib, collarbone, bone, groin, shin, heel,
