@@ -29,6 +29,14 @@ it('starts a dashed projection at the last point of each solid curve', () => {
   }
 });
 
+it('starts the curves on the first day with load', () => {
+  const days = createDays(11, (index) => (index < 5 ? { ctl: 0, atl: 0 } : { ctl: 50, atl: 50 }));
+  const { path } = buildLoadChart(days, 8, size, colors).shapes.find(
+    ({ key }) => key === 'ctl-history',
+  );
+  expect(parsePoints(path).map(({ x }) => x)).toEqual([150, 180, 210, 240]);
+});
+
 it.each([
   ['no load', () => ({ ctl: 0, atl: 0 })],
   ['extreme load', (index) => ({ ctl: 160, atl: index * 9 })],

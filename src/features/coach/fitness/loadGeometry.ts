@@ -20,9 +20,16 @@ const MIN_LABEL_SPACING = 70;
 const DASH_LENGTHS = [3, 6];
 const MIN_SPARKLINE_SPAN = 10;
 
+/** Drawing the days before the first ride or the weekly-hours estimate would show a false jump. */
+function findFirstKnownIndex(days: readonly LoadDay[]): number {
+  return Math.max(
+    0,
+    days.findIndex(({ ctl }) => ctl > 0),
+  );
+}
+
 export function buildSparklinePath(days: readonly LoadDay[], { width, height }: Size): string {
-  // The days before the first ride or the weekly-hours estimate would make it look like a jump.
-  const knownValues = days.map(({ ctl }) => ctl).filter((ctl) => ctl > 0);
+  const knownValues = days.slice(findFirstKnownIndex(days)).map(({ ctl }) => ctl);
   const values = knownValues.length > 1 ? knownValues : [0, 0];
   const minValue = Math.min(...values);
   const maxValue = Math.max(minValue + MIN_SPARKLINE_SPAN, ...values);
@@ -65,6 +72,7 @@ export function buildLoadChart(
   colors: LoadChartColors,
 ) {
   const { maxLoad, toX, toY } = createScales(days, size);
+  const firstIndex = findFirstKnownIndex(days.slice(0, currentIndex + 1));
   const gridLines = [
     ...[maxLoad, maxLoad / 2, 0].map((value) => ({ value, y: toY.ctl(value) })),
     ...[0, RECOVERY_FORM].map((value) => ({ value, y: toY.tsb(value) })),
@@ -73,8 +81,8 @@ export function buildLoadChart(
   function buildSeriesShapes(name: SeriesName, strokeWidth: number, fillOpacity: number): Shape[] {
     const color = colors[name];
     const points = days.map((day, index) => ({ x: toX(index), y: toY[name](day[name]) }));
-    const history = points.slice(0, currentIndex + 1);
-    const baseline = [toX(currentIndex), 0].map((x) => ({ x, y: toY[name](0) }));
+    const history = points.slice(firstIndex, currentIndex + 1);
+    const baseline = [toX(currentIndex), toX(firstIndex)].map((x) => ({ x, y: toY[name](0) }));
     return [
       {
         key: `${name}-area`,
