@@ -6,7 +6,7 @@ import { swapItem } from '@/domain/plan/adapt/swapItem';
 import type { Availability, AvailabilityOverride } from '@/domain/plan/availability';
 import { findOverrideRefusal, mergeOverride } from '@/domain/plan/overrides';
 import type { PlanItem, SwapDirection } from '@/domain/plan/planItem';
-import { editCurrentWeek, refreshRiderPlan } from '@/domain/plan/rider/riderPlan';
+import { applyItemEdit, editCurrentWeek, refreshRiderPlan } from '@/domain/plan/rider/riderPlan';
 import { createCurrentPlanWeek } from '@/domain/plan/rider/weekView';
 import type { Week } from '@/domain/plan/week/week';
 import type { ServerContext } from '../context';
@@ -76,7 +76,7 @@ async function editPlanItem(
     const plan = refreshRiderPlan(data);
     const { week, reason } = editItem(plan.week, requirePlanItem(plan, itemId));
     if (!week) throw new HttpError('refused', reason);
-    return editCurrentWeek(plan, { items: week.items });
+    return applyItemEdit(plan, week);
   });
   return createCurrentPlanWeek(editedPlan);
 }

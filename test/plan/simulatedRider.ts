@@ -7,6 +7,7 @@ import { mergeOverride } from '@/domain/plan/overrides';
 import type { PlanItem, SwapDirection } from '@/domain/plan/planItem';
 import type { PlanRide } from '@/domain/plan/rideMatching';
 import {
+  applyItemEdit,
   createPlannedRide,
   editCurrentWeek,
   refreshRiderPlan,
@@ -56,7 +57,7 @@ export function createSimulatedRider(availability: string, ctl = 0, startDayInde
   }
 
   function applyEdit(result: EditResult) {
-    if (result.week) update({}, { items: result.week.items });
+    if (result.week) update(applyItemEdit(plan, result.week));
     return { isApplied: result.week !== null, reason: result.reason };
   }
 

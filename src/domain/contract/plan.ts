@@ -32,6 +32,8 @@ const planWeekItemSchema = planItemSchema.extend({
   canEdit: z.boolean(),
   /** Offer "I rode this". */
   canMarkRidden: z.boolean(),
+  /** A ride of something else completed this required workout: show the ride instead. */
+  isReplaced: z.boolean(),
 });
 export type PlanWeekItem = z.infer<typeof planWeekItemSchema>;
 

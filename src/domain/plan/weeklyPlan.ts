@@ -51,7 +51,7 @@ export function describeWeek(week: Week): WeeklyPlan {
 }
 
 export function planNewWeek(input: WeekInput): Week {
-  return updateOptionalRides(rebuildWeek(createWeek(input), { keepsWorkouts: false }));
+  return updateOptionalRides(rebuildWeek(createWeek(input), 'replace'));
 }
 
 /** Plans a week, by default on its Monday and for a rider with no history. It is deterministic. */

@@ -12,6 +12,9 @@ describe('moveItem', () => {
       isApplied: true,
       reason: 'Thursday becomes a rest day.',
     });
+    expect(rider.getWeek().changes.at(-1).text).toBe(
+      'Thursday is now a rest day and Friday is now threshold: you changed the plan.',
+    );
     rider.setAvailability('60 60 60 90 90 120 0');
     expect(rider.getItem(4)).toMatchObject({
       id,

@@ -1,5 +1,6 @@
 import { getWeekdayName } from '../../calendar';
 import { PHASE_CLAUSES } from '../explain/weekNotices';
+import type { RebuildMode } from '../search/searchSpace';
 import { calculateBudget } from '../week/budget';
 import {
   findAdjacentHardIndex,
@@ -25,7 +26,7 @@ const MIN_MAJOR_SURPLUS_TSS = 50;
 interface RebuildCause {
   /** Completes "Friday is now zone 2: …". */
   clause: string;
-  keepsWorkouts: boolean;
+  mode: RebuildMode;
 }
 
 interface DayComparison {
@@ -37,11 +38,12 @@ interface DayComparison {
 function findTargetCause(stored: StoredWeek, week: Week): RebuildCause | null {
   if (Math.floor(stored.targetTss) === Math.floor(week.targetTss)) return null;
   if (stored.ctl === week.ctl) {
-    return { clause: PHASE_CLAUSES[week.isReduced ? 'reduced' : 'build'], keepsWorkouts: false };
+    return { clause: PHASE_CLAUSES[week.isReduced ? 'reduced' : 'build'], mode: 'replace' };
   }
+  const isMinor = Math.abs(week.targetTss / stored.targetTss - 1) <= MAX_MINOR_TARGET_CHANGE;
   return {
     clause: `your weekly target is now ${Math.round(week.targetTss)} TSS`,
-    keepsWorkouts: Math.abs(week.targetTss / stored.targetTss - 1) <= MAX_MINOR_TARGET_CHANGE,
+    mode: isMinor ? 'adjust' : 'replace',
   };
 }
 
@@ -54,9 +56,9 @@ function findScheduleCause(days: readonly DayComparison[]): RebuildCause | null 
   if (changedDays.length === 0) return null;
   const newPhase = changedDays.find(({ before, after }) => before.phase !== after.phase)?.after
     .phase;
-  if (newPhase) return { clause: PHASE_CLAUSES[newPhase], keepsWorkouts: false };
+  if (newPhase) return { clause: PHASE_CLAUSES[newPhase], mode: 'replace' };
   if (changedDays.some(({ before, after }) => after.timeOffCause && !before.timeOffCause)) {
-    return { clause: 'you are taking time off', keepsWorkouts: true };
+    return { clause: 'you are taking time off', mode: 'adjust' };
   }
   const [eventDay, secondEventDay] = changedDays.filter(
     ({ before, after }) => after.eventName && !before.eventName,
@@ -65,7 +67,7 @@ function findScheduleCause(days: readonly DayComparison[]): RebuildCause | null 
     eventDay && !secondEventDay
       ? `you added ${eventDay.after.eventName} on ${getDayName(eventDay.index)}`
       : 'your availability changed';
-  return { clause, keepsWorkouts: changedDays.length <= MAX_MINOR_CHANGED_DAY_COUNT };
+  return { clause, mode: changedDays.length <= MAX_MINOR_CHANGED_DAY_COUNT ? 'adjust' : 'replace' };
 }
 
 /** Workouts that were shortened for the removed ride's surplus are not kept. */
@@ -77,7 +79,7 @@ function findRemovedRideCause(days: readonly DayComparison[]): RebuildCause | nu
   if (!day) return null;
   return {
     clause: `you removed ${getDayName(day.index)}’s ride`,
-    keepsWorkouts: day.before.surplusTss === 0,
+    mode: day.before.surplusTss === 0 ? 'adjust' : 'replace',
   };
 }
 
@@ -88,7 +90,7 @@ function findReleasedLoadCause(stored: StoredWeek, week: Week): RebuildCause | n
   if (calculateBudget(week).freeTss <= calculateToleranceTss(week.targetTss)) return null;
   return {
     clause: `your extra riding made up for ${getWeekdayName(missedItem.date)}’s missed workout`,
-    keepsWorkouts: true,
+    mode: 'adjust',
   };
 }
 
@@ -135,5 +137,5 @@ export function findRebuildCause(stored: StoredWeek, week: Week): RebuildCause |
     findReleasedLoadCause(stored, week);
   if (cause) return cause;
   const clause = findViolationClause(week, days);
-  return clause ? { clause, keepsWorkouts: true } : null;
+  return clause ? { clause, mode: 'reduce' } : null;
 }

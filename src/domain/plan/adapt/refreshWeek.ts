@@ -7,9 +7,12 @@ import type { WeekInput } from '../week/weekInput';
 import { planNewWeek } from '../weeklyPlan';
 import { revertMakeUps, scheduleMakeUp } from './makeUp';
 import { findRebuildCause } from './rebuildCause';
-import { createStoredWeek, listNewlyMissedWorkouts, type StoredWeek } from './storedWeek';
-
-const MAX_CHANGE_COUNT = 10;
+import {
+  createStoredWeek,
+  listNewlyMissedWorkouts,
+  prependChange,
+  type StoredWeek,
+} from './storedWeek';
 
 /**
  * Brings `stored` up to date with `input`, or plans the week if there is none. It changes only what
@@ -20,7 +23,7 @@ export function refreshWeek(input: WeekInput, stored: StoredWeek | undefined): S
 
   let week = revertMakeUps(createWeek(input, stored));
   const cause = findRebuildCause(stored, week);
-  if (cause) week = rebuildWeek(week, cause);
+  if (cause) week = rebuildWeek(week, cause.mode);
   let clause = cause?.clause;
   for (const missedItem of listNewlyMissedWorkouts(stored, week).filter(({ isHard }) => isHard)) {
     const changedWeek = scheduleMakeUp(week, missedItem);
@@ -33,6 +36,5 @@ export function refreshWeek(input: WeekInput, stored: StoredWeek | undefined): S
   const text =
     explainChange(stored, week, clause ?? 'you rode the hard workout after all') ??
     explainOptionalRideChange(stored, week);
-  const changes = text ? [{ date: input.today, text }, ...stored.changes] : stored.changes;
-  return createStoredWeek(week, { ...stored, changes: changes.slice(0, MAX_CHANGE_COUNT) });
+  return createStoredWeek(week, { ...stored, changes: prependChange(stored, input.today, text) });
 }

@@ -5,6 +5,8 @@ import type { Phase } from '../week/phase';
 import type { MakeUp, Week } from '../week/week';
 import { describeWeek, type WeeklyPlan } from '../weeklyPlan';
 
+const MAX_CHANGE_COUNT = 10;
+
 /** What a day was planned from. A difference from the present is the cause of a rebuild. */
 export interface DaySnapshot {
   minutes: number;
@@ -53,6 +55,10 @@ export function listNewlyMissedWorkouts(stored: StoredWeek, { items }: Week): Pl
       !locked &&
       stored.items.some((item) => item.id === id && item.status !== 'missed'),
   );
+}
+
+export function prependChange({ changes }: StoredWeek, date: LocalDate, text: string | null) {
+  return text === null ? changes : [{ date, text }, ...changes].slice(0, MAX_CHANGE_COUNT);
 }
 
 export function createStoredWeek(week: Week, previous?: StoredWeek): StoredWeek {

@@ -62,6 +62,16 @@ describe('an easy ride instead of a hard workout', () => {
     expect(rider.getTrainNow()).toMatchObject({ plannedItem: null, primary: null });
   });
 
+  it('becomes extra riding in the rebuild that removes the workout', () => {
+    const rider = createRider();
+    rider.followPlanUntil(1);
+    const { tss } = rider.addRide({ tss: rider.getItem(1).targetTss });
+    rider.answerReducedWeek('accepted');
+    const { doneTss, remainingTss, targetTss } = rider.getWeek();
+    expect(rider.plan.storedWeek.snapshots[1].surplusTss).toBe(tss);
+    expect(doneTss + remainingTss).toBeLessThanOrEqual(targetTss);
+  });
+
   it('does not let the make-up exceed the target', () => {
     const rider = createRider();
     rider.followPlanUntil(1);
@@ -82,6 +92,19 @@ describe('a hard ride on an easy day', () => {
     expect(rider.getItem(3)?.isHard ?? false).toBe(false);
     expect(rider.getItem(6).category).toBe('threshold');
     expect(rider.getWeek().changes[0].text).toContain('Wednesday turned into a hard day');
+  });
+
+  it('adds no load to a week that is short of its target', () => {
+    const rider = createSimulatedRider('0 75 90 90 120 60 R90', 71);
+    rider.followPlanUntil(2);
+    rider.setDay(3);
+    rider.moveItem(rider.getItem(3), getDate(4));
+    const [fridayItem, saturdayItem] = [rider.getItem(4), rider.getItem(5)];
+    rider.addRide({ tss: 188 });
+    expect(rider.getWeek().days[3].items).toMatchObject([{ status: 'done', isReplaced: true }]);
+    expect(rider.getItem(4)).toMatchObject({ category: 'z2', status: 'planned' });
+    expect(rider.getItem(4).targetTss).toBeLessThanOrEqual(fridayItem.targetTss);
+    expect(rider.getItem(5)).toEqual(saturdayItem);
   });
 
   it('returns the hard workout that it displaced when it is removed', () => {

@@ -2,9 +2,10 @@ import { formatMinutes } from '../../units';
 import { CATEGORY_LABELS, type WorkoutCategory } from '../../workout/workout';
 import type { PlanItem } from '../planItem';
 import { getDayName } from '../week/dayRules';
-import { findMainItem, type Week } from '../week/week';
+import { findMainItem, type Week, type WeekDay } from '../week/week';
 
-const MAX_LISTED_DAY_COUNT = 3;
+const MAX_PHRASE_COUNT = 3;
+const REST_CHANGE = { singular: 'now a rest day', plural: 'now rest days' };
 
 /** Returns the category's label as it is written inside a sentence. */
 export function formatCategory(category: WorkoutCategory): string {
@@ -16,16 +17,30 @@ export function joinPhrases(phrases: readonly string[], conjunction: 'and' | 'or
   return [leadingText, phrases.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }
 
-function describeWorkoutChange(before: PlanItem | undefined, after: PlanItem): string | null {
+/** Completes "Friday is …". */
+function describeDayChange(
+  { rides }: WeekDay,
+  before: PlanItem | undefined,
+  after: PlanItem | undefined,
+): string | null {
+  if (!after) {
+    if (!before) return null;
+    return rides.length > 0 ? 'covered by your own riding' : REST_CHANGE.singular;
+  }
   if (after.category === null) return null;
-  if (after.category !== before?.category) return `is now ${formatCategory(after.category)}`;
+  if (after.category !== before?.category) return `now ${formatCategory(after.category)}`;
   if (after.durationSec !== before.durationSec) {
     const direction = after.durationSec < before.durationSec ? 'down' : 'up';
-    return `is ${direction} to ${formatMinutes(after.durationSec)}`;
+    return `${direction} to ${formatMinutes(after.durationSec)}`;
   }
   if (after.workoutId === before.workoutId) return null;
-  if (after.targetTss === before.targetTss) return `is now ${after.name}`;
-  return after.targetTss < before.targetTss ? 'is a little easier' : 'is a little harder';
+  if (after.targetTss === before.targetTss) return `now ${after.name}`;
+  return after.targetTss < before.targetTss ? 'a little easier' : 'a little harder';
+}
+
+function formatChange(dayNames: readonly string[], change: string): string {
+  if (dayNames.length === 1) return `${dayNames[0]} is ${change}`;
+  return `${joinPhrases(dayNames, 'and')} are ${change === REST_CHANGE.singular ? REST_CHANGE.plural : change}`;
 }
 
 /** Returns one sentence on how the remaining workouts changed, or null if none did. */
@@ -34,23 +49,25 @@ export function explainChange(
   week: Week,
   clause: string,
 ): string | null {
-  const phrases: string[] = [];
-  const restDayNames: string[] = [];
-  for (const { date, index, rides } of week.days.filter((day) => day.date >= week.today)) {
-    const [before, after] = [findMainItem(previous, date), findMainItem(week, date)];
-    const change = after ? describeWorkoutChange(before, after) : null;
-    if (change) phrases.push(`${getDayName(index)} ${change}`);
-    if (after || !before) continue;
-    if (rides.length > 0) phrases.push(`${getDayName(index)} needs no more riding`);
-    else restDayNames.push(getDayName(index));
+  const dayNamesByChange = new Map<string, string[]>();
+  for (const day of week.days.filter(({ date }) => date >= week.today)) {
+    const change = describeDayChange(
+      day,
+      findMainItem(previous, day.date),
+      findMainItem(week, day.date),
+    );
+    if (change)
+      dayNamesByChange.set(change, [
+        ...(dayNamesByChange.get(change) ?? []),
+        getDayName(day.index),
+      ]);
   }
-  if (restDayNames.length > 0) {
-    const predicate = restDayNames.length > 1 ? 'are now rest days' : 'is now a rest day';
-    phrases.push(`${joinPhrases(restDayNames, 'and')} ${predicate}`);
-  }
+  const phrases = Array.from(dayNamesByChange, ([change, dayNames]) =>
+    formatChange(dayNames, change),
+  );
   if (phrases.length === 0) return null;
   const summary =
-    phrases.length > MAX_LISTED_DAY_COUNT
+    phrases.length > MAX_PHRASE_COUNT
       ? 'The rest of the week is replanned'
       : joinPhrases(phrases, 'and');
   return `${summary}: ${clause}.`;

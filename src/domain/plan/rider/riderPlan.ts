@@ -6,7 +6,8 @@ import {
   type LoadHistory,
 } from '../../load/trainingLoad';
 import { refreshWeek } from '../adapt/refreshWeek';
-import type { StoredWeek } from '../adapt/storedWeek';
+import { prependChange, type StoredWeek } from '../adapt/storedWeek';
+import { explainChange } from '../explain/changeExplanation';
 import type { PlanItem } from '../planItem';
 import { listRemainingItems, type PlanRide } from '../rideMatching';
 import type { Schedule } from '../schedule';
@@ -66,6 +67,16 @@ export function editCurrentWeek(
     (week) => week.weekStartDate < storedWeek.weekStartDate,
   );
   return { ...data, storedWeeks: [...earlierWeeks, { ...storedWeek, ...changes }] };
+}
+
+/** Like `editCurrentWeek`, for the result of a move or a swap, which it also logs as a change. */
+export function applyItemEdit(plan: RiderPlan, editedWeek: Week): RiderData {
+  const { storedWeek, data } = plan;
+  const text = explainChange(storedWeek, editedWeek, 'you changed the plan');
+  return editCurrentWeek(plan, {
+    items: editedWeek.items,
+    changes: prependChange(storedWeek, data.today, text),
+  });
 }
 
 /** Plans or updates the rider's current week. */

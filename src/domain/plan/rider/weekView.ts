@@ -27,6 +27,11 @@ export function canMarkRidden(item: PlanItem, today: LocalDate): boolean {
   return item.locked && item.status !== 'done' && ageDays >= 0 && ageDays <= MAX_MARKABLE_AGE_DAYS;
 }
 
+function isReplaced(item: PlanItem, rides: readonly PlanRide[]): boolean {
+  if (item.locked || item.isOptional) return false;
+  return rides.some(({ id, workoutId }) => id === item.rideId && workoutId !== item.workoutId);
+}
+
 function explainTarget({ ctl, reducedWeekAnswer }: StoredWeek, period: PlanWeek['period']): string {
   if (reducedWeekAnswer === 'accepted') {
     return `Your target is reduced from the usual ${Math.round(calculateTargetTss(ctl))} TSS.`;
@@ -55,6 +60,7 @@ function createPlanDays(
         ...item,
         canEdit: stored === plan.storedWeek && findEditRefusal(item) === null,
         canMarkRidden: canMarkRidden(item, today),
+        isReplaced: isReplaced(item, rides),
       }));
     return {
       date,

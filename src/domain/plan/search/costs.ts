@@ -57,7 +57,7 @@ export const COSTS = {
   changedRole: 6,
   changedWorkout: 5,
   changedLongRide: 20,
-  increaseWhileOverBudget: 30,
+  increaseWhileReducing: 30,
 };
 
 /** Grows with the square of the distance from the ride's share of the week. */

@@ -95,13 +95,19 @@ export function isCountedDay({ day, isOpen }: Slot): boolean {
   return isOpen && !day.isAfterRace && !day.isBeforeRace;
 }
 
+function isTrainingRole(role: Role): boolean {
+  return role !== 'rest' && role !== 'recovery';
+}
+
 /** Scores `role` on an open day, whatever the other days have. */
 function scoreOpenDay(space: SearchSpace, slot: Slot, role: Role): number {
   const { day, preferredItem } = slot;
   let cost = 0;
   if (preferredItem !== undefined && getItemRole(preferredItem) !== role) cost += COSTS.changedRole;
-  if (space.isOverBudget && !preferredItem && role !== 'rest')
-    cost += COSTS.increaseWhileOverBudget;
+  const isIncrease = preferredItem
+    ? preferredItem.category === 'recovery' && isTrainingRole(role)
+    : role !== 'rest';
+  if (space.isReducing && isIncrease) cost += COSTS.increaseWhileReducing;
   if (role === 'endurance' && isFatiguedDay(space.week, day)) cost += COSTS.rideWhileFatigued;
   if (role === 'rest' && day.isBeforeRace) cost += COSTS.restBeforeRace;
   if (role === 'recovery' && isCountedDay(slot)) cost += COSTS.recoveryRide;
@@ -123,7 +129,7 @@ export function appendDay(
   role: Role,
 ): DaySequence {
   const isMonday = slot.day.index === 0;
-  const isTraining = role !== 'rest' && role !== 'recovery';
+  const isTraining = isTrainingRole(role);
   const ridingRunLength = isTraining ? sequence.ridingRunLength + 1 : 0;
   const restRunLength = role === 'rest' ? sequence.restRunLength + 1 : 0;
   let { cost, rideCount } = sequence;

@@ -1,8 +1,10 @@
+import type { Candidate } from '../catalog';
 import type { PlanItem } from '../planItem';
 import { calculateScheduledTss } from '../week/budget';
 import { findViolation, MAX_HARD_DAY_COUNT } from '../week/dayRules';
 import {
   countHardDays,
+  createWeek,
   findMainItem,
   findVacatingItem,
   getItemDay,
@@ -12,7 +14,7 @@ import {
   type Week,
 } from '../week/week';
 import { appendItem, createWorkoutDraft, createWorkoutFields } from '../week/weekItems';
-import { createSearchSpace } from './searchSpace';
+import { createSearchSpace, type RebuildMode } from './searchSpace';
 import { searchWorkouts } from './workoutSelection';
 
 /**
@@ -34,10 +36,22 @@ function removeReplaceableWorkouts(week: Week): Week {
   return fixedWeek;
 }
 
+/** A different workout is not the one that the rider moved. */
+function replaceWorkout(item: PlanItem, candidate: Candidate): PlanItem {
+  const replacement = { ...item, ...createWorkoutFields(candidate), isPinned: false };
+  return candidate.workoutId === item.workoutId
+    ? replacement
+    : { ...replacement, status: 'planned', movedFromDate: null };
+}
+
 /** Plans the days from `week.today`. A day keeps its item's id, whatever workout it gets. */
-export function rebuildWeek(week: Week, { keepsWorkouts }: { keepsWorkouts: boolean }): Week {
-  const fixedWeek = removeReplaceableWorkouts(week);
+export function rebuildWeek(week: Week, mode: RebuildMode): Week {
+  let fixedWeek = removeReplaceableWorkouts(week);
   const replaceableItems = week.items.filter((item) => !fixedWeek.items.includes(item));
+  // A ride that counted against a removed workout is now extra riding.
+  if (replaceableItems.some((item) => getItemDay(week, item).rides.length > 0)) {
+    fixedWeek = createWeek(week, fixedWeek);
+  }
   const openDays = week.days.filter(
     ({ date, minutes, rides }) =>
       date >= week.today &&
@@ -46,21 +60,17 @@ export function rebuildWeek(week: Week, { keepsWorkouts }: { keepsWorkouts: bool
       !findMainItem(fixedWeek, date) &&
       !findVacatingItem(week, date),
   );
-  const workouts = searchWorkouts(
-    createSearchSpace(fixedWeek, openDays, keepsWorkouts ? replaceableItems : null),
-  );
+  const workouts = searchWorkouts(createSearchSpace(fixedWeek, openDays, replaceableItems, mode));
 
   let items = fixedWeek.items.concat(
     replaceableItems.flatMap((item): PlanItem[] => {
       const workout = workouts.find(({ day }) => day.date === item.date);
-      return workout
-        ? [{ ...item, ...createWorkoutFields(workout.candidate), isPinned: false }]
-        : [];
+      return workout ? [replaceWorkout(item, workout.candidate)] : [];
     }),
   );
   for (const { day, candidate } of workouts) {
     if (findMainItem({ items }, day.date)) continue;
     items = appendItem(week, items, createWorkoutDraft(day.date, candidate));
   }
-  return { ...week, items };
+  return { ...fixedWeek, items };
 }

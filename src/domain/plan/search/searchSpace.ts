@@ -17,6 +17,12 @@ export type Role = 'rest' | 'recovery' | 'endurance' | 'sweet_spot' | 'hard';
 /** One role for each day, Monday first. */
 export type Layout = readonly Role[];
 
+/**
+ * `replace` ignores the previous workouts, `adjust` prefers them, and `reduce` also keeps within
+ * their total TSS.
+ */
+export type RebuildMode = 'replace' | 'adjust' | 'reduce';
+
 export interface Slot {
   day: WeekDay;
   /** The search chooses this day's workout. A closed day has exactly one role. */
@@ -32,8 +38,8 @@ export interface SearchSpace {
   week: Week;
   slots: Slot[];
   budgetTss: number;
-  /** The preferred items exceed `budgetTss`, so no day should get a larger ride than it has. */
-  isOverBudget: boolean;
+  /** The rebuild has to remove load or intensity, so no day should get a larger ride than it has. */
+  isReducing: boolean;
   /** These two limits include the closed days. */
   maxHardCount: number;
   maxIntenseCount: number;
@@ -139,11 +145,12 @@ function calculateIntensityLimits(week: Week, slots: readonly Slot[]) {
   return { maxHardCount: MAX_HARD_DAY_COUNT, maxIntenseCount: MAX_HARD_DAY_COUNT };
 }
 
-/** `preferredItems` is null when the search should ignore the previous plan. */
+/** `previousItems` are the workouts that the search replaces. */
 export function createSearchSpace(
   week: Week,
   openDays: readonly WeekDay[],
-  preferredItems: readonly PlanItem[] | null,
+  previousItems: readonly PlanItem[],
+  mode: RebuildMode,
 ): SearchSpace {
   const slots = week.days.map((day): Slot => {
     const isOpen = openDays.includes(day);
@@ -152,14 +159,15 @@ export function createSearchSpace(
       isOpen,
       roles: isOpen ? listOpenRoles(week, day) : [getClosedRole(week, day)],
       preferredItem:
-        isOpen && preferredItems
-          ? (preferredItems.find(({ date }) => date === day.date) ?? null)
+        isOpen && mode !== 'replace'
+          ? (previousItems.find(({ date }) => date === day.date) ?? null)
           : undefined,
     };
   });
 
   const { freeTss, workoutScale } = calculateBudget(week);
-  const budgetTss = Math.max(0, freeTss);
+  const previousTss = sumTargetTss(previousItems);
+  const budgetTss = Math.max(0, mode === 'reduce' ? Math.min(freeTss, previousTss) : freeTss);
   // Three rides a week at the lowest target, rising to six from a CTL of about 65. An easy phase
   // keeps that frequency and shortens the rides.
   const fullTargetTss = calculateTargetTss(week.ctl);
@@ -169,7 +177,7 @@ export function createSearchSpace(
     week,
     slots,
     budgetTss,
-    isOverBudget: sumTargetTss(preferredItems ?? []) > budgetTss,
+    isReducing: mode === 'reduce' || (mode === 'adjust' && previousTss > budgetTss),
     ...calculateIntensityLimits(week, slots),
     needsEnduranceDay: needsEnduranceDay(week),
     idealRideCount: budgetTss && (budgetTss / (fullTargetTss * workoutScale)) * weeklyRideCount,

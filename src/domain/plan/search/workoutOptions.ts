@@ -130,7 +130,7 @@ function createCategoryScorer(
 
 /** Returns the cost of replacing the slot's preferred workout with `candidate`. */
 function scoreChange(
-  { isOverBudget }: SearchSpace,
+  { isReducing }: SearchSpace,
   { slot: { preferredItem }, isLong }: RideSlot,
   candidate: Candidate,
 ): number {
@@ -140,7 +140,7 @@ function scoreChange(
     candidate.durationSec > preferredItem.durationSec;
   return (
     (isLong ? COSTS.changedLongRide : COSTS.changedWorkout) +
-    Number(isOverBudget && isIncrease) * COSTS.increaseWhileOverBudget
+    Number(isReducing && isIncrease) * COSTS.increaseWhileReducing
   );
 }
 

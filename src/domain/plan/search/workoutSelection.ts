@@ -91,7 +91,7 @@ function findMaxOptionTss({ maxTss, listOptions }: OptionTable): number {
 function selectInitialWorkouts(space: SearchSpace, layout: Layout, getTable: GetOptionTable) {
   const rideSlots = listRideSlots(space, layout);
   const categories = assignCategories(space, rideSlots);
-  const longRideRank = space.isOverBudget ? 1 : 3;
+  const longRideRank = space.isReducing ? 1 : 3;
   const getRank = ({ role, isLong }: RideSlot) =>
     isLong ? longRideRank : isIntenseRole(role) ? 0 : 2;
   const orderedSlots = [...rideSlots].sort(

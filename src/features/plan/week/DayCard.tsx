@@ -21,7 +21,13 @@ interface DayCardProps {
   onEditItem: (item: PlanWeekItem) => void;
 }
 
-function UnplannedRideEntry({ ride }: { ride: CountedRide }) {
+function UnplannedRideEntry({
+  ride,
+  replacedItem,
+}: {
+  ride: CountedRide;
+  replacedItem?: PlanWeekItem;
+}) {
   const separator = useIsWide() ? '\n' : ' · ';
   return (
     <Touchable onPress={() => router.navigate(`/history/${ride.id}`)} style={styles.ride}>
@@ -30,9 +36,10 @@ function UnplannedRideEntry({ ride }: { ride: CountedRide }) {
         {formatRideLoad(ride)}
         {separator}
         <Text variant="label" tone="accent">
-          Done, unplanned
+          {replacedItem ? 'Done' : 'Done, unplanned'}
         </Text>
       </Text>
+      {replacedItem && <Text variant="detail">In place of {replacedItem.name}.</Text>}
     </Touchable>
   );
 }
@@ -49,7 +56,9 @@ export function DayCard({
   const isToday = date === today;
   const dateTone = isToday ? 'accent' : 'secondary';
   const dropState = drag.getDropState(date);
-  const unplannedRides = rides.filter(({ id }) => items.every(({ rideId }) => rideId !== id));
+  const replacedItem = items.find(({ isReplaced }) => isReplaced);
+  const shownItems = items.filter(({ rideId }) => !replacedItem || rideId !== replacedItem.rideId);
+  const unplannedRides = rides.filter(({ id }) => shownItems.every(({ rideId }) => rideId !== id));
   return (
     <Card
       ref={(view) => drag.registerDayView(date, view)}
@@ -73,7 +82,7 @@ export function DayCard({
         </Text>
       </View>
       <Column gap="lg" style={styles.entries} fill={!isWide}>
-        {items.map((item) => (
+        {shownItems.map((item) => (
           <PlanItemEntry
             key={item.id}
             item={item}
@@ -84,7 +93,11 @@ export function DayCard({
           />
         ))}
         {unplannedRides.map((ride) => (
-          <UnplannedRideEntry key={ride.id} ride={ride} />
+          <UnplannedRideEntry
+            key={ride.id}
+            ride={ride}
+            replacedItem={items.find(({ rideId }) => rideId === ride.id)}
+          />
         ))}
         {items.length === 0 && rides.length === 0 && (
           <View>
