@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { RideSummary } from '@/domain/ride/ride';
 import { formatClockTime, formatDistance, formatSpeed } from '@/domain/units';
+import { sumDurations } from '@/domain/workout/steps';
 import { useProfileStore } from '@/storage/profileStore';
 import { formatTss } from '../rideText';
 
@@ -83,11 +84,11 @@ export function RideTotalsCard({ ride }: { ride: RideSummary }) {
       <Row gap="xs" align="flex-start">
         <Figure label="Work" value={ride.workKj} unit="kJ" />
         <Figure label="FTP" term="ftp" value={ride.ftpW} unit="W" />
-        <Figure
-          label="Difficulty"
-          value={ride.laps.length > 0 ? ride.difficultyPct : null}
-          unit="%"
-        />
+        {ride.laps.length > 0 ? (
+          <Figure label="Difficulty" value={ride.difficultyPct} unit="%" />
+        ) : (
+          <Figure label="Stopped" value={formatClockTime(sumDurations(ride.pauses))} />
+        )}
       </Row>
     </Card>
   );
