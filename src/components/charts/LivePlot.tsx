@@ -85,7 +85,7 @@ interface LivePlotProps extends Size {
 }
 
 /**
- * Skia draws each profile once, on a canvas that is wider than the plot. A second only translates
+ * Skia draws each profile once, on a canvas that is wider than the plot. Time only translates
  * that canvas and extends two short SVG lines, so its cost is the same at any point of a ride.
  */
 export function LivePlot({ store, windowSec, isDetailed, width, height }: LivePlotProps) {

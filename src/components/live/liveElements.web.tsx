@@ -30,14 +30,14 @@ const LIVE_TEXT_CSS = `
 
 function useLiveElement<State, Value>(
   { store, selectValue }: LiveProps<State, Value>,
-  applyValue: (element: HTMLElement, value: Value) => void,
+  applyValue: (element: HTMLElement, value: Value, previousValue?: Value) => void,
 ) {
   const elementRef = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
-    let appliedValue: Value;
+    let appliedValue: Value | undefined;
     function updateElement(state: State) {
       const value = selectValue(state);
-      if (value !== appliedValue) applyValue(elementRef.current!, value);
+      if (value !== appliedValue) applyValue(elementRef.current!, value, appliedValue);
       appliedValue = value;
     }
     updateElement(store.getState());
@@ -46,10 +46,13 @@ function useLiveElement<State, Value>(
   return elementRef;
 }
 
-function applyText(element: HTMLElement, text: string) {
-  const { dataset } = element.parentElement!;
-  const sizingText = text.replace(/\d/g, '0');
-  if (dataset.sizingText !== sizingText) dataset.sizingText = sizingText;
+const toSizingText = (text: string) => text.replace(/\d/g, '0');
+
+function applyText(element: HTMLElement, text: string, previousText?: string) {
+  const sizingText = toSizingText(text);
+  if (previousText === undefined || sizingText !== toSizingText(previousText)) {
+    element.parentElement!.dataset.sizingText = sizingText;
+  }
   // Unlike `textContent`, this keeps the text node and its layout object.
   (element.firstChild ?? element.appendChild(new Text())).nodeValue = text;
 }

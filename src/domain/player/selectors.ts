@@ -3,7 +3,7 @@ import { calculateTargetPower, interpolateSegmentPct } from '../workout/targetPo
 import { getLoadFraction } from './loadRelease';
 import type { PlayerState } from './playerState';
 import { applyPowerMatch } from './powerMatch';
-import { getExpiryMs } from './readingWindow';
+import { getExpiryMs, getLiveAverage } from './readingWindow';
 import { LIVE_METRICS } from './sensors';
 import { canExtendLastSegment, listLaps } from './timeline';
 import type { TrainerMode } from './trainerMode';
@@ -14,6 +14,10 @@ export function isTimerRunning({ pauseReason, finishReason }: PlayerState): bool
 
 export function canExtendRide({ setup, timeline }: PlayerState): boolean {
   return setup.program.mode === 'workout' && canExtendLastSegment(timeline);
+}
+
+export function selectLivePower({ sensors, nowMs }: PlayerState): number | null {
+  return getLiveAverage(sensors.powerW, nowMs);
 }
 
 /** Returns the target of the second in progress; null where the rider chooses the effort. */

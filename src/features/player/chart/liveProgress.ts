@@ -45,6 +45,9 @@ function buildProfile(ride: LiveRide): ChartProfile {
     : buildLiveProfile({ ...ride, segmentIndex: segment.index, timeline });
 }
 
+/** About the cursor's own width in the zoomed view. */
+const CURSOR_STEP_SEC = 2;
+
 const PROFILE_INPUTS = [
   'samples',
   'segments',
@@ -69,7 +72,7 @@ export function createLiveProgressSelector() {
         elapsedSec,
         progress: { profile: buildProfile(ride), recentSamples: [] },
       };
-    } else if (cache.elapsedSec !== elapsedSec) {
+    } else if (elapsedSec - cache.elapsedSec >= CURSOR_STEP_SEC) {
       const recentSamples = samples.slice(cache.profileRide.elapsedSec, elapsedSec);
       cache = { ...cache, elapsedSec, progress: { ...cache.progress, recentSamples } };
     }

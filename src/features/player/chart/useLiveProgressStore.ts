@@ -5,7 +5,7 @@ import type { LiveRide } from '../controller/rideController';
 import { useRideController } from '../controller/useRideController';
 import { createLiveProgressSelector } from './liveProgress';
 
-/** Derives the chart's store, which changes once per second and not per notification. */
+/** Derives the chart's store, which changes with the cursor and not per notification. */
 export function useLiveProgressStore() {
   const { store: rideStore } = useRideController();
   const { showBoundary } = useErrorBoundary();

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { restorePlayerState } from '@/domain/player/checkpoint';
 import type { PlayerInput } from '@/domain/player/playerReducer';
 import { createPlayerState, type PlayerState } from '@/domain/player/playerState';
@@ -57,10 +56,7 @@ export function createRideController(options: RideControllerOptions): RideContro
     const summary =
       state.finishReason &&
       (isSummaryCurrent ? previousRide.summary : summarizeState(state, sampleLog.samples));
-    const nextRide = { ...previousRide, ...ride, summary };
-    // Many notifications change no average, and each update runs every selector of the player.
-    if (shallow(nextRide, previousRide)) return;
-    store.setState(nextRide);
+    store.setState({ ...ride, summary });
     emitRideEvents(events, previousRide, ride);
   }
 

@@ -3,7 +3,12 @@ import { createPlayerState, type PlayerState } from '@/domain/player/playerState
 import { getLiveAverage } from '@/domain/player/readingWindow';
 import { FREE_RIDE_PROGRAM } from '@/domain/player/rideProgram';
 import { createSampleLog, type SampleLog } from '@/domain/player/sampleLog';
-import { canExtendRide, isUnderErgControl, selectTargetPower } from '@/domain/player/selectors';
+import {
+  canExtendRide,
+  isUnderErgControl,
+  selectLivePower,
+  selectTargetPower,
+} from '@/domain/player/selectors';
 import { LIVE_METRICS } from '@/domain/player/sensors';
 import {
   canStepBack,
@@ -26,7 +31,7 @@ export function selectLiveRide(state: PlayerState, sampleLog: SampleLog): LiveRi
     mode: setup.program.mode,
     workoutName: setup.program.name,
     ftpW: setup.ftpW,
-    powerW: getLiveAverage(sensors.powerW, nowMs),
+    powerW: selectLivePower(state),
     hr: getLiveAverage(sensors.hr, nowMs),
     cadence: getLiveAverage(sensors.cadence, nowMs),
     targetPowerW: selectTargetPower(state),

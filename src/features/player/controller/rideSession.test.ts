@@ -173,12 +173,16 @@ describe('live metrics', () => {
     expect(getRide().samples.at(-1)).toMatchObject({ powerW: expect.any(Number), cadence: 90 });
   });
 
-  it('publishes a notification only if it changes the ride', async () => {
-    const { controller, trainer } = await startRideFixture();
+  it('publishes a notification at once if it changes power, otherwise with the next second', async () => {
+    const { clock, controller, trainer, getRide } = await startRideFixture();
+    trainer.isStreaming = false;
     const publishedPowersW = [];
     controller.store.subscribe(({ powerW }) => publishedPowersW.push(powerW));
     for (const powerW of [200, 200, 230]) trainer.sendMeasurement({ powerW });
+    trainer.sendMeasurement({ cadence: 70 });
     expect(publishedPowersW).toEqual([200, 210]);
+    await clock.advance(1000);
+    expect(getRide().cadence).toBe(70);
   });
 
   it('updates a tile within the notification, also while paused', async () => {

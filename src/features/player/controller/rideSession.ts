@@ -3,7 +3,12 @@ import type { Clock } from '@/domain/clock';
 import { type PlayerInput, reducePlayerState } from '@/domain/player/playerReducer';
 import type { PlayerState, TrainerStatus } from '@/domain/player/playerState';
 import { createSampleLog, type SampleLog } from '@/domain/player/sampleLog';
-import { selectNextDeadlineMs, selectTrainerMode } from '@/domain/player/selectors';
+import {
+  isTimerRunning,
+  selectLivePower,
+  selectNextDeadlineMs,
+  selectTrainerMode,
+} from '@/domain/player/selectors';
 import type { Sample } from '@/domain/ride/ride';
 import type { RideRepository } from '@/storage/rides/rideRepository';
 import { createRideWriter } from './rideWriter';
@@ -35,6 +40,10 @@ function getTrainerStatus({ ergStatus }: DeviceState): TrainerStatus {
   return ergStatus === 'unsupported' || ergStatus === 'refused' ? 'uncontrolled' : 'controlled';
 }
 
+function isInSameSecond(previousState: PlayerState, state: PlayerState): boolean {
+  return isTimerRunning(previousState) && previousState.elapsedSec === state.elapsedSec;
+}
+
 /** Runs one ride: feeds the reducer from sensors, timers and commands, and applies the effects. */
 export function startRideSession(options: RideSessionOptions): RideSession {
   const { clock, deviceManager, repository, initialState, publishState } = options;
@@ -64,10 +73,16 @@ export function startRideSession(options: RideSessionOptions): RideSession {
   }
 
   function dispatchInput(input: PlayerInput) {
+    const previousState = state;
     const event = { ...input, timestampMs: clock.getMonotonicMs() };
     const transition = reducePlayerState(state, event, clock.maxTimerDelayMs);
     state = transition.state;
     sampleLog.appendSamples(transition.newSamples);
+    if (input.type === 'reading' && isInSameSecond(previousState, state)) {
+      // Each update of the screen costs a frame, so only power does not wait for the next second.
+      if (selectLivePower(state) !== selectLivePower(previousState)) publishState(state, sampleLog);
+      return;
+    }
     // An effect can dispatch again, so each one reads `state` anew. The most urgent is first.
     deviceManager.requestTrainerMode(selectTrainerMode(state));
     scheduleTick();
