@@ -15,7 +15,7 @@ export function PlayerFrame({ children }: { children: ReactNode }) {
       role="main"
       testID="player"
       style={[
-        styles.fill,
+        styles.frame,
         {
           backgroundColor: colors.background,
           paddingTop: Math.max(insets.top, SPACE.xs),
@@ -35,4 +35,8 @@ export function PlayerFrame({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A double click on Start, or a missed button, would otherwise select text for the whole ride.
+  frame: { flex: 1, userSelect: 'none' },
+  fill: { flex: 1 },
+});
