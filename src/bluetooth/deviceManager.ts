@@ -101,6 +101,8 @@ export interface DeviceManager {
   /** Starts a scan; in a browser, opens the chooser and pairs the choice. Call it from a press. */
   discoverDevices: () => Promise<void>;
   stopScan: () => void;
+  /** Stops the scan and drops its results and failure, which would be stale on the next screen. */
+  resetDiscovery: () => void;
   /** Pairs a member of `scanResults`. It replaces a paired device of the same type. */
   pairDevice: (deviceId: string) => Promise<void>;
   /** Starts connecting a paired device; a browser may open the chooser. Call it from a press. */

@@ -157,6 +157,10 @@ export function createDeviceManager(dependencies: DeviceManagerDependencies): De
       await startAutomaticConnections();
     },
     stopScan: scanner.stopScan,
+    resetDiscovery() {
+      scanner.stopScan();
+      store.setState({ scanResults: [], pairingFailure: null });
+    },
     async pairDevice(deviceId) {
       const scanResult = store.getState().scanResults.find(({ id }) => id === deviceId);
       if (scanResult) await pairDevice(scanResult);

@@ -4,7 +4,7 @@ import { FakeTrainer } from '@test/bluetooth/fakeTrainer';
 import { createTrainerFixture } from '@test/bluetooth/trainerFixture';
 
 describe('scanning', () => {
-  it('lists each unpaired device once, with its type and signal', async () => {
+  it('lists each unpaired device once, with its type and signal, until resetDiscovery', async () => {
     const { deviceManager, clock, pairDevices, getDeviceState } = createDeviceFixture({
       trainerQuirks: { hasSensorServices: true },
     });
@@ -15,6 +15,9 @@ describe('scanning', () => {
       { id: 'trainer', name: 'Simulated Trainer', type: 'trainer', rssi: -52 },
       { id: 'hr', name: 'Simulated Heart Rate', type: 'hr', rssi: -58 },
     ]);
+    deviceManager.resetDiscovery();
+    await clock.advance(5000);
+    expect(getDeviceState()).toMatchObject({ isScanning: false, scanResults: [] });
   });
 
   it('recovers by itself when Android refuses the sixth start in 30 s', async () => {

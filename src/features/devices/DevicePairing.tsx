@@ -8,11 +8,11 @@ import { useDeviceManager } from './useDeviceManager';
 
 /** The paired devices, their warnings and the means to pair more. Mount it in a card or a sheet. */
 export function DevicePairing() {
-  const { connectRememberedDevices, stopScan } = useDeviceManager();
+  const { connectRememberedDevices, resetDiscovery } = useDeviceManager();
   useEffect(() => {
     void connectRememberedDevices();
-    return stopScan;
-  }, [connectRememberedDevices, stopScan]);
+    return resetDiscovery;
+  }, [connectRememberedDevices, resetDiscovery]);
 
   return (
     <Column gap="md">

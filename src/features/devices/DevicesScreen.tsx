@@ -45,12 +45,12 @@ function DeviceCards() {
 }
 
 export function DevicesScreen() {
-  const { connectRememberedDevices, stopScan } = useDeviceManager();
+  const { connectRememberedDevices, resetDiscovery } = useDeviceManager();
   useFocusEffect(
     useCallback(() => {
       void connectRememberedDevices();
-      return stopScan;
-    }, [connectRememberedDevices, stopScan]),
+      return resetDiscovery;
+    }, [connectRememberedDevices, resetDiscovery]),
   );
 
   return (
