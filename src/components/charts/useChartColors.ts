@@ -6,6 +6,7 @@ export function useChartColors(): ChartColors {
   const { colors } = useTheme();
   return {
     zones: ZONE_COLORS,
+    background: colors.card,
     foreground: colors.text,
     muted: colors.secondary,
     heartRate: HEART_RATE_COLOR,

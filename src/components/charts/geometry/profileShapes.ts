@@ -8,6 +8,7 @@ import type { Viewport } from './viewport';
 
 export interface ChartColors {
   zones: Readonly<Record<ZoneIndex, string>>;
+  background: string;
   /** Ridden power, the cursor and the highlight. */
   foreground: string;
   /** Reference lines, and segments that were skipped or have no target. */
@@ -105,13 +106,19 @@ export function buildDetailedShapes(
   const path = buildLinePath([0, viewport.width].map((x) => ({ x, y })));
   const [heartRateLine, powerLine] = listRiddenLines(profile, viewport, colors);
   const powerShape = buildLineShape(profile, viewport, powerLine);
+  const heartRateShape = buildLineShape(profile, viewport, heartRateLine);
   const shapes = [
     ...buildSegmentShapes(profile, viewport, colors),
     { key: 'reference', path, color: colors.muted, strokeWidth: 1, dashLengths: [2, 4] },
-    buildLineShape(profile, viewport, heartRateLine),
   ];
+  if (profile.subject !== 'averagePower') return [...shapes, heartRateShape, powerShape];
+  // Pink does not show on solid red and orange blocks.
+  const outline = {
+    ...heartRateShape,
+    key: 'hr-outline',
+    color: colors.background,
+    strokeWidth: 4,
+  };
   // Power without a target varies so much that its line would hide the blocks.
-  return profile.subject === 'averagePower'
-    ? [{ ...powerShape, opacity: 0.25 }, ...shapes]
-    : [...shapes, powerShape];
+  return [{ ...powerShape, opacity: 0.25 }, ...shapes, outline, heartRateShape];
 }
