@@ -19,6 +19,8 @@ export function useRideToasts() {
   useEffect(
     () =>
       store.subscribe((ride, previousRide) => {
+        // In a pause, the toast would cover the banner that says how to carry on.
+        if (ride.status !== 'riding') return;
         if (previousRide.isTargetsOnly && !ride.isTargetsOnly) showToast('Trainer connected');
       }),
     [store],

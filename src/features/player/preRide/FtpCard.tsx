@@ -26,7 +26,7 @@ export function FtpCard({ input }: { input: ReturnType<typeof useNumberInput<num
         hint={
           isFirstRide
             ? 'Enter the power you can hold for about an hour. It sets every target.'
-            : 'Every target is a percentage of this.'
+            : 'It sets your targets, zones and TSS.'
         }
         trailing={
           <Button
