@@ -90,11 +90,9 @@ test('History reports a corrupt ride, shows the others and deletes on confirmati
     createRide('First ride', '2025-03-04T12:00:00Z', 200),
     createRide('Corrupt ride', '2025-03-03T12:00:00Z', 200),
   ];
-  await storeRides(
-    page,
-    rides,
-    `update rides set overview_json = '{' where id = '${rides[3].summary.id}'`,
-  );
+  await storeRides(page, rides, {
+    sql: `update rides set overview_json = '{' where id = '${rides[3].summary.id}'`,
+  });
   await page.goto('/history');
   const rows = page.getByTestId('ride-row').filter({ visible: true });
   await expect(rows).toHaveText([/Record ride/, /Weaker ride/, /First ride/]);

@@ -19,6 +19,8 @@ const SEGMENT_COLUMNS = [
 
 const storedWorkoutSchema = z.looseObject({ segments: z.array(z.array(z.unknown())) });
 
+export const getWorkoutKey = (workoutId: string) => KEY_PREFIX + workoutId;
+
 export function serializeWorkout(workout: Workout): string {
   const segments = workout.segments.map((segment) => SEGMENT_COLUMNS.map((name) => segment[name]));
   return JSON.stringify({ ...workout, segments });
@@ -57,9 +59,9 @@ export async function readStoredWorkouts(): Promise<{ workouts: Workout[]; isCom
 }
 
 export function writeStoredWorkout(workout: Workout): Promise<void> {
-  return AsyncStorage.setItem(KEY_PREFIX + workout.id, serializeWorkout(workout));
+  return AsyncStorage.setItem(getWorkoutKey(workout.id), serializeWorkout(workout));
 }
 
 export function removeStoredWorkout(workoutId: string): Promise<void> {
-  return AsyncStorage.removeItem(KEY_PREFIX + workoutId);
+  return AsyncStorage.removeItem(getWorkoutKey(workoutId));
 }

@@ -21,11 +21,14 @@ async function replaceDatabaseFile(base64: string) {
   }
 }
 
-/** Replaces the browser's rides. `sql` then runs on the database, for example to corrupt a row. */
+/**
+ * Replaces the browser's rides. `sql` then runs on the database, for example to corrupt a row.
+ * `appUrl` is for a page without a base URL.
+ */
 export async function storeRides(
   page: Page,
   rides: { summary: RideSummary; samples: Sample[] }[],
-  sql = '',
+  { sql = '', appUrl = '' } = {},
 ) {
   const database = await createMemoryDatabase();
   const tables = await openRideTables(connectToDatabase(database));
@@ -33,9 +36,9 @@ export async function storeRides(
   database.exec(sql);
   const base64 = Buffer.from(database.export()).toString('base64');
 
-  await page.goto('/history');
+  await page.goto(`${appUrl}/history`);
   await page.getByText('No rides yet').waitFor();
   // This document has the app's origin but does not open the database.
-  await page.goto('/favicon.ico');
+  await page.goto(`${appUrl}/favicon.ico`);
   await expect(() => page.evaluate(replaceDatabaseFile, base64)).toPass({ timeout: 30_000 });
 }
