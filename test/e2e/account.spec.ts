@@ -44,6 +44,7 @@ test('a second device takes the profile, and is signed out by a disconnect', asy
     .toContain('"queries":[]');
 
   await secondPage.reload();
+  await expect(secondPage.getByText('Signed out. Connect with Strava again')).toBeVisible();
   await expect(secondPage.getByText('You have been signed out')).toBeVisible();
   await secondPage.close();
 });

@@ -35,7 +35,7 @@ test('the coach is locked until a purchase succeeds, and again after a lapse', a
   const { customerReference } = await callApi(page, 'GET', '/entitlement');
   await page.request.post('/dev/store/lapses', { data: { customerReference } });
   await page.reload();
-  await expect(paywall).toBeVisible();
+  await expect(paywall).toContainText('Your subscription has ended');
 });
 
 test('revoked Strava access locks the coach and keeps the session', async ({ page, appServer }) => {

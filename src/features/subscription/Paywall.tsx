@@ -26,13 +26,19 @@ const OUTCOME_NOTICES: Record<PaywallOutcome, { title: string; message: string }
 const REFUSAL_MESSAGE = 'The store refused it. Check your payment details and try again.';
 
 export function Paywall() {
-  const { offers, transaction, outcome } = usePurchase();
+  const { offers, transaction, outcome, hasLapsed } = usePurchase();
   const [preferredPlan, setPreferredPlan] = useState<SubscriptionPlan>('yearly');
   const selectedOffer = offers.data?.find(({ plan }) => plan === preferredPlan) ?? offers.data?.[0];
   const { isPending, variables, error } = transaction;
 
   return (
     <Column gap="sm" testID="paywall">
+      {hasLapsed && (
+        <Notice
+          title="Your subscription has ended"
+          message="Your plan, analyses and chat are kept for when you subscribe again."
+        />
+      )}
       {offers.data ? (
         <Column gap="sm" role="radiogroup" aria-label="Subscription plan">
           {offers.data.map((offer, _index, allOffers) => (

@@ -30,9 +30,10 @@ export function usePurchase() {
   const { checkout, cancelled } = useLocalSearchParams();
   const checkoutOutcome: PaywallOutcome = cancelled ? 'cancelled' : 'pending';
   const outcome = transaction.isIdle && checkout === 'ended' ? checkoutOutcome : transaction.data;
-  useEntitlement(
+  const { data: entitlement } = useEntitlement(
     outcome === 'pending' || outcome === 'purchased' ? ENTITLEMENT_POLL_INTERVAL_MS : undefined,
   );
 
-  return { offers, transaction, outcome };
+  const hasLapsed = entitlement?.active === false && entitlement.plan !== null;
+  return { offers, transaction, outcome, hasLapsed };
 }

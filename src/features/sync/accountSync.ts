@@ -31,7 +31,9 @@ export function startAccountSync(services: Services): () => void {
         showToast('Signed out. Connect with Strava again to sync your rides.', 'warning');
       if (session === null || session.token === previous.session?.token) return;
       void getRideSync(services).retryUnauthorizedUploads();
-      void requestFullSync().then(() => offerUnownedRides(services));
+      const ownerCheck = requestFullSync();
+      const isReconnection = session.userId === previous.session?.userId;
+      if (!isReconnection) void ownerCheck.then(() => offerUnownedRides(services));
     }),
     useProfileStore.subscribe(
       ({ unsyncedFields }) => unsyncedFields.length > 0 && requestProfileSync(),
