@@ -15,7 +15,12 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   const isCovered = !useIsFocused() && Platform.OS === 'web';
   // FlashList counts renders without a layout effect as a loop, so a covered list gets no updates.
   const [frozenProps, setFrozenProps] = useState<FlashListProps<Item> | null>(null);
-  if (isCovered !== (frozenProps !== null)) setFrozenProps(isCovered ? props : null);
+  if (isCovered && frozenProps === null) setFrozenProps(props);
+  // Until its own effect has run again, FlashList keeps its old indexes and fails on shorter data.
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    if (!isCovered) setFrozenProps(null);
+  }, [isCovered]);
 
   // react-native-web repeats a scroll event after 100 ms. If the list is covered by then, that
   // event has offset 0, so the real offset is reported again when the list reappears.
