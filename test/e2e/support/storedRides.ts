@@ -14,9 +14,7 @@ async function replaceDatabaseFile(base64: string) {
     const header = await (await handle.getFile()).slice(0, HEADER_BYTE_COUNT).arrayBuffer();
     if (!new TextDecoder().decode(header).includes('crankwise.db\0')) continue;
     const stream = await handle.createWritable();
-    await stream.write(
-      new Blob([header, Uint8Array.from(atob(base64), (text) => text.charCodeAt(0))]),
-    );
+    await stream.write(new Blob([header, Uint8Array.fromBase64(base64)]));
     await stream.close();
   }
 }
