@@ -23,6 +23,13 @@ async function expectPlot(page, testId, startSec, endSec) {
   }).toPass({ timeout: 20_000 });
 }
 
+function setVisibilityState(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 test('the canvas shows the segment and cursor after time, a skip, a step back and a difficulty change', async ({
   page,
 }) => {
@@ -31,7 +38,10 @@ test('the canvas shows the segment and cursor after time, a skip, a step back an
   await expect(page.getByTestId('profile-chart').locator('canvas')).toHaveCount(2);
   await advanceSimulation(page, 150);
   await expectPlot(page, 'strip-plot', 0, 600);
+  await setVisibilityState(page, 'hidden');
   await advanceSimulation(page, 950);
+  expect((await measurePlot(page.getByTestId('strip-plot'))).highlightStart).toBeCloseTo(0, 1);
+  await setVisibilityState(page, 'visible');
   await expectPlot(page, 'strip-plot', 660, 1380);
 
   await test.step('the zoomed plot follows the cursor between redraws', async () => {

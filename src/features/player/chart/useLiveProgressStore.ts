@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
-import type { LiveRide } from '../controller/rideController';
 import { useRideController } from '../controller/useRideController';
 import { createLiveProgressSelector } from './liveProgress';
 
@@ -13,16 +13,23 @@ export function useLiveProgressStore() {
   const [progressStore] = useState(() => createStore(() => selectProgress(rideStore.getState())));
 
   useEffect(() => {
-    function updateProgress(ride: LiveRide) {
+    function updateProgress() {
+      // A ride may spend hours behind a video or with the screen off.
+      if (AppState.currentState === 'background') return;
       // This listener runs inside the ride controller, which a chart error must not reach.
       try {
-        progressStore.setState(selectProgress(ride), true);
+        progressStore.setState(selectProgress(rideStore.getState()), true);
       } catch (error) {
         showBoundary(error);
       }
     }
-    updateProgress(rideStore.getState());
-    return rideStore.subscribe(updateProgress);
+    updateProgress();
+    const unsubscribeFromRide = rideStore.subscribe(updateProgress);
+    const appStateSubscription = AppState.addEventListener('change', updateProgress);
+    return () => {
+      unsubscribeFromRide();
+      appStateSubscription.remove();
+    };
   }, [rideStore, progressStore, selectProgress, showBoundary]);
 
   return progressStore;
