@@ -2,7 +2,12 @@ import type { LocalDate } from '@/domain/calendar';
 import { moveItem } from '@/domain/plan/adapt/moveItem';
 import type { AvailabilityOverride } from '@/domain/plan/availability';
 import { findOverrideRefusal, mergeOverride } from '@/domain/plan/overrides';
-import { editCurrentWeek, refreshRiderPlan, type RiderPlan } from '@/domain/plan/rider/riderPlan';
+import {
+  applyItemEdit,
+  editCurrentWeek,
+  refreshRiderPlan,
+  type RiderPlan,
+} from '@/domain/plan/rider/riderPlan';
 import type { ServerContext } from '../context';
 import type { Rider } from '../db/schema/users';
 import { HttpError } from '../http/httpError';
@@ -60,7 +65,7 @@ async function moveWithOverride(
     const plan = refreshRiderPlan(data);
     const { week, reason } = moveAfterOverride(originalPlan, plan, itemId, override.date);
     if (!week) throw new HttpError('refused', reason);
-    return editCurrentWeek(plan, { items: week.items });
+    return applyItemEdit(plan, week);
   });
 }
 
