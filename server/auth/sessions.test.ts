@@ -5,6 +5,7 @@ import { accountEndpoints } from '@/domain/contract/account';
 import { authEndpoints } from '@/domain/contract/auth';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { uploadEndpoints } from '@/domain/contract/upload';
+import { createCaller } from '@test/server/apiClient';
 import { setUpTestServer, waitUntilPassing } from '@test/server/testServer';
 
 const server = setUpTestServer();
@@ -30,6 +31,14 @@ describe('a session', () => {
       { user_id: activeRider.userId },
     ]);
     await expectStatus(activeRider, 'connected');
+  });
+
+  it('is resolved for each of several simultaneous requests', async () => {
+    const [first, second] = [await server.signInRider(), await server.signInRider()];
+    const unknown = { call: createCaller(server.url, 'unknown') };
+    const riders = [second, unknown, first, second, first, unknown];
+    const results = await Promise.allSettled(riders.map(getAccount));
+    expect(results.map(({ value }) => value?.userId)).toEqual(riders.map(({ userId }) => userId));
   });
 
   it('ends at sign-out, on that device only', async () => {

@@ -1,10 +1,10 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { MS_PER_DAY } from '@/domain/calendar';
 import type { Endpoint } from '@/domain/contract/endpoint';
 import { matchConnection } from '../connections/connections';
 import { getTimestamp, type ServerContext } from '../context';
-import { createBatchLoader } from '../db/batchLoader';
 import { connections } from '../db/schema/connections';
 import { sessions } from '../db/schema/sessions';
 import { users, type Rider } from '../db/schema/users';
@@ -48,21 +48,25 @@ function createSessionLoader(context: ServerContext) {
     .where(and(eq(sessions.tokenHash, sql`any(${tokenHashes})`), gt(sessions.expiresAt, now)))
     .prepare('find_sessions');
 
-  return createBatchLoader(async (hashes: string[]) => {
+  async function findSessions(hashes: readonly string[]) {
     const rows = await query.execute({ tokenHashes: hashes, now: getTimestamp(context) });
-    return new Map(rows.map((row) => [row.tokenHash, row]));
-  });
+    const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return hashes.map((hash) => rowsByHash.get(hash));
+  }
+
+  // Any process can end a session, so none is cached. A batch spans one turn of the event loop.
+  return new DataLoader(findSessions, { cache: false, batchScheduleFn: setImmediate });
 }
 
 /** The result resolves to the session of a request's bearer token, or throws the 401 or 403. */
 export function createAuthenticator(context: ServerContext) {
-  const findSession = createSessionLoader(context);
+  const sessionLoader = createSessionLoader(context);
   return async (
     headers: IncomingHttpHeaders,
     access: Endpoint['access'],
   ): Promise<RiderSession> => {
     const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token && (await findSession(hashToken(token)));
+    const session = token && (await sessionLoader.load(hashToken(token)));
     if (!session) throw new HttpError('unauthenticated', 'Connect with Strava to continue.');
     if (access === 'subscriber' && !session.isConnected) {
       throw new HttpError(

@@ -29,7 +29,10 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
   // A lost connection emits `error` on its client, and on the pool too if the client was idle.
   // Without a listener, either event terminates the process.
   pool.on('connect', (client) =>
-    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost')),
+    client.on('error', (error) => {
+      // `pool.end` resolves before its sockets have closed, and losing one of those is harmless.
+      if (!pool.ending) logger.warn({ err: error }, 'Database connection lost');
+    }),
   );
   pool.on('error', () => {});
   return { db: drizzle(pool, DRIZZLE_CONFIG), pgClient: pool };

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router, type RequestHandler, type Response } from 'express';
 import type { Endpoint } from '@/domain/contract/endpoint';
 import { createAuthenticator, type RiderSession } from '../auth/sessions';
@@ -8,8 +9,10 @@ import { HttpError } from './httpError';
 import { getRouterMethod, type EndpointImplementation } from './implementEndpoint';
 import { createJsonBodyParser } from './jsonBody';
 import { createBodyBudget, createRateLimit } from './rateLimit';
-import { sendJson } from './sendJson';
 import { validateRequest } from './validation';
+
+/** A smaller response fits into TCP's initial window, so compressing it saves no round trip. */
+const MIN_COMPRESSED_BYTES = 12 * 1024;
 
 function getSession(response: Response): RiderSession | undefined {
   return response.locals.session as RiderSession | undefined;
@@ -24,7 +27,7 @@ function createEndpointHandler(
   return async (request, response) => {
     const input = { ...validateRequest(endpoint, request), ...getSession(response) };
     const result = await handleRequest(context, input as never);
-    await sendJson(response, endpoint.response.parse(result ?? null));
+    response.json(endpoint.response.parse(result ?? null));
   };
 }
 
@@ -48,7 +51,7 @@ export function createApiRouter(context: ServerContext, features: ServerFeature[
   }
 
   const router = Router({ strict: true });
-  router.use((_request, response, next) => {
+  router.use(compression({ threshold: MIN_COMPRESSED_BYTES }), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
