@@ -4,8 +4,9 @@ import {
   GestureDetector,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
-import { DRAG_START_DELAY_MS, type DragHandlers, type DragPointer } from './dragGesture';
+import type { DragHandlers, DragPointer } from './dragGesture';
 
+const DRAG_START_DELAY_MS = 350;
 const ORIGIN_RADIUS = 12;
 
 function convertToPointer(event: PanGestureHandlerEventPayload): DragPointer {

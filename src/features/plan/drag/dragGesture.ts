@@ -1,7 +1,5 @@
 import type { Point } from '@/components/charts/geometry/shapes';
 
-export const DRAG_START_DELAY_MS = 350;
-
 /** The pointer's position in the window. */
 export interface DragPointer extends Point {
   /** The pointer is still where the drag started. */
