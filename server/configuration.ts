@@ -49,6 +49,7 @@ export const environmentSchema = z.object({
     .default('info'),
 
   CHECKOUT_URL: httpUrlSchema.optional(),
+  MANAGE_SUBSCRIPTION_URL: httpUrlSchema.optional(),
   MONTHLY_PRICE: priceSchema.optional(),
   YEARLY_PRICE: priceSchema.optional(),
   CURRENCY: z
@@ -121,6 +122,7 @@ function readBillingSettings(environment: Environment): ServerSettings['billing'
   return {
     webhookSecret: environment.BILLING_WEBHOOK_SECRET,
     checkoutUrl: environment.CHECKOUT_URL ?? null,
+    managementUrl: environment.MANAGE_SUBSCRIPTION_URL ?? null,
     offers: subscriptionPlanSchema.options.flatMap((plan) =>
       prices[plan] ? { plan, price: prices[plan], currency: environment.CURRENCY } : [],
     ),

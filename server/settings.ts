@@ -31,5 +31,10 @@ export interface ServerSettings {
   strava: ProviderSettings & { webhookVerifyToken?: string };
   /** A provider without an entry is not offered to riders. */
   exportProviders: Partial<Record<Exclude<ProviderId, 'strava'>, ProviderSettings>>;
-  billing: { webhookSecret: string; checkoutUrl: string | null; offers: Offer[] };
+  billing: {
+    webhookSecret: string;
+    checkoutUrl: string | null;
+    managementUrl: string | null;
+    offers: Offer[];
+  };
 }

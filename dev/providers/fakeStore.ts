@@ -84,10 +84,18 @@ export function createFakeStore({ publicUrl, getEpochMs }: FakeEnvironment) {
     if (isPaid) await startSubscription(order);
     response.redirect(isPaid ? returnUrl : cancelUrl);
   });
+  routes.all('/subscription', async (request, response) => {
+    const order = validateInput(storeOrderSchema, request.query, 'query');
+    if (request.method === 'GET')
+      return void response.send(renderFormPage('Your subscription', '<button>End it now</button>'));
+    await endSubscription(order);
+    response.send(renderFormPage('Subscription ended', '<p>You can close this page.</p>'));
+  });
 
   const settings = {
     webhookSecret: WEBHOOK_SECRET,
     checkoutUrl: `${publicUrl}${STORE_PATH}/checkout`,
+    managementUrl: `${publicUrl}${STORE_PATH}/subscription`,
     offers: FAKE_OFFERS,
   };
   const router = Router().use(STORE_PATH, routes);

@@ -59,6 +59,7 @@ function addAccountEndpoints(handleEndpoint: HandleEndpoint, state: BackendState
   handleEndpoint(entitlementEndpoints.getOffers, () => ({
     offers: FAKE_OFFERS,
     checkoutUrl: null,
+    managementUrl: null,
   }));
 }
 

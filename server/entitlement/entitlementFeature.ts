@@ -12,6 +12,7 @@ export const entitlementFeature: ServerFeature = {
     implementEndpoint(entitlementEndpoints.getOffers, ({ settings: { billing } }) => ({
       offers: billing.offers,
       checkoutUrl: billing.checkoutUrl,
+      managementUrl: billing.managementUrl,
     })),
   ],
   createRouter: createPurchaseWebhookRouter,

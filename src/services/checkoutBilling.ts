@@ -1,5 +1,6 @@
 import type { CallEndpoint } from '@/api/httpClient';
 import { entitlementEndpoints } from '@/domain/contract/entitlement';
+import { addQueryParameters } from '@/domain/url';
 import type { Billing } from './billing';
 
 interface CheckoutBillingOptions {
@@ -7,12 +8,6 @@ interface CheckoutBillingOptions {
   /** Resolves to null if the rider closes the checkout before it redirects to `returnUrl`. */
   openBrowserSession: (url: string, returnUrl: string) => Promise<string | null>;
   returnUrl: string;
-}
-
-function addQueryParameters(address: string, parameters: Record<string, string>): string {
-  const url = new URL(address);
-  for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
-  return url.toString();
 }
 
 /** Sells through the operator's web checkout. */

@@ -44,6 +44,8 @@ export const entitlementEndpoints = {
       offers: z.array(offerSchema),
       /** The app adds `customerReference`, `plan`, `returnUrl` and `cancelUrl` to its query. */
       checkoutUrl: z.url().nullable(),
+      /** Changes or cancels a web subscription. The app adds `customerReference` to its query. */
+      managementUrl: z.url().nullable(),
     }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { RequestErrorNotice } from '@/components/ui/QueryView';
+import { ManageSubscriptionRow } from '@/features/subscription/ManageSubscriptionRow';
 import { SubscriptionRow } from '@/features/subscription/SubscriptionRow';
 import { UnsyncedRidesNotice } from '@/features/sync/UnsyncedRidesNotice';
 import { useSessionStore } from '@/storage/sessionStore';
@@ -61,6 +62,7 @@ function ConnectedAccount({ userId, athleteName }: { userId: string; athleteName
       )}
       <UnsyncedRidesNotice />
       <SubscriptionRow />
+      <ManageSubscriptionRow />
       <MenuRow
         icon={LogOut}
         title="Sign out"
