@@ -1,5 +1,6 @@
-import { and, between, eq, notInArray } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/calendar';
+import { isPending, type PlanItem } from '@/domain/plan/planItem';
 import { callProvider, runInProviderTransaction } from '../connections/connections';
 import type { ServerContext } from '../context';
 import { exportedEntries } from '../db/schema/exports';
@@ -60,7 +61,8 @@ async function upsertEntryRow(
         exportedEntries.athleteId,
         exportedEntries.entryKey,
       ],
-      set: { date },
+      // Until a move is confirmed, the entry can be on either date. Removal skips past ones.
+      set: { date: sql`greatest(${exportedEntries.date}, ${date})` },
     })
     .returning();
   return row!.remoteId;
@@ -78,7 +80,10 @@ export function saveCalendarEntry(context: ServerContext, calendar: Calendar, en
       const storedId = await upsertEntryRow(transaction, calendar, athleteId, entry);
       const remoteId = await calendar.provider.saveEntry(access, entry, storedId);
       const condition = matchEntries(calendar, athleteId, entry.entryKey);
-      await transaction.db.update(exportedEntries).set({ remoteId }).where(condition);
+      await transaction.db
+        .update(exportedEntries)
+        .set({ remoteId, date: entry.date })
+        .where(condition);
     });
   });
 }
@@ -97,26 +102,30 @@ function removeCalendarEntry(
   });
 }
 
-/** Removes the planned entries in a date range, except `itemIds`. Resolves to their count. */
+/**
+ * Removes the planned entries in a date range whose item is not in `items`, or has moved to an
+ * earlier date and will not be sent again. Resolves to their count.
+ */
 export function removeObsoleteEntries(
   context: ServerContext,
   calendar: Calendar,
-  { startDate, endDate, itemIds }: { startDate: LocalDate; endDate: LocalDate; itemIds: string[] },
+  { startDate, endDate, items }: { startDate: LocalDate; endDate: LocalDate; items: PlanItem[] },
 ): Promise<number> {
   return callCalendar(context, calendar, async (access) => {
     const rows = await context.db
-      .select({ entryKey: exportedEntries.entryKey })
+      .select({ entryKey: exportedEntries.entryKey, date: exportedEntries.date })
       .from(exportedEntries)
       .where(
         and(
           matchEntries(calendar, access.athleteId),
           eq(exportedEntries.isPlanned, true),
           between(exportedEntries.date, startDate, endDate),
-          notInArray(exportedEntries.entryKey, itemIds),
         ),
       );
     let removedCount = 0;
-    for (const { entryKey } of rows) {
+    for (const { entryKey, date } of rows) {
+      const item = items.find(({ id }) => id === entryKey);
+      if (item && item.date >= (isPending(item) ? startDate : date)) continue;
       if (await removeCalendarEntry(context, calendar, access, entryKey)) removedCount++;
     }
     return removedCount;

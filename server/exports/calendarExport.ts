@@ -43,7 +43,7 @@ export async function exportWeek(
   const removedCount = await removeObsoleteEntries(context, calendar, {
     startDate: week.today > week.weekStartDate ? week.today : week.weekStartDate,
     endDate: shiftDate(week.weekStartDate, 6),
-    itemIds: listItems(week).map(({ id }) => id),
+    items: listItems(week),
   });
   const entries = listPendingEntries(week);
   for (const entry of entries) await saveCalendarEntry(context, calendar, entry);

@@ -44,6 +44,13 @@ const clearPlannedWeek = (rider) =>
     },
   });
 
+async function moveToLaterDate(rider, item) {
+  const params = { itemId: item.id };
+  const { moves } = await rider.call(planEndpoints.getPlanItemOptions, { params });
+  const { date } = moves.find((move) => move.isAllowed && move.date > item.date);
+  await rider.call(planEndpoints.movePlanItem, { params, body: { date } });
+}
+
 function dropResponse(_request, response, next) {
   response.end = () => response.destroy();
   next();
@@ -122,10 +129,7 @@ describe.each([
     await calendar.exportWorkout(findBundledWorkout(item.workoutId), item.date);
     await calendar.exportWeek(weekStartDate);
 
-    const params = { itemId: item.id };
-    const { moves } = await rider.call(planEndpoints.getPlanItemOptions, { params });
-    const { date } = moves.find((move) => move.isAllowed && move.date !== item.date);
-    await rider.call(planEndpoints.movePlanItem, { params, body: { date } });
+    await moveToLaterDate(rider, item);
     await calendar.exportWeek(weekStartDate);
 
     expect(calendar.listEntries()).toMatchObject(
@@ -171,6 +175,31 @@ describe.each([
     await calendar.exportWeek(weekStartDate);
     expect(calendar.listEntries()).toEqual([]);
   });
+
+  it.each([
+    ['with no export in between', false],
+    ['after the export of the move failed', true],
+  ])(
+    'removes the entry of an item that was moved earlier and ridden, %s',
+    async (_name, hasFailedExport) => {
+      const { rider, ...calendar } = await connectCalendar(server, providerId);
+      const [item] = await listPlannedWorkouts(rider);
+      const { workoutId, date, durationSec } = item;
+      await moveToLaterDate(rider, item);
+      await calendar.exportWeek(weekStartDate);
+      await rider.call(planEndpoints.movePlanItem, { params: { itemId: item.id }, body: { date } });
+      if (hasFailedExport) {
+        calendar.fake.oauth.revokeGrant(calendar.athleteId);
+        await expect(calendar.exportWorkout(findBundledWorkout(workoutId), date)).rejects.toThrow();
+        await calendar.authorizeAccess();
+      }
+
+      server.setTime(`${date}T22:00:00Z`);
+      await rider.saveRide({ localDate: date, workoutId, durationSec });
+      const { sentCount } = await calendar.exportWeek(weekStartDate);
+      expect(calendar.listEntries().filter((entry) => entry.date > date)).toHaveLength(sentCount);
+    },
+  );
 
   it('keeps past entries when the rest of the week is exported again', async () => {
     const calendar = await connectCalendar(server, providerId);
