@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { accountEndpoints } from '@/domain/contract/account';
 import { profileEndpoints } from '@/domain/contract/profile';
 import { rideEndpoints } from '@/domain/contract/rides';
 import { uploadEndpoints } from '@/domain/contract/upload';
@@ -31,6 +32,22 @@ describe('startFakeBackend', () => {
 
     await call(rideEndpoints.deleteRide, { params });
     await expect(call(rideEndpoints.getRide, { params })).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('returns the best powers of earlier rides', async () => {
+    const getBestPowers = async (before) =>
+      (await call(rideEndpoints.getBestPowers, { query: { before } })).bestPowersW;
+    const body = createRideRecording({ durationSec: 300 });
+    await call(rideEndpoints.saveRide, { body });
+    expect(await getBestPowers(body.header.startedAt)).toEqual([null, null, null, null]);
+    expect(await getBestPowers('2100-01-01T00:00:00Z')).toEqual([200, 200, 200, null]);
+  });
+
+  it('reports that a deleted account no longer exists', async () => {
+    const input = { params: { userId: backend.state.account.userId } };
+    expect(await call(accountEndpoints.getAccountExistence, input)).toEqual({ exists: true });
+    await call(accountEndpoints.deleteAccountData);
+    expect(await call(accountEndpoints.getAccountExistence, input)).toEqual({ exists: false });
   });
 
   it('validates requests and replaced responses with the contract', async () => {

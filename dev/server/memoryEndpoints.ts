@@ -7,6 +7,7 @@ import { profileEndpoints } from '@/domain/contract/profile';
 import { rideEndpoints, type AccountRide } from '@/domain/contract/rides';
 import { uploadEndpoints, type UploadStatus } from '@/domain/contract/upload';
 import { INITIAL_PROFILE } from '@/domain/profile';
+import { BEST_POWER_DURATIONS_SEC } from '@/domain/ride/ride';
 import { convertToSamples, type SampleColumns } from '@/domain/ride/sampleColumns';
 import { summarizeRide } from '@/domain/ride/summarizeRide';
 import { HttpError } from '@server/http/httpError';
@@ -49,6 +50,9 @@ function addAccountEndpoints(handleEndpoint: HandleEndpoint, state: BackendState
   handleEndpoint(authEndpoints.signOut, () => null);
   handleEndpoint(authEndpoints.disconnect, () => null);
   handleEndpoint(accountEndpoints.getAccount, () => state.account);
+  handleEndpoint(accountEndpoints.getAccountExistence, ({ params }) => ({
+    exists: params.userId === state.account.userId,
+  }));
   handleEndpoint(accountEndpoints.deleteAccountData, () => {
     Object.assign(state, createInitialState());
     return null;
@@ -92,6 +96,15 @@ function addRideEndpoints(handleEndpoint: HandleEndpoint, state: BackendState): 
     nextCursor: null,
   }));
   handleEndpoint(rideEndpoints.getRide, getEntry);
+  handleEndpoint(rideEndpoints.getBestPowers, ({ query }) => {
+    const entries = [...state.rides.values()].filter(
+      ({ ride }) => Date.parse(ride.startedAt) < Date.parse(query.before),
+    );
+    const bestPowersW = BEST_POWER_DURATIONS_SEC.map(
+      (_, index) => Math.max(0, ...entries.map(({ ride }) => ride.bestPowersW[index] ?? 0)) || null,
+    );
+    return { bestPowersW };
+  });
   handleEndpoint(rideEndpoints.rateRide, (request) =>
     Object.assign(getEntry(request).ride, request.body),
   );
