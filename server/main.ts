@@ -32,7 +32,8 @@ async function main(): Promise<void> {
 function describeSetupError(error: NodeJS.ErrnoException): string | null {
   if (error instanceof ConfigurationError) return error.message;
   if (error instanceof PoolConnectError) return `${error.message}. Check DATABASE_URL.`;
-  return error.syscall === 'listen' ? `${error.message}. Check HOST and PORT.` : null;
+  const isAddressError = error.syscall === 'listen' || error.syscall === 'getaddrinfo';
+  return isAddressError ? `${error.message}. Check HOST and PORT.` : null;
 }
 
 main().then(
