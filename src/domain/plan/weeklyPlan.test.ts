@@ -93,6 +93,8 @@ describe('buildWeeklyPlan', () => {
     ['0 60 0 0 0 G90 0', ['group_ride', 'sweet_spot']],
     ['0 60 0 0 0 150 0', ['threshold', 'z2']],
     ['0 0 0 0 0 60 60', ['threshold', 'z2']],
+    ['0 0 0 0 0 G90 60', ['group_ride', 'z2']],
+    ['60 0 0 0 0 0 60', ['threshold', 'z2']],
   ])('gives the two riding days of %s one hard day: %j', (availability, expectedCategories) => {
     const { requiredItems } = buildPlan(availability, 25);
     expect(requiredItems.map(({ category, kind }) => category ?? kind).sort()).toEqual(

@@ -113,11 +113,15 @@ function listLongRideIndexes(week: Week, slots: readonly Slot[]): number[] {
     .map(({ day }) => day.index);
 }
 
-/** Two short days leave five for recovery and no time for a long ride, so both may be intense. */
+/**
+ * Two short days leave no time for a long ride, so both may be intense unless they are adjacent.
+ * Monday is adjacent to Sunday.
+ */
 function needsEnduranceDay({ days }: Week): boolean {
   const ridingDays = days.filter((day) => day.event || day.minutes + day.cancelledMinutes > 0);
   return (
     ridingDays.length > MAX_HARD_DAY_COUNT ||
+    ridingDays.some(({ index }) => ridingDays.includes(days[(index + 1) % 7]!)) ||
     ridingDays.some(({ minutes }) => minutes >= MIN_LONG_DAY_MINUTES)
   );
 }
