@@ -189,6 +189,14 @@ describe('overrides', () => {
     expect(rider.getWeek().days[2].items).toEqual([]);
   });
 
+  it('drops no load for time off on a day whose workout is done', () => {
+    const rider = createRider();
+    rider.followPlanUntil(2);
+    const expectedItems = listItemsFrom(rider, 2);
+    rider.addOverride({ kind: 'time_off', cause: 'travel', date: getDate(0), endDate: getDate(1) });
+    expect(listItemsFrom(rider, 2)).toEqual(expectedItems);
+  });
+
   it('keeps a dated race during travel', () => {
     const rider = createRider();
     rider.addOverride({ kind: 'time_off', cause: 'travel', date: getDate(4), endDate: getDate(7) });

@@ -2,7 +2,7 @@ import { sumBy, sumTargetTss } from '../aggregation';
 import { isPending, type PlanItem } from '../planItem';
 import { sumRideTss } from '../rideMatching';
 import { PHASE_RULES } from './phase';
-import { getItemDay, type Week, type WeekDay } from './week';
+import { findMainItem, getItemDay, type Week, type WeekDay } from './week';
 import { calculateTargetTss } from './weekInput';
 
 /** The average over a week of two hard days and zone 2. */
@@ -63,13 +63,19 @@ function sumUnriddenTss({ items }: Week, days: readonly WeekDay[]): number {
   });
 }
 
+/** A day of time off whose item is done has already used its share of the target. */
+function isAbsentDay(week: Week, { date, timeOffCause }: WeekDay): boolean {
+  if (date < week.firstPlannedDate) return true;
+  return timeOffCause !== null && findMainItem(week, date)?.status !== 'done';
+}
+
 export function calculateBudget(week: Week): Budget {
   const { days, items, targetTss } = week;
   const eventTss = sumTargetTss(items.filter(({ locked }) => locked));
   const remainderTss = Math.max(0, targetTss - eventTss);
   const workoutTss = Math.min(remainderTss, calculatePhaseLimitTss(week, eventTss));
 
-  const absentDays = days.filter((day) => day.timeOffCause || day.date < week.firstPlannedDate);
+  const absentDays = days.filter((day) => isAbsentDay(week, day));
   const presentDays = days.filter((day) => !absentDays.includes(day));
   const absentWorkoutTss = (workoutTss * sumLoadWeights(absentDays)) / (sumLoadWeights(days) || 1);
   const missedItems = items.filter(({ status }) => status === 'missed');
