@@ -208,7 +208,7 @@ describe('edits', () => {
     expect(getMainItem(week, 5)).toMatchObject({ locked: false, category: 'z2' });
   });
 
-  it('lists an illness that has ended for as long as it keeps the riding easy', async () => {
+  it('lists time off that has ended for as long as it affects the current week', async () => {
     const { rider } = await signInFitRider();
     setDay(3);
     const illness = {
@@ -220,8 +220,9 @@ describe('edits', () => {
     };
     const week = await rider.call(endpoints.saveAvailabilityOverride, { body: illness });
     expect(getMainItem(week, 3).reason).toContain('after illness');
-    expect((await rider.call(endpoints.getAvailability)).overrides).toEqual([illness]);
     setDay(6);
+    expect((await rider.call(endpoints.getAvailability)).overrides).toEqual([illness]);
+    setDay(7);
     expect((await rider.call(endpoints.getAvailability)).overrides).toEqual([]);
   });
 

@@ -11,12 +11,12 @@ import {
 import { listMoveOptions } from '@/domain/plan/adapt/moveItem';
 import { listSwapOptions } from '@/domain/plan/adapt/swapItem';
 import { DEFAULT_AVAILABILITY } from '@/domain/plan/availability';
+import { isOverrideInEffect } from '@/domain/plan/overrides';
 import type { PlanItem } from '@/domain/plan/planItem';
 import { createLoadResponse } from '@/domain/plan/rider/loadView';
 import { previewNextWeek, type RiderPlan } from '@/domain/plan/rider/riderPlan';
 import { createCurrentPlanWeek, createPlanWeek } from '@/domain/plan/rider/weekView';
 import { chooseTrainNow } from '@/domain/plan/trainNow';
-import { getLastAffectedDate } from '@/domain/plan/week/phase';
 import type { ServerContext } from '../context';
 import type { Rider } from '../db/schema/users';
 import { HttpError } from '../http/httpError';
@@ -40,7 +40,7 @@ export async function getAvailability(
   const today = getRiderToday(context, rider);
   return {
     days: availability ?? DEFAULT_AVAILABILITY,
-    overrides: overrides.filter((override) => getLastAffectedDate(override) >= today),
+    overrides: overrides.filter((override) => isOverrideInEffect(override, today)),
     isDefault: availability === null,
     today,
   };

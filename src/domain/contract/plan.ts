@@ -9,7 +9,7 @@ import type { Endpoint } from './endpoint';
 const availabilityResponseSchema = z.object({
   /** Monday first. */
   days: weeklyAvailabilitySchema,
-  /** Those that affect today or a later day, in date order. */
+  /** Those from today on and the time off that affects this week, in date order. */
   overrides: z.array(availabilityOverrideSchema),
   /** The rider has not saved a usual week yet. */
   isDefault: z.boolean(),

@@ -1,5 +1,6 @@
 import { getWeekStartDate, shiftDate, type LocalDate } from '../calendar';
 import { EVENT_KIND_LABELS, getOverrideEndDate, type AvailabilityOverride } from './availability';
+import { getLastAffectedDate } from './week/phase';
 
 const MAX_OVERRIDE_COUNT = 200;
 const MAX_LEAD_DAYS = 2 * 365;
@@ -12,6 +13,12 @@ export function getOverrideDateRange(kind: AvailabilityOverride['kind'], today: 
     minDate: kind === 'time_off' ? shiftDate(today, -RETENTION_DAYS) : today,
     maxDate: shiftDate(today, MAX_LEAD_DAYS),
   };
+}
+
+/** Time off that has ended still lowers the budget of its week. */
+export function isOverrideInEffect(override: AvailabilityOverride, today: LocalDate): boolean {
+  const minDate = override.kind === 'time_off' ? getWeekStartDate(today) : today;
+  return getLastAffectedDate(override) >= minDate;
 }
 
 function isExpired(override: AvailabilityOverride, today: LocalDate): boolean {
