@@ -1,5 +1,7 @@
 import { gzipSync } from 'fflate';
-import { screen, testRouter } from 'expo-router/testing-library';
+import { act, screen, testRouter, within } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
 import { encodeFitActivity } from '@/domain/formats/fit/fitActivity';
 import { convertToSamples } from '@/domain/ride/sampleColumns';
 import { summarizeRide } from '@/domain/ride/summarizeRide';
@@ -51,6 +53,43 @@ it('swaps a planned session and exports the week', async () => {
   await pressElement(findLabel('Export week'));
   await pressElement(findText(/^Save or share/));
   expect((await findSharedFile()).name).toMatch(/\.zip$/);
+});
+
+describe('dragging a planned workout', () => {
+  const portraitSize = Dimensions.get('window');
+  const setWindowSize = (size) => act(async () => Dimensions.set({ window: size, screen: size }));
+  const getDetector = () => screen.UNSAFE_getAllByType(GestureDetector).at(-1);
+  const countPreviews = () =>
+    screen.queryAllByTestId('drag-preview', { includeHiddenElements: true }).length;
+
+  /** `fireGestureHandler` cannot leave a gesture active. */
+  function changeGestureState(oldState, state) {
+    const { handlerTag } = getDetector().props.gesture;
+    const position = { absoluteX: 100, absoluteY: 400, translationX: 0, translationY: 0 };
+    const event = { handlerTag, oldState, state, ...position };
+    return act(async () => DeviceEventEmitter.emit('onGestureHandlerStateChange', event));
+  }
+
+  beforeEach(async () => {
+    await openCoach();
+    testRouter.push('/coach/plan');
+    await findTestId('plan-day');
+    await changeGestureState(State.BEGAN, State.ACTIVE);
+    expect(countPreviews()).toBe(1);
+  });
+
+  afterEach(() => setWindowSize(portraitSize));
+
+  it('ends when a rotation rearranges the days', async () => {
+    await setWindowSize({ ...portraitSize, width: 1180, height: 820 });
+    expect(countPreviews()).toBe(0);
+  });
+
+  it('does not suppress a later screen reader press, which has no pressIn event', async () => {
+    await changeGestureState(State.ACTIVE, State.CANCELLED);
+    await pressElement(within(getDetector()).getByRole('button'));
+    expect(await findText('Export')).toBeVisible();
+  });
 });
 
 it('asks within a sheet before discarding a typed event', async () => {

@@ -19,6 +19,7 @@ if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturn
 View.prototype.componentDidMount = function emitLayout() {
   this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, ...PHONE_SIZE } }, persist() {} });
 };
+View.prototype.getBoundingClientRect = () => ({ left: 0, right: 0, top: 0, bottom: 0 });
 
 const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
 const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => {});

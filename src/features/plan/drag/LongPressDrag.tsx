@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
   Gesture,
@@ -9,6 +10,10 @@ import type { DragHandlers, DragPointer } from './dragGesture';
 const DRAG_START_DELAY_MS = 350;
 const ORIGIN_RADIUS = 12;
 
+interface LongPressDragProps extends DragHandlers, ViewProps {
+  isDragging: boolean;
+}
+
 function convertToPointer(event: PanGestureHandlerEventPayload): DragPointer {
   return {
     x: event.absoluteX,
@@ -19,12 +24,19 @@ function convertToPointer(event: PanGestureHandlerEventPayload): DragPointer {
 
 /** Reports a drag that starts with a long press. An earlier movement scrolls instead. */
 export function LongPressDrag({
+  isDragging,
   onStart,
   onMove,
   onDrop,
   onCancel,
   ...viewProps
-}: DragHandlers & ViewProps) {
+}: LongPressDragProps) {
+  // Gesture Handler does not call `onEnd` for a gesture whose view unmounts.
+  const cancelActiveDrag = useEffectEvent(() => {
+    if (isDragging) onCancel();
+  });
+  useEffect(() => () => cancelActiveDrag(), []);
+
   const gesture = Gesture.Pan()
     .activateAfterLongPress(DRAG_START_DELAY_MS)
     .maxPointers(1)

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { showToast } from '@/components/ui/toast';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { PlanWeekItem } from '@/domain/contract/plan';
@@ -19,8 +19,8 @@ interface MovableTouchableProps extends TouchableProps {
 /** A long press drags `item` to another day, calls `onEdit` if it stays, or says why it is fixed. */
 export function MovableTouchable({ item, drag, onEdit, ...props }: MovableTouchableProps) {
   const LongPressDrag = useQuery(gestureViewsQuery).data?.LongPressDrag;
-  // On web, the end of a drag also presses the item.
-  const hasDraggedRef = useRef(false);
+  // On web, the end of a drag also presses the item. A screen reader presses without `onPressIn`.
+  const ignoresPressRef = useRef(false);
   if (!item.canEdit) {
     const refusal = findEditRefusal(item) ?? PREVIEW_REFUSAL;
     return <Touchable {...props} onLongPress={() => showToast(refusal)} />;
@@ -28,23 +28,24 @@ export function MovableTouchable({ item, drag, onEdit, ...props }: MovableToucha
   if (!LongPressDrag) return <Touchable {...props} onLongPress={onEdit} />;
 
   const handlers = drag.createDragHandlers(item, onEdit);
+  const isDragging = drag.draggedItem?.id === item.id;
   return (
     <LongPressDrag
       {...handlers}
+      isDragging={isDragging}
       onStart={(pointer) => {
-        hasDraggedRef.current = true;
+        ignoresPressRef.current = Platform.OS === 'web';
         handlers.onStart(pointer);
       }}
-      style={[
-        styles.grow,
-        drag.draggedItem?.id === item.id && styles.dragged,
-        drag.isSaving && styles.inert,
-      ]}
+      style={[styles.grow, isDragging && styles.dragged, drag.isSaving && styles.inert]}
     >
       <Touchable
         {...props}
-        onPressIn={() => (hasDraggedRef.current = false)}
-        onPress={(event) => !hasDraggedRef.current && props.onPress?.(event)}
+        onPressIn={() => (ignoresPressRef.current = false)}
+        onPress={(event) => {
+          if (!ignoresPressRef.current) props.onPress?.(event);
+          ignoresPressRef.current = false;
+        }}
       />
     </LongPressDrag>
   );
