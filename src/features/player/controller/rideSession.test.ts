@@ -252,3 +252,26 @@ it('advances on notifications while timers are suspended, and records no second 
   expect(getRide().samples.map(({ t }) => t)).toEqual([...new Array(302).keys()]);
   expect((await repository.findUnfinishedRide()).samples).toEqual(getRide().samples);
 });
+
+describe('a gap between events', () => {
+  it('releases the load at the reading that reveals the gap, while timers are suspended', async () => {
+    const { clock, trainer, getRide } = await startRideFixture();
+    await clock.advance(5000);
+    clock.suspendTimers();
+    trainer.isStreaming = false;
+    await clock.advance(30_000);
+    trainer.sendMeasurement({ powerW: 0 });
+    await clock.advance(1000);
+    expect([getRide().pauseReason, trainer.appliedMode.kind]).toEqual(['auto', 'released']);
+  });
+
+  it('pauses a ride without devices once it exceeds maxTimerDelayMs', async () => {
+    const { clock, getRide } = await startRideFixture({ deviceTypes: [] });
+    clock.maxTimerDelayMs = 60_000;
+    clock.suspendTimers();
+    await clock.advance(90_000);
+    clock.resumeTimers();
+    await clock.advance(0);
+    expect(getRide()).toMatchObject({ elapsedSec: 0, pauseReason: 'manual' });
+  });
+});

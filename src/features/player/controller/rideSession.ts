@@ -40,8 +40,12 @@ function getTrainerStatus({ ergStatus }: DeviceState): TrainerStatus {
   return ergStatus === 'unsupported' || ergStatus === 'refused' ? 'uncontrolled' : 'controlled';
 }
 
-function isInSameSecond(previousState: PlayerState, state: PlayerState): boolean {
-  return isTimerRunning(previousState) && previousState.elapsedSec === state.elapsedSec;
+function isRunningInSameSecond(previousState: PlayerState, state: PlayerState): boolean {
+  return (
+    isTimerRunning(previousState) &&
+    isTimerRunning(state) &&
+    previousState.elapsedSec === state.elapsedSec
+  );
 }
 
 /** Runs one ride: feeds the reducer from sensors, timers and commands, and applies the effects. */
@@ -78,7 +82,7 @@ export function startRideSession(options: RideSessionOptions): RideSession {
     const transition = reducePlayerState(state, event, clock.maxTimerDelayMs);
     state = transition.state;
     sampleLog.appendSamples(transition.newSamples);
-    if (input.type === 'reading' && isInSameSecond(previousState, state)) {
+    if (input.type === 'reading' && isRunningInSameSecond(previousState, state)) {
       // Each update of the screen costs a frame, so only power does not wait for the next second.
       if (selectLivePower(state) !== selectLivePower(previousState)) publishState(state, sampleLog);
       return;
