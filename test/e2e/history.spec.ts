@@ -1,5 +1,7 @@
 import { createSamples, createSegment, createSummary } from '../ride/rideData';
 import { expectAccessiblePage } from './support/accessibility';
+import { signIn } from './support/account';
+import { saveRide } from './support/coach';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import {
@@ -11,6 +13,13 @@ import {
 } from './support/ride';
 import { configureSimulator, getTrainerMode, pairSimulatedDevices } from './support/simulator';
 import { storeRides } from './support/storedRides';
+
+async function scrollToText(page, text) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(page.getByText(text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+}
 
 function createRide(workoutName, startedAt, powerW) {
   const samples = createSamples([600, { powerW, targetPowerW: 200 }]);
@@ -147,11 +156,30 @@ test('a long History stays virtualized and keeps its position behind a Ride deta
   await expect(row).toHaveCount(0);
 
   await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 100_000);
-    await expect(page.getByText('Ride 249.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToText(page, 'Ride 249.');
 
   await page.goto(`/history/${rides[200].summary.id}`);
   await expect(page.getByRole('heading', { name: 'Ride 200.' })).toBeVisible();
+});
+
+test('History loads the next page of the account after a refetch that changes nothing', async ({
+  page,
+}) => {
+  await signIn(page, { path: '/settings' });
+  for (let index = 0; index <= 100; index += 1) {
+    const startedAt = new Date(Date.UTC(2025, 5, -index)).toISOString();
+    await saveRide(page, { startedAt, workoutName: `Ride ${index}.`, durationSec: 5 });
+  }
+  const firstRow = page.getByTestId('ride-row').first();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(firstRow).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await Promise.all([
+    page.waitForResponse(/\/api\/rides/),
+    page.getByRole('tab', { name: 'History' }).click(),
+  ]);
+
+  await firstRow.hover();
+  await scrollToText(page, 'Ride 100.');
 });

@@ -17,6 +17,8 @@ export function useHistoryRides() {
   const incompleteQueries = [deviceQuery, accountQuery].filter(
     ({ hasNextPage, isError }) => hasNextPage && !isError,
   );
+  // `isFetching` is read during render, because only then does its change cause another render.
+  const idleQueries = incompleteQueries.filter(({ isFetching }) => !isFetching);
   const rides = dropIncompleteWeeks(
     deviceQuery.data ? mergeAccountRides(devicePages, accountRides, userId) : [],
     incompleteQueries.flatMap(({ data }) => data?.pages.at(-1)?.rides.at(-1)?.localDate ?? []),
@@ -27,7 +29,7 @@ export function useHistoryRides() {
     corruptRideIds: devicePages.flatMap(({ corruptRideIds }) => corruptRideIds),
     hasOlderRides: incompleteQueries.length > 0,
     loadOlderRides: () => {
-      for (const query of incompleteQueries) if (!query.isFetching) void query.fetchNextPage();
+      for (const query of idleQueries) void query.fetchNextPage({ cancelRefetch: false });
     },
     deviceQuery,
     accountQuery,
