@@ -43,8 +43,11 @@ it('rides on with targets only in a throttled tab, and waits for Resume after a 
   expect(player.state).toMatchObject({ elapsedSec: 81, pauseReason: 'manual' });
 });
 
-it.each([{}, { hr: 140 }])('catches up on a suspended phone with readings of %j', (measurement) => {
-  const player = rideTwentySeconds('absent', measurement);
-  player.sendInputAfterGap(TICK, 300_000);
-  expect(player.state).toMatchObject({ elapsedSec: 320, pauseReason: null });
-});
+it.each([{}, { hr: 140 }, { powerW: 200 }, { cadence: 90 }])(
+  'catches up on a suspended phone with no trainer and readings of %j',
+  (measurement) => {
+    const player = rideTwentySeconds('absent', measurement);
+    player.sendInputAfterGap(TICK, 300_000);
+    expect(player.state).toMatchObject({ elapsedSec: 320, pauseReason: null });
+  },
+);

@@ -7,9 +7,8 @@ import { isTimerRunning } from './selectors';
 const MAX_EVENT_DELAY_MS = 10_000;
 
 /** A strap alone does not count: no reading of it could end the pause that its dropout causes. */
-function hasPedallingSource({ trainerStatus, sensors, nowMs }: PlayerState): boolean {
-  const expiryMs = Math.max(getExpiryMs(sensors.powerW), getExpiryMs(sensors.cadence));
-  return trainerStatus !== 'absent' || expiryMs > nowMs;
+function hasPedallingReadings({ sensors, nowMs }: PlayerState): boolean {
+  return Math.max(getExpiryMs(sensors.powerW), getExpiryMs(sensors.cadence)) > nowMs;
 }
 
 /**
@@ -23,6 +22,9 @@ export function pauseIfSlept(
 ): PlayerState {
   const overdueMs = timestampMs - state.nowMs - MAX_EVENT_DELAY_MS;
   if (overdueMs <= 0 || !isTimerRunning(state)) return state;
-  if (hasPedallingSource(state)) return pauseTimer(state, 'auto');
+  if (state.trainerStatus !== 'absent') return pauseTimer(state, 'auto');
+  // Where timers can be suspended, a sensor's dropout causes the same gap as a sleep.
+  if (maxTimerDelayMs === Infinity) return state;
+  if (hasPedallingReadings(state)) return pauseTimer(state, 'auto');
   return overdueMs > maxTimerDelayMs ? pauseTimer(state, 'manual') : state;
 }
