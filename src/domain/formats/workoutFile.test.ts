@@ -85,6 +85,10 @@ describe('MRC and ERG', () => {
     expect(parseTargets(createCourse(rows, header), fileName)).toBe(expectedTargets);
   });
 
+  it('reads a one-digit percentage with three decimals', () => {
+    expect(parseTargets(createCourse('0.000 5.000\n1.000 75.000'))).toBe('60s 5-75');
+  });
+
   it('reads unpaired rows, lap markers, unit signs and fractional minutes', () => {
     const text = createCourse('0 50%\n0.33 250W\n0.33 LAP\n0.67 250 w\n1 75 %', 'MINUTES WATTS');
     expect(parseTargets(text)).toBe('20s 50-100, 20s 100-100, 20s 100-75');

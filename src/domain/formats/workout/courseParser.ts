@@ -124,8 +124,10 @@ function parsePoint(
       `Line ${lineNumber} is ${quoteExcerpt(text)}. It must be minutes and power, separated by a tab or space.`,
     );
   }
-  for (const powerText of [valueText, `${valueText} ${suffix}`]) {
-    assertUnambiguousNumber(powerText, `The power in line ${lineNumber}`);
+  if (unit === 'watts' && suffix !== '%') {
+    for (const powerText of [valueText, `${valueText} ${suffix}`]) {
+      assertUnambiguousNumber(powerText, `The power in line ${lineNumber}`);
+    }
   }
   return [{ lineNumber, timeSec, pct }];
 }
