@@ -8,10 +8,10 @@ import { addQueryParameters } from '@/domain/url';
 import { useEndpointQuery } from '@/services/useEndpoint';
 import { useEntitlement } from './useEntitlement';
 
-/** Links to the operator's page for an active web subscription; otherwise renders nothing. */
+/** Links to the operator's page for a web subscription, also one that a failed payment has ended. */
 export function ManageSubscriptionRow() {
   const entitlement = useEntitlement().data;
-  const isWebSubscriber = entitlement?.active === true && entitlement.source === 'web';
+  const isWebSubscriber = entitlement?.source === 'web';
   const catalog = useEndpointQuery(
     entitlementEndpoints.getOffers,
     {},
@@ -19,13 +19,13 @@ export function ManageSubscriptionRow() {
   );
   if (!isWebSubscriber || !catalog.data?.managementUrl) return null;
 
-  const { customerReference } = entitlement;
+  const { active, customerReference } = entitlement;
   const url = addQueryParameters(catalog.data.managementUrl, { customerReference });
   return (
     <MenuRow
       role="link"
       icon={CreditCard}
-      title="Manage or cancel subscription"
+      title={active ? 'Manage or cancel subscription' : 'Manage billing'}
       trailing={<Icon icon={ExternalLink} tone="secondary" />}
       onPress={() => void Linking.openURL(url)}
     />

@@ -25,5 +25,5 @@ test('the web checkout unlocks the coach, and Settings links to the cancellation
   await managementPage.getByText('Subscription ended').waitFor();
   await page.reload();
   await expect(page.getByText('Ended. Your plan and analyses are kept.')).toBeVisible();
-  await expect(page.getByRole('link', { name: 'Manage or cancel' })).toBeHidden();
+  await expect(page.getByRole('link', { name: 'Manage billing' })).toBeVisible();
 });
