@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { isUploadUnfinished, UNFINISHED_UPLOAD_STATES } from '@/domain/contract/upload';
 import { uploads } from '../db/schema/uploads';
 import { runInTransaction } from '../db/transaction';
 import { enqueueJob, type JobDefinition } from '../jobs/jobQueue';
@@ -8,7 +9,6 @@ const MIN_DELAY_SEC = 2;
 const MAX_DELAY_SEC = 30 * 60;
 /** With these delays, about a day. */
 const MAX_ATTEMPT_COUNT = 60;
-const UNFINISHED_STATES: (typeof uploads.$inferSelect.uploadState)[] = ['pending', 'uploading'];
 
 interface UploadJobData {
   userId: string;
@@ -30,7 +30,7 @@ export const uploadRideJob: JobDefinition<UploadJobData> = {
     const isCurrent = and(
       eq(uploads.rideId, rideId),
       eq(uploads.attemptCount, attemptCount),
-      inArray(uploads.uploadState, UNFINISHED_STATES),
+      inArray(uploads.uploadState, UNFINISHED_UPLOAD_STATES),
     );
     const [upload] = await context.db.select().from(uploads).where(isCurrent);
     if (!upload) return;
@@ -46,7 +46,7 @@ export const uploadRideJob: JobDefinition<UploadJobData> = {
         .set({ ...changes, attemptCount: attemptCount + 1 })
         .where(isCurrent)
         .returning();
-      if (!updatedUpload || !UNFINISHED_STATES.includes(updatedUpload.uploadState)) return;
+      if (!updatedUpload || !isUploadUnfinished(updatedUpload)) return;
 
       const hasProgressed = updatedUpload.uploadState !== upload.uploadState;
       const nextJob = {

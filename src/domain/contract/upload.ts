@@ -22,8 +22,10 @@ export const uploadStatusSchema = z.object({
 });
 export type UploadStatus = z.infer<typeof uploadStatusSchema>;
 
+export const UNFINISHED_UPLOAD_STATES = ['pending', 'uploading'] as const;
+
 export function isUploadUnfinished({ uploadState }: Pick<UploadStatus, 'uploadState'>): boolean {
-  return uploadState === 'pending' || uploadState === 'uploading';
+  return UNFINISHED_UPLOAD_STATES.some((state) => state === uploadState);
 }
 
 export const uploadEndpoints = {
