@@ -30,7 +30,10 @@ export function startAccountSync(services: Services): () => void {
       if (previous.session && expiredUserId !== null)
         showToast('Signed out. Connect with Strava again to sync your rides.', 'warning');
       if (session === null || session.token === previous.session?.token) return;
-      void getRideSync(services).retryUnauthorizedUploads();
+      // After a storage failure here, each upload stays failed and keeps its retry button.
+      getRideSync(services)
+        .retryUnauthorizedUploads()
+        .catch(() => undefined);
       const ownerCheck = requestFullSync();
       const isReconnection = session.userId === previous.session?.userId;
       if (!isReconnection) void ownerCheck.then(() => offerUnownedRides(services));
