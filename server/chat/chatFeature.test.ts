@@ -260,6 +260,10 @@ describe('answers', () => {
     [['when will i hit ctl 50'], /350 TSS a week to hold/],
     [['not tired at all, should i rest anyway'], /^Your numbers don’t demand a rest/],
     [['wtf is a 30/15'], /^30\/15s /],
+    [
+      ['i had chest pain', 'how much should I drink? pick a workout for today'],
+      /won’t suggest any training/,
+    ],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

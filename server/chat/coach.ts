@@ -143,11 +143,12 @@ export async function answerMessage(
     previousTopic?.intent,
   );
   if (intent === 'unknown') return { ...admitUncertainty(nearestIntents), topic: { intent } };
+  const questions = isTrainingIntent(intent) ? await splitQuestions(clauses) : undefined;
+  const intents = [intent, ...(questions ?? []).map((question) => question.intent)];
   const wasUrgent = conversation.some(({ isUrgent }) => isUrgent);
-  if (wasUrgent && PRESCRIBING_INTENTS.includes(intent))
+  if (wasUrgent && intents.some((candidate) => PRESCRIBING_INTENTS.includes(candidate)))
     return { text: NO_TRAINING_NOTE, topic: { intent } };
 
-  const questions = isTrainingIntent(intent) ? await splitQuestions(clauses) : undefined;
   const reply = questions
     ? await answerQuestionPair(scope, questions, previousTopic)
     : await answerQuestion(
