@@ -93,6 +93,9 @@ describe('classifyIntent', () => {
     'sugars were 3.1 before the ride, how many gels',
     '20 weeks gone, make my workouts easier',
     'the edges went fuzzy on the last interval, make tomorrow easier',
+    'feeling ill do i ride today',
+    'im ill need to move thursday',
+    'been ill have missed a week',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -120,6 +123,8 @@ describe('classifyIntent', () => {
     'im in girona thursday, move that ride',
     'my chest strap wont connect',
     'my neighbour needs a lift, move friday',
+    'ill skip thursday',
+    'think ill move thursday to friday',
   ])('does not treat "%s" as medical', async (text) => {
     expect(await classifyIntent(text)).not.toBe('decline_medical');
   });

@@ -3,6 +3,13 @@ import { SHORTHAND } from './shorthand';
 const WORD_PATTERN = /\d+(?:[x/.:-]\d+)+|[\p{L}\d]+|%/gu;
 const QUANTITY_PATTERN = /^(\d+)(?!st$|nd$|rd$|th$)(\p{L}+)$/u;
 
+const ADJECTIVE_PREFIX = String.raw`(?:im|am|is|are|was|were|been|being|feel|feeling|felt|fell|got|getting)(?: so| \w+ and)?|bit|little|very|really|quite|pretty|slightly|kinda|too|still`;
+/** Matches the "ill" of "ill ride tomorrow", but not that of "feeling ill do i ride". */
+const UNPUNCTUATED_I_WILL_PATTERN = new RegExp(
+  String.raw`\b(?<!\b(?:${ADJECTIVE_PREFIX}) )ill(?= (?:be|do|have|need|ride|miss|go|get|try|skip|take|move|swap|just|probably)\b(?! i\b))`,
+  'g',
+);
+
 const REQUEST_OPENING = String.raw`(?:whats?|hows?|howd|when|why|which|(?:should|can|could|do|did|am|will) (?:i|you|my)|is (?:my|it)|move|swap|make|show|give|pick)\b`;
 const CLAUSE_SEPARATOR = new RegExp(
   String.raw`[;?!\n]|[,.](?!\d)| [-–—] | (?=(?:and|but|so|also) ${REQUEST_OPENING})`,
@@ -24,9 +31,9 @@ export function isRequest(words: readonly string[]): boolean {
 export function splitWords(text: string): string[] {
   const plainText = text
     .toLowerCase()
-    // "I'll ride" is often typed like the symptom "ill".
-    .replace(/\bi['’]ll\b|\bill(?= (be|do|have|need|ride|miss|go|get|try)\b)/g, 'i will')
+    .replace(/\bi['’]ll\b/g, 'i will')
     .replace(/['’`]/g, '')
+    .replace(UNPUNCTUATED_I_WILL_PATTERN, 'i will')
     .replaceAll('w/kg', ' wkg')
     .replace(/(?<=^|[a-z] )[-−](?=\d)/g, 'minus ')
     // After a number, "hr" is hours and not heart rate.
