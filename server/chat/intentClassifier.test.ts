@@ -96,6 +96,7 @@ describe('classifyIntent', () => {
     'feeling ill do i ride today',
     'im ill need to move thursday',
     'been ill have missed a week',
+    'sore back after riding',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { localDateSchema } from '@/domain/calendar';
 import { findDates } from './dates';
+import { MEDICAL_TERMS } from './medicalTerms';
 import { findPeriods } from './periods';
 import { convertToDigits, findDurationSec, findPowerW, findWeightKg } from './quantities';
 import { parseUtterance } from './utterance';
@@ -10,6 +11,22 @@ import { parseUtterance } from './utterance';
 const TODAY = '2027-01-06';
 
 const normalizeText = (text) => convertToDigits(parseUtterance(text).words.join(' '));
+
+describe('parseUtterance', () => {
+  it.each(Object.entries(MEDICAL_TERMS))('finds %s in each of its terms', (concept, terms) => {
+    const missedTerms = terms
+      .split(',')
+      .filter((term) => !parseUtterance(term).concepts.has(concept));
+    expect(missedTerms).toEqual([]);
+  });
+
+  it.each(['I can not breathe', 'i could not breathe on the last rep'])(
+    'finds a warning symptom in "%s"',
+    (text) => {
+      expect(parseUtterance(text).concepts).toContain('warningSymptom');
+    },
+  );
+});
 
 describe('findDates', () => {
   it.each([

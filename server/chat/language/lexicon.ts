@@ -90,7 +90,9 @@ export function findConcepts(words: readonly string[]): Set<Concept> {
   const subjectSpans = spans.filter(({ concepts }) => concepts.some(isSubjectConcept));
 
   function isMeant(concept: Concept, span: Span): boolean {
-    if (concept in MEDICAL_TERMS) return !harmlessSpans.some((other) => isOverlapping(span, other));
+    // The harmless "spots" does not cancel the longer term "seeing spots".
+    if (concept in MEDICAL_TERMS)
+      return !harmlessSpans.some((other) => isOverlapping(span, other) && !isInside(other, span));
     if (NEGATABLE_CONCEPTS.includes(concept) && isNegated(words, span)) return false;
     return !isSubjectConcept(concept) || !subjectSpans.some((other) => isInside(span, other));
   }

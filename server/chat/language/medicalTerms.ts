@@ -110,7 +110,7 @@ export const MEDICAL_TERMS = {
     my hand, my finger, my face, my breathing, skin, urine, pee, eye, ear, toe, my balls, scrotum,
     undercarriage, nether regions, private parts, down there, calf, hamstring, thigh, quad, my leg,
     left leg, right leg, left side, right side, left hand, right hand, left foot, right foot,
-    upper back, back went, piriformis, hip flexor, adductor, si joint, gums`,
+    upper back, back went, piriformis, hip flexor, adductor, si joint, gums, sore back, stiff back`,
   pregnancy: `pregnant, pregnancy, postpartum, gave birth, im expecting, trimester, breastfeeding,
     having a baby, had a baby, had twins, baby bump, bun in the oven, postnatal, prenatal,
     c section, caesarean, cesarean, midwife, conceive, pumping milk, preggers, maternity`,

@@ -34,6 +34,8 @@ export function splitWords(text: string): string[] {
     .replace(/\bi['’]ll\b/g, 'i will')
     .replace(/['’`]/g, '')
     .replace(UNPUNCTUATED_I_WILL_PATTERN, 'i will')
+    .replace(/\bcan not\b/g, 'cant')
+    .replace(/\b(could|do) not\b/g, '$1nt')
     .replaceAll('w/kg', ' wkg')
     .replace(/(?<=^|[a-z] )[-−](?=\d)/g, 'minus ')
     // After a number, "hr" is hours and not heart rate.
