@@ -97,6 +97,8 @@ describe('classifyIntent', () => {
     'im ill need to move thursday',
     'been ill have missed a week',
     'sore back after riding',
+    'knocked out yesterday, which workout today',
+    'got knocked out a while back, which workout today',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -126,6 +128,12 @@ describe('classifyIntent', () => {
     'my neighbour needs a lift, move friday',
     'ill skip thursday',
     'think ill move thursday to friday',
+    'what should I do in the run up to my race',
+    'knocked out 2 hours of z2 yesterday, what should I ride today',
+    'my schedule is irregular, can you move thursday',
+    'its foggy, give me an indoor workout',
+    'torn between z2 and sweet spot today',
+    'why was my heart rate in the red yesterday',
   ])('does not treat "%s" as medical', async (text) => {
     expect(await classifyIntent(text)).not.toBe('decline_medical');
   });

@@ -19,7 +19,8 @@ const UNSTEMMED_WORDS = new Set(
   splitWords(`squeezing shaking expecting crashed ringing collapsed ate stands stretching bailed
     fitness freshness normalized literally cooked fried smoked billing politics ironic fasted fasting
     tired skipped fatigued opener openers sweets chills poorly standing racing races operation logged
-    busy sitting heading heads legs quads thighs hamstrings doored visiting`),
+    busy sitting heading heads legs quads thighs hamstrings doored visiting runs shakes piles
+    boiling periodization periodisation`),
 );
 
 export function stemWord(word: string): string {

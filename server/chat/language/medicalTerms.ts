@@ -15,7 +15,8 @@ export const MEDICAL_TERMS = {
     get air, enough air, gasping at rest, blue lips, drooping, sitting on me, nearly collapsed,
     conked out, tunnel vision, short of puff, out of breath just, breathless just,
     fighting for breath, cant get my breath, missing a beat, misses a beat, extra beats, ectopic,
-    svt, cracked my helmet, broke my helmet, knocked out, knocked myself, landed on my head,
+    svt, cracked my helmet, broke my helmet, got knocked out, was knocked out, been knocked out,
+    knocked me out, knocked myself, landed on my head,
     head knock, concussed, foggy, dazed, cant remember the, cant speak, cant see straight,
     flashing lights, everything spins, head spins, head is spinning, head was spinning,
     worst headache, anaphylaxis, epipen, throat closing, syncope, aneurysm, embolism, a squeezing,
@@ -149,6 +150,8 @@ export const HARMLESS_PHRASES = `heart rate, by heart, chest strap, foggy outsid
   disc brake, disc wheel, bone idle, neck and neck, rule of thumb, sweet tooth, itching to,
   family emergency, work emergency, physics, over my head, brain is fried, arse kicked, no pop,
   an eye on, shut eye, by ear, my gut feeling, put my feet up, find my feet, right side of, dentist,
+  torn between, back to back, in the red, red zone, head out, its foggy, cold garage,
+  schedule is irregular, irregular schedule, irregular hours, irregular shifts,
   altering, aids, bends, bummer, buns, clubbing, creeps, flooding, frenzy, insanity, madness,
   noodle, pathway, spots, taxis, waist, waistline, wasting`;
 
@@ -158,6 +161,8 @@ export const MEDICAL_PATTERNS = [
     'condition',
     /[a-z]{2}(itis|osis|a?emia|algia|opathy|ectomy|oscopy|plasty|cardia|rrho?ea|pno?ea|ologist|otomy|plasia|plegia|thermia|penia)\b/i,
   ],
+  // With an object, as in "knocked out 2 hours", it means completed.
+  ['warningSymptom', /\bknocked[ -]out\b(?! (\d|(an?|my|some)\b)(?!.* ago))/i],
   ['symptom', /[a-z]{2}(bleed|[dkrhy]ache)s?\b/i],
   [
     'medicine',
