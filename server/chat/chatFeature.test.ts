@@ -123,6 +123,27 @@ describe('plan proposals', () => {
     expect(await listItems(rider)).toEqual(items);
   });
 
+  it.each([
+    'don’t move tuesday to wednesday',
+    'please do not make tomorrow easier',
+    'no need to move thursday',
+    'I don’t want thursday off',
+    'no, dont move my ride, I like it',
+    'I’m no longer travelling thu to sat',
+    'my race on saturday is cancelled',
+    'I did a race on saturday',
+  ])('proposes nothing for "%s"', async (question) => {
+    expect((await askCoach(await createPlannedRider(), question)).proposal).toBeNull();
+  });
+
+  it('answers what follows a negated request', async () => {
+    const rider = await createPlannedRider();
+    expect(
+      (await askCoach(rider, 'dont move thursday, move tuesday to wednesday')).reply,
+    ).toContain('from tomorrow to Wednesday');
+    expect((await askCoach(rider, 'dont make it harder i feel dizzy')).isUrgent).toBe(true);
+  });
+
   it('does not offer to move a race', async () => {
     expect(await askCoach(await createPlannedRider(), 'move sunday to saturday')).toMatchObject({
       proposal: null,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { joinParagraphs, joinSentences } from '@/domain/analysis/wording';
 import type { ChatExchange } from '@/domain/contract/chat';
-import { answerConfirmation } from './answers/confirmation';
+import { answerConfirmation, NEGATED_CHANGE_REPLY } from './answers/confirmation';
 import { admitUncertainty, declineMedical, declineOffTopic } from './answers/declines';
 import { adjustDifficulty } from './answers/difficulty';
 import { prepareForEvent } from './answers/eventPreparation';
@@ -27,8 +27,10 @@ import {
 import { HEALTH_CAUTION, HEALTH_REMINDER, NO_TRAINING_NOTE } from './knowledge/safety';
 import { assessDependence } from './language/followUps';
 import type { KnownIntent } from './language/intentModel';
+import { isNegatedChange } from './language/negation';
 import { convertToDigits } from './language/quantities';
 import { hasSubject, joinClauses, parseClauses, type Utterance } from './language/utterance';
+import { isRequest } from './language/words';
 import type { Reply, Topic } from './reply';
 import { providePlan, type Answer, type Turn } from './turn';
 
@@ -59,6 +61,14 @@ const PRESCRIBING_INTENTS: Intent[] = [
   'handle_missed_session',
   'prepare_for_event',
   'advise_ftp',
+];
+
+const PLAN_CHANGE_INTENTS: Intent[] = [
+  'reschedule_session',
+  'adjust_workout_difficulty',
+  'prepare_for_event',
+  'advise_recovery',
+  'explain_weekly_plan',
 ];
 
 type ChatScope = Pick<Turn, 'context' | 'rider' | 'today'>;
@@ -125,13 +135,11 @@ async function answerQuestionPair(
   };
 }
 
-/** `conversation` holds the exchanges that the message may follow up on, newest first. */
-export async function answerMessage(
+async function answerClauses(
   scope: ChatScope,
-  message: string,
+  clauses: Utterance[],
   conversation: PastExchange[],
 ): Promise<CoachReply> {
-  const clauses = parseClauses(message);
   const utterance = joinClauses(clauses);
   const previousTopic = conversation[0]?.topic;
   const proposal = conversation.slice(0, 2).find((exchange) => exchange.proposal)?.proposal;
@@ -142,6 +150,12 @@ export async function answerMessage(
     clauses,
     previousTopic?.intent,
   );
+  if (PLAN_CHANGE_INTENTS.includes(intent) && clauses.some(isNegatedChange)) {
+    const otherClauses = clauses.filter((clause) => !isNegatedChange(clause));
+    return otherClauses.some((clause) => isRequest(clause.words) || hasSubject(clause))
+      ? answerClauses(scope, otherClauses, conversation)
+      : { ...NEGATED_CHANGE_REPLY, topic: { intent } };
+  }
   if (intent === 'unknown') return { ...admitUncertainty(nearestIntents), topic: { intent } };
   const questions = isTrainingIntent(intent) ? await splitQuestions(clauses) : undefined;
   const intents = [intent, ...(questions ?? []).map((question) => question.intent)];
@@ -163,4 +177,13 @@ export async function answerMessage(
   return caution && isTrainingIntent(intent)
     ? { ...reply, text: joinParagraphs(reply.text, caution) }
     : reply;
+}
+
+/** `conversation` holds the exchanges that the message may follow up on, newest first. */
+export function answerMessage(
+  scope: ChatScope,
+  message: string,
+  conversation: PastExchange[],
+): Promise<CoachReply> {
+  return answerClauses(scope, parseClauses(message), conversation);
 }

@@ -8,6 +8,15 @@ const ACCEPTANCE_PATTERN =
 const REJECTION_PATTERN =
   /^(?:actually )?(?:(?:no|nope|nah|never mind|(?:undo|revert|cancel|leave|forget)(?: it| that)?|dont (?:move|change|swap|do) \w+)(?: thanks)?(?: |$))+$/;
 
+function explainUndo(opening: string): Reply {
+  return {
+    text: `${opening} You can move or swap a session back in the weekly plan, and remove time off or a race in your availability.`,
+    links: [...linkScreen('plan'), ...linkScreen('availability')],
+  };
+}
+
+export const NEGATED_CHANGE_REPLY = explainUndo('Understood. Your plan stays as it is.');
+
 /** Answers a bare yes or no to `proposal`. Only its button applies it, so no misread word can. */
 export function answerConfirmation(
   { words }: Utterance,
@@ -18,9 +27,6 @@ export function answerConfirmation(
     return { text: `Tap “${label}” above to confirm. Your plan doesn’t change until you do.` };
   if (!REJECTION_PATTERN.test(text)) return undefined;
   return state === 'applied'
-    ? {
-        text: 'That change is already in your plan. You can move or swap a session back in the weekly plan, and remove time off or a race in your availability.',
-        links: [...linkScreen('plan'), ...linkScreen('availability')],
-      }
+    ? explainUndo('That change is already in your plan.')
     : { text: 'No problem. Your plan stays as it is.' };
 }

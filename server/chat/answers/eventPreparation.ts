@@ -18,6 +18,8 @@ import { describeForm, describePowerRange, hasTrainingLoad, linkScreen } from '.
 
 const TAPER_DAYS = 14;
 const ASSUMED_EVENT_MINUTES = { short: 60, long: 300 };
+const PAST_EVENT_PATTERN =
+  /\b(raced|(did|rode|had|finished) (an?|my|the)( \w+){1,2}) (on )?\w+day\b/g;
 
 export async function explainGroupRide(turn: PlanTurn): Promise<Reply> {
   const item =
@@ -89,7 +91,8 @@ function findEventDate(turn: PlanTurn): LocalDate | undefined {
     parseDatePhrases(text, today).some(
       (phrase) => phrase.start.isCertain('day') && !/week|month/.test(phrase.text),
     );
-  return namesDay ? findDates(text, today, 'future').sort().at(-1) : undefined;
+  if (!namesDay) return undefined;
+  return findDates(text.replace(PAST_EVENT_PATTERN, ''), today, 'future').sort().at(-1);
 }
 
 function assumeEventMinutes(turn: PlanTurn): number {
