@@ -144,6 +144,17 @@ describe('plan proposals', () => {
     expect((await askCoach(rider, 'dont make it harder i feel dizzy')).isUrgent).toBe(true);
   });
 
+  it.each([
+    ['I can’t ride thursday or friday', 'Take Thu 7 Jan to Fri 8 Jan off'],
+    ['take thursday and friday off', 'Take Thu 7 Jan to Fri 8 Jan off'],
+    ['should I take thursday or friday off', 'Take Thursday off'],
+    ['cant ride tuesday and friday', 'Take tomorrow off'],
+  ])('proposes time off for "%s"', async (question, expectedLabel) => {
+    expect((await askCoach(await createPlannedRider(), question)).proposal?.label).toBe(
+      expectedLabel,
+    );
+  });
+
   it('does not offer to move a race', async () => {
     expect(await askCoach(await createPlannedRider(), 'move sunday to saturday')).toMatchObject({
       proposal: null,

@@ -21,14 +21,27 @@ const DESTINATION_PATTERN =
 
 const RANGE_PATTERN = /\b(to|until|till|through|and back)\b|day \w+day\b|weekend/;
 
+const DAY_LIST_PATTERN =
+  /(?:day|tomorrow|tonight) (?:and|or) (?:on )?(?:\w+day|tomorrow)\b(?! (?:is|works|i can|ride|go)\b)/;
+
+/** True for "can't ride Thursday or Friday", whose second day is no destination. */
+function listsDaysOff(turn: PlanTurn): boolean {
+  return (
+    hasConcept(turn, 'unavailable', 'dayOff') &&
+    !hasConcept(turn, 'move', 'instead') &&
+    DAY_LIST_PATTERN.test(turn.text)
+  );
+}
+
 function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
   const { text, today, week } = turn;
-  if (!hasConcept(turn, 'unavailable') || hasConcept(turn, 'instead')) return undefined;
+  const isUnavailable = hasConcept(turn, 'unavailable') && !hasConcept(turn, 'instead');
+  if (!isUnavailable && !listsDaysOff(turn)) return undefined;
   const [first, second] = findDates(text, today, 'future');
   const dayCount = findDayCount(text) ?? 0;
   if (first && second) {
-    const isRange =
-      RANGE_PATTERN.test(text) || (/ and \w+/.test(text) && second === shiftDate(first, 1));
+    const namesBothDays = text.includes(' and ') || (isUnavailable && text.includes(' or '));
+    const isRange = RANGE_PATTERN.test(text) || (namesBothDays && second === shiftDate(first, 1));
     return isRange && !/\b(move|push|do|put) .*(to|on) \w+day/.test(text)
       ? [first, second < first ? shiftDate(second, 7) : second]
       : undefined;
@@ -104,7 +117,7 @@ async function explainEmptyDay(turn: PlanTurn, date: LocalDate): Promise<Reply> 
 
 async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   const dates = findDates(turn.text, turn.today, 'future').filter((date) => date >= turn.today);
-  if (dates.length > 1) return rescheduleBetweenDays(turn, dates);
+  if (dates.length > 1 && !listsDaysOff(turn)) return rescheduleBetweenDays(turn, dates);
 
   const [date] = dates;
   const availableSec = findDurationSec(turn.text);
@@ -132,9 +145,12 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
           links: linkScreen('plan'),
         };
   }
-  if (hasConcept(turn, 'dayOff') && item.canEdit) {
+  if ((hasConcept(turn, 'dayOff') || listsDaysOff(turn)) && item.canEdit) {
     return {
-      text: `That drops ${describeSession(item)}, and the plan rearranges the rest of the week without stacking load.`,
+      text: joinSentences(
+        `That drops ${describeSession(item)}, and the plan rearranges the rest of the week without stacking load.`,
+        dates.length > 1 && 'I take one day off at a time, so ask me for the other next.',
+      ),
       proposal: proposeMinutes(item.date, turn.today, 0),
       topic: { itemId: item.id },
     };
