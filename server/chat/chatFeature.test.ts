@@ -149,6 +149,9 @@ describe('plan proposals', () => {
     ['take thursday and friday off', 'Take Thu 7 Jan to Fri 8 Jan off'],
     ['should I take thursday or friday off', 'Take Thursday off'],
     ['cant ride tuesday and friday', 'Take tomorrow off'],
+    ['away 10 to 20 jan', 'Take Sun 10 Jan to Wed 20 Jan off'],
+    ['away jan 15-22', 'Take Fri 15 Jan to Fri 22 Jan off'],
+    ['away for 2 weeks from friday', 'Take Fri 8 Jan to Thu 21 Jan off'],
   ])('proposes time off for "%s"', async (question, expectedLabel) => {
     expect((await askCoach(await createPlannedRider(), question)).proposal?.label).toBe(
       expectedLabel,
@@ -296,6 +299,7 @@ describe('answers', () => {
       ['i had chest pain', 'how much should I drink? pick a workout for today'],
       /won’t suggest any training/,
     ],
+    [['how many rides 1-31 december'], /to 31 December 2026 you rode 3 h in 2 rides/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

@@ -25,6 +25,7 @@ import {
   type Question,
 } from './intentClassifier';
 import { HEALTH_CAUTION, HEALTH_REMINDER, NO_TRAINING_NOTE } from './knowledge/safety';
+import { expandDayRanges } from './language/dates';
 import { assessDependence } from './language/followUps';
 import type { KnownIntent } from './language/intentModel';
 import { isNegatedChange } from './language/negation';
@@ -83,7 +84,7 @@ async function answerQuestion(
   const reply = await ANSWERS[intent]({
     ...scope,
     ...utterance,
-    text: convertToDigits(utterance.words.join(' ')),
+    text: expandDayRanges(convertToDigits(utterance.words.join(' '))),
     previous,
     isElliptical:
       assessDependence(utterance) === 'fragment' &&

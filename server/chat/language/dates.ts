@@ -7,14 +7,36 @@ type Tense = 'future' | 'past';
 const NON_DATE_PATTERN =
   /^(for|within) |second|minute|hour|^(this|last|past|next) (\w+ )?(days|weeks?|months?|years?)$|^[\d\s./-]{1,7}$/;
 
-const MONTH_THEN_DAY_PATTERN =
-  /\b(january|february|march|april|may|june|july|august|september|october|november|december) ([12]\d|3[01])(?= |$)(?! (?:minute|second|hour))/g;
+const MONTH =
+  '(january|february|march|april|may|june|july|august|september|october|november|december)';
+const DAY_RANGE = String.raw`(\d\d?)(?:st|nd|rd|th)?(?:-| to | until | till )(\d\d?)(?:st|nd|rd|th)?`;
+const NO_UNIT = '(?= |$)(?! (?:minute|second|hour))';
+const MONTH_THEN_DAY_PATTERN = new RegExp(String.raw`\b${MONTH} ([12]\d|3[01])${NO_UNIT}`, 'g');
+const MONTH_THEN_RANGE_PATTERN = new RegExp(
+  String.raw`\b(?:from )?${MONTH} ${DAY_RANGE}${NO_UNIT}(?! ${MONTH})`,
+  'g',
+);
+const RANGE_THEN_MONTH_PATTERN = new RegExp(
+  String.raw`\b(?:from )?${DAY_RANGE} (?:of )?${MONTH}\b`,
+  'g',
+);
+
+/** Rewrites "10-20 january" and "january 10 to 20" as "from 10 january to 20 january". */
+export function expandDayRanges(text: string): string {
+  const expandRange = (range: string, firstDay: string, lastDay: string, month: string) =>
+    Number(firstDay) < Number(lastDay) ? `from ${firstDay} ${month} to ${lastDay} ${month}` : range;
+  return text
+    .replace(MONTH_THEN_RANGE_PATTERN, '$2-$3 $1')
+    .replace(RANGE_THEN_MONTH_PATTERN, expandRange);
+}
 
 export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[] {
   // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
   const separatedText = text
     .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1')
     .replace(/ (to|until|till|through) /g, ' ; ')
+    // It would start "for 2 weeks from monday" two weeks after Monday.
+    .replace(/\b(for \w+ (?:day|week)s?) from /g, '$1 ; ')
     // It would also read "friday now" as today.
     .replace(/(?<!from) now\b/g, ' ;')
     // It drops the weekday of "morning on friday", and reads "june 14" as June 2014.
