@@ -102,6 +102,11 @@ describe('quantities', () => {
     ['says 90 min but I have an hour', 3600],
     ['is 90 g an hour too much', undefined],
     ['999 hours', undefined],
+    ['a 1,5 hour ride', 5400],
+    ['2 hours and 30 minutes', 9000],
+    ['forty five minutes', 2700],
+    ['4 hour ride, should I eat every 30 minutes', 14_400],
+    ['4 hour ride, how much should I eat an hour', 14_400],
   ])('reads the duration of "%s"', (text, expectedSec) => {
     expect(findDurationSec(normalizeText(text))).toBe(expectedSec);
   });

@@ -10,6 +10,7 @@ const SPELLED_QUANTITIES = Object.entries({
   'a couple of': '2',
   'couple of': '2',
   'a few': '3',
+  'forty five': '45',
   one: '1',
   two: '2',
   three: '3',
@@ -35,7 +36,7 @@ export function convertToDigits(text: string): string {
   )
     .replace(/(\d) and a half/g, '$1.5')
     .replace(
-      /(?<!\b(?:g|grams?|carbs|ml|litres?|bottles?|gels?)) an (?:easy |hard )?hour/g,
+      /(?<!\b(?:g|grams?|carbs|ml|litres?|bottles?|gels?|eat|drink)) an (?:easy |hard )?hour/g,
       ' 1 hour',
     )
     .trim();
@@ -47,10 +48,15 @@ export function findQuantity(text: string, units: string): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
-/** Returns the last duration in `text`, as in "it says 90 minutes but I have 1 hour". */
+/**
+ * Returns the last duration in `text`, as in "it says 90 minutes but I have 1 hour". A frequency
+ * such as "every 30 minutes" is no duration.
+ */
 export function findDurationSec(text: string): number | undefined {
   const match = [
-    ...text.matchAll(/(?<![\w/.])(?:(\d+(?:\.\d+)?) hours?(?: (\d+) minutes?)?|(\d+) minutes?)/g),
+    ...text.matchAll(
+      /(?<![\w/.]|every (?:\d+-)?)(?:(\d+(?:\.\d+)?) hours?(?:(?: and)? (\d+) minutes?)?|(\d+) minutes?)/g,
+    ),
   ].at(-1);
   const durationSec = Math.round(
     Number(match?.[1] ?? 0) * 3600 + Number(match?.[2] ?? match?.[3] ?? 0) * 60,

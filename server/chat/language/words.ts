@@ -38,6 +38,7 @@ export function splitWords(text: string): string[] {
     .replace(/\b(could|do) not\b/g, '$1nt')
     .replaceAll('w/kg', ' wkg')
     .replace(/(?<=^|[a-z] )[-−](?=\d)/g, 'minus ')
+    .replace(/(\d),(\d)(?!\d)/g, '$1.$2')
     // After a number, "hr" is hours and not heart rate.
     .replace(/(\d) ?hr\b/g, '$1 hours')
     .replace(/(\d)h(\d\d)m?\b/g, '$1 hours $2 minutes');
