@@ -300,6 +300,10 @@ describe('answers', () => {
       /won’t suggest any training/,
     ],
     [['how many rides 1-31 december'], /to 31 December 2026 you rode 3 h in 2 rides/],
+    [['is my fitness good for a 52 year old'], /^A fitness of \d is/],
+    [['how do i improve my fitness for a 100 mile ride'], /^Your score is/],
+    [['how do I raise my ctl from 40 to 80'], /a fitness of 80 takes/],
+    [['my ftp is 250 but i did 280 for 20 minutes'], /FTP of 266 W/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

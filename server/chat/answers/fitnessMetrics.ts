@@ -29,6 +29,9 @@ import { reviewRide } from './rideReview';
 const EFFICIENCY_WINDOW_DAYS = 28;
 const TREND_DAYS = { recent: 7, usual: 28 };
 const SUSTAINABLE_WEEKLY_CTL_GAIN = 2;
+/** Matches the number of "a ctl of 45" and "get to 80", but not an age, a distance or a date. */
+const STATED_FITNESS_PATTERN =
+  /(?<=\b(?:ctl|fitness|of|is|to|be|reach|hit|about) )\d{2,3}\b(?! (?:minute|hour|day|week|month|year|km|mile|tss|%))|\b\d{2,3}(?= (?:ctl|fitness))/g;
 
 const NO_FITNESS_REPLY: Reply = {
   text: 'Your fitness is 0 and has no trend yet, because I have no rides from you. Ride this week’s plan, or add earlier rides on the Coach tab, and it starts to rise.',
@@ -103,7 +106,7 @@ function explainScore(turn: PlanTurn): Reply {
 }
 
 function findStatedFitness({ text }: PlanTurn): number | undefined {
-  return Number(/\b\d{2,3}\b(?! (?:day|week|month))/.exec(text)?.[0]) || undefined;
+  return Number(text.match(STATED_FITNESS_PATTERN)?.at(-1)) || undefined;
 }
 
 function appraiseFitness(turn: PlanTurn): Reply {

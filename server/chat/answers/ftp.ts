@@ -19,8 +19,11 @@ const TEST_PROTOCOLS = [
   { durationSec: 3600, fraction: 1, effort: 'power for an hour' },
 ];
 
+/** In "my ftp is 250 but I did 280 for 20 minutes", the first number is no test result. */
+const STATED_FTP_PATTERN = /\bftp (?:(?:is|was|of|set|to|at) )*\d{3}\b/;
+
 function findTestResult(turn: Turn) {
-  const powerW = findPowerW(turn.text);
+  const powerW = findPowerW(turn.text.replace(STATED_FTP_PATTERN, '')) ?? findPowerW(turn.text);
   const durationSec =
     hasConcept(turn, 'rampTest') && hasConcept(turn, 'minutes') ? 60 : findDurationSec(turn.text);
   const protocol = TEST_PROTOCOLS.find((other) => other.durationSec === durationSec);
