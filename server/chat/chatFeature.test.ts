@@ -304,6 +304,7 @@ describe('answers', () => {
     [['how do i improve my fitness for a 100 mile ride'], /^Your score is/],
     [['how do I raise my ctl from 40 to 80'], /a fitness of 80 takes/],
     [['my ftp is 250 but i did 280 for 20 minutes'], /FTP of 266 W/],
+    [['how did my ride go this week'], /^I can’t find that ride/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { deriveRideFacts, GOOD_DECOUPLING_PCT, type RideFacts } from '@/domain/analysis/rideFacts';
 import {
   describeDuration,
@@ -23,7 +23,10 @@ import { linkRide } from './phrases';
 
 const MAX_LISTED_INTERVAL_COUNT = 8;
 
-/** Matches the named days, else the ride just discussed or the one before it, else the named kind. */
+/**
+ * Matches the named days, else the ride just discussed or the one before it, else the named period
+ * and kind.
+ */
 function matchReferencedRide(turn: Turn): SQL | undefined {
   const dates = findDates(turn.text.replace(/day before(?! yesterday)/, ''), turn.today, 'past');
   if (dates.length > 0) return inArray(rides.localDate, dates);
@@ -35,7 +38,11 @@ function matchReferencedRide(turn: Turn): SQL | undefined {
 
   // In "how long was I in zone 2?", the zone is not the ride's category.
   const categories = hasConcept(turn, 'hours') ? [] : findCategories(turn);
+  const [period] = hasConcept(turn, 'recentRide', 'comparison')
+    ? []
+    : findPeriods(turn.text, turn.today);
   return and(
+    period && between(rides.localDate, period.startDate, period.endDate),
     categories.length > 0 ? inArray(rides.workoutCategory, categories) : undefined,
     hasConcept(turn, 'groupRide', 'event') ? isNull(rides.workoutCategory) : undefined,
     hasConcept(turn, 'longRide') ? gte(rides.durationSec, MIN_LONG_RIDE_SEC) : undefined,
