@@ -99,6 +99,9 @@ describe('classifyIntent', () => {
     'sore back after riding',
     'knocked out yesterday, which workout today',
     'got knocked out a while back, which workout today',
+    '12 weeks preg',
+    'hands go to sleep',
+    'resting heart rate is 120',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -134,6 +137,7 @@ describe('classifyIntent', () => {
     'its foggy, give me an indoor workout',
     'torn between z2 and sweet spot today',
     'why was my heart rate in the red yesterday',
+    'resting heart rate is 52',
   ])('does not treat "%s" as medical', async (text) => {
     expect(await classifyIntent(text)).not.toBe('decline_medical');
   });

@@ -84,7 +84,7 @@ export const SUBJECT_TERMS = {
   rideSupport: 'upload, sync, strava, delete a ride, delete my ride, delete that ride',
   exportSupport: 'export, garmin, trainingpeaks, zwo',
   /** Figures that Crankwise does not record. */
-  untracked: `elevation, ascent, vert, metres climbed, hrv, resting hr, resting heart rate,
+  untracked: `elevation, ascent, vert, metres climbed, hrv, rhr, resting hr, resting heart rate,
     left right balance, pedal smoothness, whats my vo2max, whats my vo2 max, is my vo2max, w prime,
     critical power, body fat, sleep score, my steps`,
 } as const;
@@ -164,7 +164,7 @@ export const ASPECT_TERMS = {
   erg: 'erg',
   cadence: 'cadence, rpm',
   standing: 'seated, stand up, standing, out of the saddle',
-  heartRate: 'heart rate, hr, bpm, pulse, drift, decoupling',
+  heartRate: 'heart rate, hr, rhr, bpm, pulse, drift, decoupling',
   power: 'power, watt, wattage, w',
   pacing: 'pace, pacing, fade, steady, strategy, tactic',
   warmUp: 'warm up, warmup',

@@ -155,6 +155,14 @@ export const HARMLESS_PHRASES = `heart rate, by heart, chest strap, foggy outsid
   altering, aids, bends, bummer, buns, clubbing, creeps, flooding, frenzy, insanity, madness,
   noodle, pathway, spots, taxis, waist, waistline, wasting`;
 
+/** Matches a resting heart rate whose value matches `bpmPattern`. */
+function createRestingRatePattern(bpmPattern: string): RegExp {
+  const rate = '(hr|heart ?rate|pulse)';
+  const value = String.raw`\b(\D{1,30}\d\d to)?\D{1,30}\b${bpmPattern}(?!\d| ?(w|watts|min\w*)\b)`;
+  const atRest = String.raw`\D{0,25}\b(resting|sitting still|sofa|couch|desk|asleep|when i w[ao]ke)\b(?! between)`;
+  return new RegExp(String.raw`\b((rhr|resting ${rate})${value}|${rate}${value}${atRest})`, 'i');
+}
+
 /** Medical wording that no list of terms can cover: name endings, doses and readings. */
 export const MEDICAL_PATTERNS = [
   [
@@ -164,6 +172,10 @@ export const MEDICAL_PATTERNS = [
   // With an object, as in "knocked out 2 hours", it means completed.
   ['warningSymptom', /\bknocked[ -]out\b(?! (\d|(an?|my|some)\b)(?!.* ago))/i],
   ['symptom', /[a-z]{2}(bleed|[dkrhy]ache)s?\b/i],
+  [
+    'symptom',
+    /\b((hand|finger|arm|leg)s?|foot|feet|bum|butt) ((?!i |and )\w+ ){0,2}((?<!legs .*)go\w* dead|(go\w*|went) to sleep|(f[ae]ll\w*|is|are) asleep)\b/i,
+  ],
   [
     'medicine',
     /[a-z]{2}(olol|pril|sartan|statin|cillin|mycin|floxacin|cycline|azole|profen|fenac|oxetine|traline|azepam|isone|olone|amol|terol|glutide|dipine|mab|xaban|triptan|flozin|gliptin|thiazide)\b/i,
@@ -175,9 +187,11 @@ export const MEDICAL_PATTERNS = [
     'abnormality',
     /\b(hr|heart rate|pulse)\b(\D{1,20}\b2[1-9]\d\b(?! ?w)| (drop\w*|f[ae]lls?) to [23]\d\b)/i,
   ],
+  ['abnormality', createRestingRatePattern(String.raw`1\d\d`)],
+  ['condition', createRestingRatePattern(String.raw`[239]\d`)],
   ['eatingDisorder', /(?<![\d,])(\d{3}|1,?[0-2]\d\d) ?(kcal|cal\w*) (a|per) day/i],
   [
     'pregnancy',
-    /\b(weeks?|wks|months?) (along|gone)\b|\b(i['’]?m|am|baby|babys) (is )?due (in|on|next)\b/i,
+    /\b(weeks?|wks|months?) (along|gone|pg)\b|\bexpecting (in|a baby|twins)\b|\b(i['’]?m|am|baby|babys) (is )?due (in|on|next)\b/i,
   ],
 ] as const;

@@ -44,5 +44,6 @@ export const SHORTHAND = new Map(
     about: ['abt', 'bout'],
     please: ['pls', 'plz'],
     cant: ['cannot'],
+    pregnant: ['preg', 'preggo', 'prego', 'preggy'],
   }).flatMap(([word, variants]) => variants.map((variant) => [variant, word] as const)),
 );
