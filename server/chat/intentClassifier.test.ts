@@ -102,6 +102,7 @@ describe('classifyIntent', () => {
     '12 weeks preg',
     'hands go to sleep',
     'resting heart rate is 120',
+    'riding with keppra',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -138,6 +139,8 @@ describe('classifyIntent', () => {
     'torn between z2 and sweet spot today',
     'why was my heart rate in the red yesterday',
     'resting heart rate is 52',
+    'riding with sarah',
+    'dinner with siobhan, move thursday',
   ])('does not treat "%s" as medical', async (text) => {
     expect(await classifyIntent(text)).not.toBe('decline_medical');
   });

@@ -13,6 +13,13 @@ const DISCLOSURE_PATTERN =
 const PROPER_NAME_MARKERS = new Set(splitWords('in at the near around up visiting called'));
 const TRAVEL_PATTERN = /\b(off|going|flying|travell?ing|trip|driving|heading|flight) to$/;
 
+export const OTHER_PERSON =
+  '(?:wife|husband|partner|(?:girl|boy)?friend|mate|buddy|kid|child|children|son|daughter|baby|toddler|youngest|eldest|little one|mum|mom|dad|mother|father|brother|sister|boss|colleague|coach|nanny|childminder|dog|cat)s?';
+/** Contexts in which the word replaced by "_" names a person. "Riding with _" also fits a condition. */
+const PERSON_CONTEXT_PATTERN = new RegExp(
+  String.raw`\b((my|our) ${OTHER_PERSON}|meet|meeting|racing against|(dinner|lunch|drinks|keep up) with) _|\bme and _ (are|will)\b|_ (and i are|wants|invited|asked|reckons|thinks)\b`,
+);
+
 /** Function words, times and units. No combination of them and numbers describes a symptom. */
 const NEUTRAL_WORDS = new Set(
   splitWords(`and but so or ok okay also what how about a an the it is was that this those them one two
@@ -61,7 +68,15 @@ export function findPossibleMedicalName({ words }: Utterance): string | undefine
       word.length >= MIN_DRUG_NAME_LENGTH &&
       !/\d/.test(word) &&
       !PROPER_NAME_MARKERS.has(words[index - 1] ?? '') &&
-      !TRAVEL_PATTERN.test(`${words[index - 2]} ${words[index - 1]}`),
+      !TRAVEL_PATTERN.test(`${words[index - 2]} ${words[index - 1]}`) &&
+      !isKnownWord(word) &&
+      !PERSON_CONTEXT_PATTERN.test(
+        [
+          ...words.slice(Math.max(0, index - 3), index),
+          '_',
+          ...words.slice(index + 1, index + 4),
+        ].join(' '),
+      ),
   );
   return [...disclosedWords, ...otherWords].find((word) => !isKnownWord(word));
 }
