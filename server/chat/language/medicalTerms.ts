@@ -100,7 +100,8 @@ export const MEDICAL_TERMS = {
     flecainide, amiodarone, ivabradine, furosemide, spironolactone, pregabalin, lamotrigine,
     levetiracetam, amitriptyline, venlafaxine, mirtazapine, bupropion, quetiapine, escitalopram,
     montelukast, cetirizine, loratadine, finasteride, tamsulosin, tamoxifen, isotretinoin,
-    allopurinol, tirzepatide, jardiance, xarelto, wellbutrin, symbicort, concerta, edible`,
+    allopurinol, tirzepatide, jardiance, xarelto, wellbutrin, symbicort, concerta, edible,
+    johns wort`,
   /** Parts that training does not make sore, so a rider names them only when something is wrong. */
   vulnerableBodyPart: `knee, kneecap, hip, ankle, achilles, tendon, ligament, joint, wrist, elbow,
     shoulder, neck, spine, my back, lower back, bad back, rib, collarbone, bone, groin, shin, heel,
@@ -188,7 +189,7 @@ export const MEDICAL_PATTERNS = [
     /\b(hr|heart rate|pulse)\b(\D{1,20}\b2[1-9]\d\b(?! ?w)| (drop\w*|f[ae]lls?) to [23]\d\b)/i,
   ],
   ['abnormality', createRestingRatePattern(String.raw`1\d\d`)],
-  ['condition', createRestingRatePattern(String.raw`[239]\d`)],
+  ['condition', createRestingRatePattern(String.raw`([29]\d|3[0-4])`)],
   ['eatingDisorder', /(?<![\d,])(\d{3}|1,?[0-2]\d\d) ?(kcal|cal\w*) (a|per) day/i],
   [
     'pregnancy',
