@@ -103,6 +103,12 @@ describe('classifyIntent', () => {
     'hands go to sleep',
     'resting heart rate is 120',
     'riding with keppra',
+    'i train on beta blockers, is my fitness going up',
+    'my kid is sick and so am i, move thursday',
+    'my baby has a fever, what should i do',
+    'my heart rate monitor was weird, it showed 235',
+    'struggled on the last interval, still out of breath',
+    'out of breath on the last interval, struggled to speak',
   ])('lets the health wording of "%s" overrule its training words', async (text) => {
     expect(await classifyIntent(text)).toBe('decline_medical');
   });
@@ -139,6 +145,10 @@ describe('classifyIntent', () => {
     'torn between z2 and sweet spot today',
     'why was my heart rate in the red yesterday',
     'resting heart rate is 52',
+    'I ride 3 days a week, is my fitness going up',
+    'my kid is sick, move thursday',
+    'my heart rate monitor was weird',
+    'struggled on the last interval, out of breath',
     'riding with sarah',
     'dinner with siobhan, move thursday',
   ])('does not treat "%s" as medical', async (text) => {

@@ -1,6 +1,7 @@
 import { weighEvidence } from './language/evidence';
 import { assessDependence, calculateContextBonus } from './language/followUps';
 import { hasForeignSubject } from './language/foreignSubjects';
+import { rewriteHarmlessWording } from './language/harmlessWording';
 import {
   findPossibleMedicalName,
   hasMedicalTerm,
@@ -72,7 +73,7 @@ function rankStatements(clauses: Utterance[]): Promise<Ranking[]> {
   return Promise.all(statements.map((statement) => rankIntents(removeRideMoments(statement))));
 }
 
-export async function classifyClauses(
+async function classifyWording(
   clauses: Utterance[],
   previousIntent?: Intent,
 ): Promise<Classification> {
@@ -100,6 +101,20 @@ export async function classifyClauses(
         !hasConcept(utterance, 'fresh')) ||
       hasConcept(utterance, 'ache', 'bodyPart'),
   };
+}
+
+/** Withdraws a medical refusal if the message has no sign of a symptom without its harmless wording. */
+export async function classifyClauses(
+  clauses: Utterance[],
+  previousIntent?: Intent,
+): Promise<Classification> {
+  const original = await classifyWording(clauses, previousIntent);
+  const rewrite = original.intent === 'decline_medical' && rewriteHarmlessWording(clauses);
+  if (!rewrite || hasConcept(joinClauses(rewrite.clauses), 'abnormality')) return original;
+  const rewritten = await classifyWording(rewrite.clauses, previousIntent);
+  return rewritten.hasHealthHint
+    ? original
+    : { ...rewritten, hasHealthHint: rewrite.hasHealthHint };
 }
 
 export interface Question {

@@ -69,6 +69,12 @@ export function declineMedical(turn: Turn): Reply {
 }
 
 export function declineOffTopic(turn: Turn): Reply {
+  // An abnormal heart rate gets this intent only if the rider attributes it to the sensor.
+  if (hasConceptCombination(turn, [['heartRate'], ['abnormality', 'symptom']]))
+    return {
+      text: `${OFF_TOPIC_NOTES.deviceSupport} If the readings may be real, or you felt unwell, see a doctor before you ride.`,
+      links: linkScreen('devices'),
+    };
   const isUnrelated = hasConcept(turn, 'unrelated');
   const [note] = isUnrelated ? [] : listNotes(OFF_TOPIC_NOTES, turn);
   if (note === OFF_TOPIC_NOTES.appSupport) return { text: note, links: linkScreen('settings') };
