@@ -158,6 +158,25 @@ describe('plan proposals', () => {
     );
   });
 
+  it('moves a session to a day that is offered, and never to one that is ruled out', async () => {
+    const rider = await createPlannedRider('0 60 60 60 60 0 0');
+    for (const question of [
+      'move thursday but not to wednesday',
+      'move my ride on thursday, not wednesday',
+      'move thursday, i cant do wednesday',
+      'move thursday, wednesday doesnt work',
+    ])
+      expect.soft((await askCoach(rider, question)).proposal?.label, question).not.toMatch(/Wed/);
+    for (const question of [
+      'cant ride thursday and friday is free',
+      'cant ride thursday, friday works',
+      'friday is free and i cant ride thursday',
+    ])
+      expect
+        .soft((await askCoach(rider, question)).reply, question)
+        .toContain('from Thursday to Friday');
+  });
+
   it('does not offer to move a race', async () => {
     expect(await askCoach(await createPlannedRider(), 'move sunday to saturday')).toMatchObject({
       proposal: null,

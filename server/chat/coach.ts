@@ -28,7 +28,7 @@ import { HEALTH_CAUTION, HEALTH_REMINDER, NO_TRAINING_NOTE } from './knowledge/s
 import { expandDayRanges } from './language/dates';
 import { assessDependence } from './language/followUps';
 import type { KnownIntent } from './language/intentModel';
-import { isNegatedChange } from './language/negation';
+import { removeNegatedChanges } from './language/negation';
 import { convertToDigits } from './language/quantities';
 import { hasSubject, joinClauses, parseClauses, type Utterance } from './language/utterance';
 import { isRequest } from './language/words';
@@ -151,8 +151,8 @@ async function answerClauses(
     clauses,
     previousTopic?.intent,
   );
-  if (PLAN_CHANGE_INTENTS.includes(intent) && clauses.some(isNegatedChange)) {
-    const otherClauses = clauses.filter((clause) => !isNegatedChange(clause));
+  const otherClauses = removeNegatedChanges(clauses);
+  if (PLAN_CHANGE_INTENTS.includes(intent) && otherClauses.length < clauses.length) {
     return otherClauses.some((clause) => isRequest(clause.words) || hasSubject(clause))
       ? answerClauses(scope, otherClauses, conversation)
       : { ...NEGATED_CHANGE_REPLY, topic: { intent } };

@@ -10,6 +10,7 @@ import {
 } from '@/domain/plan/availability';
 import { listWeekItems } from '../../analysis/nextPlanItem';
 import { getPlanItemOptions } from '../../plan/planQueries';
+import { parseDayAvailability } from '../language/dayAvailability';
 import { findOverrideMoveRefusal } from '../planChanges';
 import type { Proposal, Reply } from '../reply';
 import type { PlanTurn } from '../turn';
@@ -80,7 +81,10 @@ function offerNearestFreeDay(
   moves: MoveOption[],
   preferredDate: LocalDate,
 ): Reply {
-  const allowedMoves = moves.filter(({ isAllowed }) => isAllowed);
+  const { blockedDates } = parseDayAvailability(turn.text, turn.today);
+  const allowedMoves = moves.filter(
+    ({ date, isAllowed }) => isAllowed && !blockedDates.includes(date),
+  );
   const isFree = (date: LocalDate) =>
     !listWeekItems(turn.week).some((other) => other.date === date && !other.isOptional);
   const move = findMinBy(

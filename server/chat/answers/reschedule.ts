@@ -8,6 +8,7 @@ import { isPending } from '@/domain/plan/planItem';
 import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
 import { createItemMatcher, findPlanDay, findPlanWeek, findPreviousItem } from '../data/planLookup';
 import { findDates } from '../language/dates';
+import { parseDayAvailability } from '../language/dayAvailability';
 import { findDayCount, findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -19,7 +20,8 @@ import { describeNextItem, describeSession, linkScreen } from './phrases';
 const DESTINATION_PATTERN =
   /\b(?:to|until|till|for|(?:do|put|make) .*?(?:on|it)) (?:the |next |this )?(?:\w+day|tomorrow|tonight|weekend)\b(?!s)/;
 
-const RANGE_PATTERN = /\b(to|until|till|through|and back)\b|day \w+day\b|weekend/;
+const RANGE_PATTERN =
+  /\b(to|until|till|through|and back)\b|day \w+day\b(?! (?:and|or) \w+day)|weekend/;
 
 const DAY_LIST_PATTERN =
   /(?:day|tomorrow|tonight) (?:and|or) (?:on )?(?:\w+day|tomorrow)\b(?! (?:is|works|i can|ride|go)\b)/;
@@ -40,6 +42,11 @@ function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
   const [first, second] = findDates(text, today, 'future');
   const dayCount = findDayCount(text) ?? 0;
   if (first && second) {
+    const { freeDates, blockedDates } = parseDayAvailability(text, today);
+    const excludesDestination =
+      blockedDates.includes(second) && !blockedDates.includes(first) && hasConcept(turn, 'move');
+    if (excludesDestination || freeDates.includes(first) || freeDates.includes(second))
+      return undefined;
     const namesBothDays = text.includes(' and ') || (isUnavailable && text.includes(' or '));
     const isRange = RANGE_PATTERN.test(text) || (namesBothDays && second === shiftDate(first, 1));
     return isRange && !/\b(move|push|do|put) .*(to|on) \w+day/.test(text)
@@ -117,9 +124,15 @@ async function explainEmptyDay(turn: PlanTurn, date: LocalDate): Promise<Reply> 
 
 async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   const dates = findDates(turn.text, turn.today, 'future').filter((date) => date >= turn.today);
-  if (dates.length > 1 && !listsDaysOff(turn)) return rescheduleBetweenDays(turn, dates);
-
+  const { freeDates, blockedDates, textWithoutBlockedDays } = parseDayAvailability(
+    turn.text,
+    turn.today,
+  );
   const [date] = dates;
+  const otherDate = dates.slice(1).find((day) => !blockedDates.includes(day));
+  if (date && otherDate && !listsDaysOff(turn))
+    return rescheduleBetweenDays(turn, [date, otherDate]);
+
   const availableSec = findDurationSec(turn.text);
   if (date && availableSec && !hasConcept(turn, 'move', 'instead'))
     return offerAvailableTime(turn, date, availableSec);
@@ -131,7 +144,15 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   const isUnavailable = hasConcept(turn, 'unavailable', 'dayOff');
   const isDestination =
     !isUnavailable &&
-    (DESTINATION_PATTERN.test(turn.text) || (Boolean(previousItem) && !hasConcept(turn, 'move')));
+    (DESTINATION_PATTERN.test(textWithoutBlockedDays) ||
+      (Boolean(previousItem) && !hasConcept(turn, 'move')));
+  // "Friday is free but not Thursday" names the destination first.
+  if (
+    date &&
+    dates[1] &&
+    (freeDates.includes(date) || (isDestination && !isMatch && !previousItem))
+  )
+    return rescheduleBetweenDays(turn, [dates[1], date]);
   const item =
     date && !isDestination
       ? (await findPlanDay(turn, date))?.items[0]
@@ -159,7 +180,11 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   return proposeMove(
     turn,
     item,
-    dayOffset ? shiftDate(item.date, dayOffset) : isDestination ? date : undefined,
+    dayOffset
+      ? shiftDate(item.date, dayOffset)
+      : isDestination
+        ? dates.find((day) => !blockedDates.includes(day))
+        : undefined,
   );
 }
 
