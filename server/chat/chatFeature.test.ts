@@ -132,6 +132,11 @@ describe('plan proposals', () => {
     'I’m no longer travelling thu to sat',
     'my race on saturday is cancelled',
     'I did a race on saturday',
+    'the sun is out',
+    'away in 2 weeks',
+    'away for a week in march',
+    'away for 3 days next week',
+    'away 28 jan to the 3rd',
   ])('proposes nothing for "%s"', async (question) => {
     expect((await askCoach(await createPlannedRider(), question)).proposal).toBeNull();
   });
@@ -151,6 +156,10 @@ describe('plan proposals', () => {
     ['cant ride tuesday and friday', 'Take tomorrow off'],
     ['away 10 to 20 jan', 'Take Sun 10 Jan to Wed 20 Jan off'],
     ['away jan 15-22', 'Take Fri 15 Jan to Fri 22 Jan off'],
+    ['away the 14th to the 18th', 'Take Thu 14 Jan to Mon 18 Jan off'],
+    ['away 28th-3rd', 'Take Thu 28 Jan to Wed 3 Feb off'],
+    ['away from the 14th to the 18th of feb', 'Take Sun 14 Feb to Thu 18 Feb off'],
+    ['away in 3 days for a week', 'Take Thu 7 Jan to Wed 13 Jan off'],
     ['away for 2 weeks from friday', 'Take Fri 8 Jan to Thu 21 Jan off'],
   ])('proposes time off for "%s"', async (question, expectedLabel) => {
     expect((await askCoach(await createPlannedRider(), question)).proposal?.label).toBe(

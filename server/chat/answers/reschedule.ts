@@ -7,12 +7,12 @@ import { availabilityOverrideSchema } from '@/domain/plan/availability';
 import { isPending } from '@/domain/plan/planItem';
 import { findNextItem, listWeekItems } from '../../analysis/nextPlanItem';
 import { createItemMatcher, findPlanDay, findPlanWeek, findPreviousItem } from '../data/planLookup';
-import { findDates } from '../language/dates';
+import { addMissingMonths, findDates, hasVagueDate } from '../language/dates';
 import { parseDayAvailability } from '../language/dayAvailability';
 import { findDayCount, findDurationSec } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
-import { routeByAspect, type PlanTurn } from '../turn';
+import { routeByAspect, type Answer, type PlanTurn } from '../turn';
 import { offerAvailableTime, proposeMinutes, proposeMove } from './moveSession';
 import { describeNextItem, describeSession, linkScreen } from './phrases';
 
@@ -25,6 +25,11 @@ const RANGE_PATTERN =
 
 const DAY_LIST_PATTERN =
   /(?:day|tomorrow|tonight) (?:and|or) (?:on )?(?:\w+day|tomorrow)\b(?! (?:is|works|i can|ride|go)\b)/;
+
+const UNKNOWN_DAYS_REPLY: Reply = {
+  text: 'I can’t tell which days you mean. To change your plan, name them, as in “away 14 to 18 March” or “move Tuesday to Friday”.',
+  links: linkScreen('availability'),
+};
 
 /** True for "can't ride Thursday or Friday", whose second day is no destination. */
 function listsDaysOff(turn: PlanTurn): boolean {
@@ -40,7 +45,8 @@ function findAbsence(turn: PlanTurn): [LocalDate, LocalDate] | undefined {
   const isUnavailable = hasConcept(turn, 'unavailable') && !hasConcept(turn, 'instead');
   if (!isUnavailable && !listsDaysOff(turn)) return undefined;
   const [first, second] = findDates(text, today, 'future');
-  const dayCount = findDayCount(text) ?? 0;
+  // "In 3 days" is when the absence starts, not its length.
+  const dayCount = findDayCount(text.replace(/\bin \d+ days/, '')) ?? 0;
   if (first && second) {
     const { freeDates, blockedDates } = parseDayAvailability(text, today);
     const excludesDestination =
@@ -142,6 +148,8 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
     findPreviousItem(turn) ??
     (turn.previous.date && (await findPlanDay(turn, turn.previous.date))?.items[0]);
   const isUnavailable = hasConcept(turn, 'unavailable', 'dayOff');
+  if (!date && !isMatch && !previousItem && !hasConcept(turn, 'move', 'instead', 'nextSession'))
+    return UNKNOWN_DAYS_REPLY;
   const isDestination =
     !isUnavailable &&
     (DESTINATION_PATTERN.test(textWithoutBlockedDays) ||
@@ -188,7 +196,7 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
   );
 }
 
-export const rescheduleSession = routeByAspect<PlanTurn>(
+const answerByAspect = routeByAspect<PlanTurn>(
   [
     [
       ['backToBack'],
@@ -204,6 +212,7 @@ export const rescheduleSession = routeByAspect<PlanTurn>(
         links: linkScreen('availability'),
       }),
     ],
+    [({ text, today }) => hasVagueDate(text, today), () => UNKNOWN_DAYS_REPLY],
     [(turn) => findAbsence(turn) !== undefined, proposeTimeOff],
     [
       (turn) => hasConcept(turn, 'timeZone') && !hasConcept(turn, 'move'),
@@ -214,3 +223,6 @@ export const rescheduleSession = routeByAspect<PlanTurn>(
   ],
   rescheduleItem,
 );
+
+export const rescheduleSession: Answer<PlanTurn> = (turn) =>
+  answerByAspect({ ...turn, text: addMissingMonths(turn.text, turn.today) });

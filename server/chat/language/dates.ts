@@ -1,4 +1,5 @@
 import { GB as dateParser, type ParsedResult } from 'chrono-node/en';
+import dayjs from 'dayjs';
 import { getWeekdayIndex, shiftDate, type LocalDate } from '@/domain/calendar';
 
 /** Whether a bare weekday or month is the coming one or the one gone by. */
@@ -9,7 +10,7 @@ const NON_DATE_PATTERN =
 
 const MONTH =
   '(january|february|march|april|may|june|july|august|september|october|november|december)';
-const DAY_RANGE = String.raw`(\d\d?)(?:st|nd|rd|th)?(?:-| to | until | till )(\d\d?)(?:st|nd|rd|th)?`;
+const DAY_RANGE = String.raw`(\d\d?)(?:st|nd|rd|th)?(?:-| (?:to|until|till) (?:the )?|(?<=[a-z]) )(\d\d?)(?:st|nd|rd|th)?`;
 const NO_UNIT = '(?= |$)(?! (?:minute|second|hour))';
 const MONTH_THEN_DAY_PATTERN = new RegExp(String.raw`\b${MONTH} ([12]\d|3[01])${NO_UNIT}`, 'g');
 const MONTH_THEN_RANGE_PATTERN = new RegExp(
@@ -17,7 +18,30 @@ const MONTH_THEN_RANGE_PATTERN = new RegExp(
   'g',
 );
 const RANGE_THEN_MONTH_PATTERN = new RegExp(
-  String.raw`\b(?:from )?${DAY_RANGE} (?:of )?${MONTH}\b`,
+  String.raw`\b(?:from )?(?:the )?${DAY_RANGE} (?:of )?${MONTH}\b`,
+  'g',
+);
+/** Matches the ordinal of "on the 14th", but not that of "the 2nd ride" or "14th of May". */
+const BARE_ORDINAL_PATTERN = new RegExp(
+  String.raw`(?<!${MONTH} (?:the )?)\b\d\d?(?:st|nd|rd|th)(?=$| \d| (?:to|until|till|through|and|or|for|so|but|is|off|i|can|next|this|of (?:next|this))\b)`,
+  'g',
+);
+const VAGUE_TIME_PATTERN =
+  /\b(?:in (?:\d+|a) (?:week|fortnight|month)|(?:next|this) month|after next|\d\d?-\d\d?$|\d days (?:\w+ )?(?:next|this) week)/;
+
+/** Matches "the sun", "I sat" and "we'd like" after shorthand expansion, "I may" and "a march". */
+const HOMOGRAPH_PATTERN = new RegExp(
+  [
+    'the sunday (?:is|was|has|comes|came)',
+    '(?:in the|some) sunday(?! ride| workout| session)',
+    '(?:i|ive|we|he|she|they) (?:saturday|may|march)',
+    'getting wednesday',
+    'wednesday (?:like to|love to|prefer|rather(?! than))',
+    '(?<!(?:\\d|st|nd|rd|th|in|of|since|until) )may (?:i|we|be|not|have|need)',
+    '(?:a|protest) march',
+  ]
+    .map((phrase) => String.raw`\b${phrase}\b`)
+    .join('|'),
   'g',
 );
 
@@ -30,9 +54,35 @@ export function expandDayRanges(text: string): string {
     .replace(RANGE_THEN_MONTH_PATTERN, expandRange);
 }
 
+/** Rewrites "the 28th to the 3rd" with the months in which those days next fall, unless `text` names a month. */
+export function addMissingMonths(text: string, today: LocalDate): string {
+  if (new RegExp(String.raw`\b(${MONTH}|month)\b`).test(text)) return text;
+  let date = dayjs(today);
+  return text
+    .replace(/(?<=\d(?:st|nd|rd|th)) (?=\d\d?(?:st|nd|rd|th))/, ' to ')
+    .replace(BARE_ORDINAL_PATTERN, (ordinal) => {
+      const day = parseInt(ordinal);
+      if (day < 1 || day > 31) return ordinal;
+      while (date.date() !== day) date = date.add(1, 'day');
+      return date.format('D MMMM').toLowerCase();
+    });
+}
+
+/** True if `text` names a time whose days are unknown, such as "in March" or "in 2 weeks". */
+export function hasVagueDate(text: string, today: LocalDate): boolean {
+  return (
+    VAGUE_TIME_PATTERN.test(text) ||
+    text.search(BARE_ORDINAL_PATTERN) >= 0 ||
+    parseDatePhrases(text, today).some(
+      ({ start }) => start.isCertain('month') && !start.isCertain('day'),
+    )
+  );
+}
+
 export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[] {
   // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
   const separatedText = text
+    .replace(HOMOGRAPH_PATTERN, (phrase) => ';'.padEnd(phrase.length))
     .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1')
     .replace(/ (to|until|till|through) /g, ' ; ')
     // It would start "for 2 weeks from monday" two weeks after Monday.
