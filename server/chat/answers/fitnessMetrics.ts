@@ -17,7 +17,7 @@ import {
 } from '../knowledge/metrics';
 import { listNotes } from '../knowledge/notes';
 import { findDates } from '../language/dates';
-import { findPeriods, getRollingRange } from '../language/periods';
+import { findPeriods, getRollingRange, OPEN_START_DATE } from '../language/periods';
 import { findDayCount } from '../language/quantities';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
@@ -65,10 +65,11 @@ async function explainTrend(turn: PlanTurn): Promise<Reply> {
   const { context, rider, today, load, text } = turn;
   if (!hasTrainingLoad(turn)) return NO_FITNESS_REPLY;
   const [period] = findPeriods(text, today);
+  const startDate = period?.startDate === OPEN_START_DATE ? period.endDate : period?.startDate;
   const dayCount =
     findDayCount(text) ??
-    (period && period.startDate < today
-      ? Math.max(1, countDaysBetween(period.startDate, load.current.date))
+    (startDate && startDate < today
+      ? Math.max(1, countDaysBetween(startDate, load.current.date))
       : TREND_DAYS[hasConcept(turn, 'why') ? 'recent' : 'usual']);
   const { days } = dayCount < load.days.length ? load : await getLoad(context, rider, '1y');
   const earlier = days.at(-1 - dayCount) ?? days[0]!;

@@ -14,6 +14,7 @@ import {
 } from '../data/rideHistory';
 import { CATEGORY_GUIDES } from '../knowledge/workouts';
 import type { Concept } from '../language/lexicon';
+import { OPEN_START_DATE } from '../language/periods';
 import { hasConcept } from '../language/utterance';
 import type { DateRange, Reply } from '../reply';
 import type { Turn } from '../turn';
@@ -119,10 +120,11 @@ export async function reportWeeklyAverage(turn: HistoryTurn): Promise<Reply> {
   const totals = await sumRides(turn, filter);
   if (!totals.firstDate) return reportNoRides(turn);
   const endDate = filter.period && filter.period.endDate < today ? filter.period.endDate : today;
-  const weekCount = Math.max(
-    1,
-    (countDaysBetween(filter.period?.startDate ?? totals.firstDate, endDate) + 1) / 7,
-  );
+  const startDate =
+    filter.period && filter.period.startDate !== OPEN_START_DATE
+      ? filter.period.startDate
+      : totals.firstDate;
+  const weekCount = Math.max(1, (countDaysBetween(startDate, endDate) + 1) / 7);
   return {
     text: `Your average week ${describePeriod(turn)} is ${describeDuration(totals.durationSec / weekCount)} in ${(totals.rideCount / weekCount).toFixed(1)} rides, for ${describeDistance(turn, totals.distanceM / weekCount)} and ${describeNumber(totals.tss / weekCount)} TSS.`,
   };

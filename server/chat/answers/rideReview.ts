@@ -158,7 +158,8 @@ async function describeFindings(turn: Turn, row: AnalysedRide): Promise<string> 
 
 export async function reviewRide(turn: Turn): Promise<Reply> {
   const isAboutPeriod =
-    !hasConcept(turn, 'workout', 'weekday') &&
+    !hasConcept(turn, 'workout') &&
+    (!hasConcept(turn, 'weekday') || turn.words.includes('weekend')) &&
     findPeriods(turn.text, turn.today).some(({ startDate, endDate }) => startDate < endDate);
   if (isAboutPeriod) return queryRideHistory(turn);
 

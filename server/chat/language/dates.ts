@@ -79,21 +79,26 @@ export function hasVagueDate(text: string, today: LocalDate): boolean {
   );
 }
 
+function replaceWithSeparator(phrase: string): string {
+  return ';'.padEnd(phrase.length);
+}
+
+/** Every rewrite keeps the length of `text`, so a result's `index` is valid in `text`. */
 export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[] {
-  // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
   const separatedText = text
-    .replace(HOMOGRAPH_PATTERN, (phrase) => ';'.padEnd(phrase.length))
-    .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1')
-    .replace(/ (to|until|till|through) /g, ' ; ')
+    .replace(HOMOGRAPH_PATTERN, replaceWithSeparator)
+    .replace(/(today|yesterday|tomorrow|night|morning|[a-z]{3}day)s\b/g, '$1 ')
+    // chrono-node would merge "friday to tuesday" into one range and put its ends in date order.
+    .replace(/(?<= )(to|until|till|through)(?= )/g, replaceWithSeparator)
     // It would start "for 2 weeks from monday" two weeks after Monday.
-    .replace(/\b(for \w+ (?:day|week)s?) from /g, '$1 ; ')
+    .replace(/(?<=\bfor \w+ (?:day|week)s? )from(?= )/g, replaceWithSeparator)
     // It would also read "friday now" as today.
-    .replace(/(?<!from) now\b/g, ' ;')
+    .replace(/(?<!from )(?<= )now\b/g, replaceWithSeparator)
     // It drops the weekday of "morning on friday", and reads "june 14" as June 2014.
-    .replace(/(morning|afternoon|evening|night) on /g, '$1 ; on ')
+    .replace(/(?<=(?:morning|afternoon|evening|night) +)on(?= )/g, replaceWithSeparator)
     .replace(MONTH_THEN_DAY_PATTERN, '$2 $1')
-    .replace('day after tomorrow', 'in 2 days')
-    .replace('day before yesterday', '2 days ago');
+    .replace('day after tomorrow', (phrase) => 'in 2 days'.padEnd(phrase.length))
+    .replace('day before yesterday', (phrase) => '2 days ago'.padEnd(phrase.length));
   return dateParser
     .parse(separatedText, { instant: new Date(`${today}T12:00:00Z`), timezone: 0 })
     .filter((result) => !NON_DATE_PATTERN.test(result.text));

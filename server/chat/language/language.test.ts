@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { localDateSchema } from '@/domain/calendar';
 import { findDates } from './dates';
 import { MEDICAL_TERMS } from './medicalTerms';
-import { findPeriods } from './periods';
+import { findPeriods, OPEN_START_DATE } from './periods';
 import { convertToDigits, findDurationSec, findPowerW, findWeightKg } from './quantities';
 import { parseUtterance } from './utterance';
 
@@ -68,6 +68,13 @@ describe('findPeriods', () => {
     ['in 2025', '2025-01-01', '2025-12-31'],
     ['since june', '2026-06-01', TODAY],
     ['from march to june', '2026-03-01', '2026-06-30'],
+    ['between march and june', '2026-03-01', '2026-06-30'],
+    ['before december', OPEN_START_DATE, '2026-11-30'],
+    ['hours until 15 december', OPEN_START_DATE, '2026-12-15'],
+    ['after november', '2026-12-01', TODAY],
+    ['after march and before june', '2026-04-01', '2026-05-31'],
+    ['since the start of december', '2026-12-01', TODAY],
+    ['last weekend', '2027-01-02', '2027-01-03'],
   ])('resolves "%s"', (text, startDate, endDate) => {
     expect(findPeriods(normalizeText(text), TODAY)).toMatchObject([{ startDate, endDate }]);
   });
@@ -75,7 +82,9 @@ describe('findPeriods', () => {
   it('returns only valid dates for any mix of date words and numbers', () => {
     const word = fc.oneof(
       fc.constantFrom(
-        ...'last past in since ago next days weeks months years march friday weekend to'.split(' '),
+        ...'last past in since before after ago next days weeks months years march friday weekend to'.split(
+          ' ',
+        ),
       ),
       fc.nat(40).map(String),
       fc.nat().map(String),

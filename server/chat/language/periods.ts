@@ -5,7 +5,10 @@ import type { DateRange } from '../reply';
 import { parseDatePhrases, resolveDate } from './dates';
 
 type Unit = 'day' | 'week' | 'month' | 'year';
-type Mention = DateRange & { index: number };
+type Mention = DateRange & { index: number; length: number };
+
+/** The start of a period that has only an end, such as "before March". */
+export const OPEN_START_DATE = '1970-01-01';
 
 const CALENDAR_PATTERN = /(?<!the )\b(this|last) (week|month|year)s?\b/g;
 const ROLLING_PATTERN =
@@ -13,6 +16,7 @@ const ROLLING_PATTERN =
 const ADJACENT_PATTERN =
   /^(?:and |what about |how about |in |the )*(?:(day|week|month|year) (before|after)(?: that)?|(previous|following) (day|week|month|year))$/;
 const YEAR_PATTERN = /\b(20\d\d)\b(?! (?:km|miles|tss|kj))/g;
+const PREPOSITION_PATTERN = /\b(since|after|before|until) (?:the )?$/;
 
 const LABEL_FORMATS: Record<Unit, string> = {
   day: '[on] D MMMM YYYY',
@@ -42,10 +46,16 @@ function getDatedRange(date: LocalDate, unit: Unit): DateRange {
   return getCalendarRange(date, unit, dayjs(labelDate).format(LABEL_FORMATS[unit]));
 }
 
+function getWeekendRange(date: LocalDate): DateRange {
+  const startDate = shiftDate(getWeekStartDate(date), 5);
+  const label = dayjs(startDate).format('[on the weekend of] D MMMM');
+  return { startDate, endDate: shiftDate(startDate, 1), label };
+}
+
 /** Resolves a follow-up such as "and the month before" against the period of the last answer. */
 export function findAdjacentPeriod(text: string, period: DateRange): DateRange | undefined {
   const match = ADJACENT_PATTERN.exec(text);
-  if (!match) return undefined;
+  if (!match || period.startDate === OPEN_START_DATE) return undefined;
   const unit = (match[1] ?? match[4]) as Unit;
   const isEarlier = match[2] === 'before' || match[3] === 'previous';
   const date = isEarlier
@@ -65,13 +75,17 @@ function findNamedPeriods(text: string, today: LocalDate): Mention[] {
     const date = resolveDate(phrase, today, 'past');
     const isMonth = !phrase.start.isCertain('day') && !phrase.start.isCertain('weekday');
     const unit = /weeks? ago/.test(phrase.text) ? 'week' : isMonth ? 'month' : 'day';
-    return { ...getDatedRange(date, unit), index: phrase.index };
+    const range = phrase.text.includes('weekend')
+      ? getWeekendRange(date)
+      : getDatedRange(date, unit);
+    return { ...range, index: phrase.index, length: phrase.text.length };
   });
   const years = [...text.matchAll(YEAR_PATTERN)]
     .filter(([year]) => !phrases.some((phrase) => phrase.text.includes(year)))
     .map(({ 0: year, index }) => ({
       ...getDatedRange(`${year}-01-01`, 'year'),
       index,
+      length: year.length,
     }));
   return [...datedPeriods, ...years];
 }
@@ -80,14 +94,8 @@ function removePreposition({ label }: DateRange): string {
   return label.replace(/^(in|on) /, '');
 }
 
-/** Returns the past periods that `text` names, in order of mention. */
-export function findPeriods(rawText: string, today: LocalDate): DateRange[] {
-  const text = rawText
-    .replace('fortnight', '2 weeks')
-    .replace('season', 'year')
-    .replace(/year to date|\bytd\b|for the year/, 'this year')
-    .replace(/lately|recently/, 'last 4 weeks');
-  const mentions: Mention[] = [
+function findMentions(text: string, today: LocalDate): Mention[] {
+  return [
     ...[...text.matchAll(CALENDAR_PATTERN)].map(({ 0: label, 1: which, 2: unit, index }) => ({
       ...getCalendarRange(
         shiftByUnit(today, which === 'last' ? -1 : 0, unit as Unit),
@@ -95,31 +103,73 @@ export function findPeriods(rawText: string, today: LocalDate): DateRange[] {
         label.replace(/s$/, ''),
       ),
       index,
+      length: label.length,
     })),
-    ...[...text.matchAll(ROLLING_PATTERN)].map(({ 1: count = '1', 2: unit, index }) => ({
+    ...[...text.matchAll(ROLLING_PATTERN)].map(({ 0: phrase, 1: count = '1', 2: unit, index }) => ({
       ...getRollingRange(today, Number(count), unit as Unit),
       index,
+      length: phrase.length,
     })),
     ...findNamedPeriods(text, today),
-  ];
-  const [first, second] = mentions.sort((a, b) => a.index - b.index);
-  if (
-    first &&
-    second &&
-    first.startDate <= second.endDate &&
-    /\b(from .+ (to|until)|between .+ and) /.test(text)
-  ) {
-    return [
-      {
-        startDate: first.startDate,
-        endDate: second.endDate,
-        label: `from ${removePreposition(first)} to ${removePreposition(second)}`,
-      },
-    ];
+  ].sort((a, b) => a.index - b.index);
+}
+
+function applyPreposition(
+  range: DateRange,
+  preposition: string | undefined,
+  today: LocalDate,
+): DateRange {
+  const label = `${preposition} ${removePreposition(range)}`;
+  switch (preposition) {
+    case 'since':
+      return { startDate: range.startDate, endDate: today, label };
+    case 'after':
+      return { startDate: shiftDate(range.endDate, 1), endDate: today, label };
+    case 'before':
+      return { startDate: OPEN_START_DATE, endDate: shiftDate(range.startDate, -1), label };
+    case 'until':
+      return { startDate: OPEN_START_DATE, endDate: range.endDate, label };
+    default:
+      return range;
   }
-  return mentions.map(({ index, ...range }) =>
-    /since (the )?$/.test(text.slice(0, index))
-      ? { ...range, endDate: today, label: `since ${removePreposition(range)}` }
-      : range,
-  );
+}
+
+/** Returns the past periods that `rawText` names, in order of mention, and the text without them. */
+export function parsePeriods(rawText: string, today: LocalDate) {
+  const text = rawText
+    .replace('fortnight', '2 weeks')
+    .replace('season', 'year')
+    .replace(/(?<=since |from )the (?:start|beginning) of (the )?/, (_phrase, article) =>
+      article ? 'this ' : '',
+    )
+    .replace(/year to date|\bytd\b|for the year|since this year/, 'this year')
+    .replace(/lately|recently/, 'last 4 weeks')
+    .replace(/\bfrom (.+) onwards?/, 'since $1')
+    .replace(/\b(till|up to)\b/g, 'until')
+    .replace('prior to', 'before');
+  const periods: DateRange[] = [];
+  let remainingText = '';
+  let endIndex = 0;
+  for (const { index, length, ...range } of findMentions(text, today)) {
+    const precedingText = text.slice(endIndex, index);
+    const period = applyPreposition(range, PREPOSITION_PATTERN.exec(precedingText)?.[1], today);
+    const previous = periods.at(-1);
+    const endsPrevious =
+      /^ *(to|through|(and |but )?(until|before)) (the )?$/.test(precedingText) ||
+      (/^ *and (the )?$/.test(precedingText) && /between (the )?$/.test(remainingText));
+    if (previous && endsPrevious && previous.startDate <= period.endDate) {
+      const start = /^(since|after) /.test(previous.label)
+        ? previous.label
+        : `from ${removePreposition(previous)}`;
+      const end = `${precedingText.includes('before') ? 'and before' : 'to'} ${removePreposition(range)}`;
+      periods.splice(-1, 1, { ...previous, endDate: period.endDate, label: `${start} ${end}` });
+    } else periods.push(period);
+    remainingText += precedingText.replace(PREPOSITION_PATTERN, '');
+    endIndex = Math.max(endIndex, index + length);
+  }
+  return { periods, remainingText: remainingText + text.slice(endIndex) };
+}
+
+export function findPeriods(text: string, today: LocalDate): DateRange[] {
+  return parsePeriods(text, today).periods;
 }
