@@ -333,6 +333,12 @@ describe('answers', () => {
     [['how do I raise my ctl from 40 to 80'], /a fitness of 80 takes/],
     [['my ftp is 250 but i did 280 for 20 minutes'], /FTP of 266 W/],
     [['how did my ride go this week'], /^I can’t find that ride/],
+    [['how many rides under 1 hour'], /no rides of under 60 min/],
+    [['how many rides over 50 km'], /2 h in 1 ride of over 50 km/],
+    [['how many rides did i do between 1 and 1.5 hours'], /2 rides of at least 60 .* most 90/],
+    [['how many rides with tss over 70', 'and in december?'], /December.* 1 ride of over 70 TSS/],
+    [['longest ride under 30 miles'], /longest ride .* under 30 mi is 60 min/],
+    [['best 20 minute power in rides over 90 minutes'], /^Best 20-minute .* over 90 min: 150 W/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

@@ -5,6 +5,7 @@ import type { SwapDirection } from '@/domain/plan/planItem';
 import type { WorkoutCategory } from '@/domain/workout/workout';
 import type { Intent } from './intentClassifier';
 import type { Concept } from './language/lexicon';
+import type { RideLimit } from './language/rideLimits';
 
 export type PlanChange =
   /** `override` first makes enough time available on `date`. */
@@ -40,6 +41,7 @@ export interface Topic {
   /** The length of a best effort. */
   effortSec?: number;
   period?: DateRange;
+  limits?: RideLimit[];
   /** The load of a ride that the rider has mentioned. */
   reportedTss?: number;
 }

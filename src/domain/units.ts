@@ -8,7 +8,7 @@ export interface Quantity {
   unit: string;
 }
 
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_MILE = 1609.344;
 export const POUNDS_PER_KILOGRAM = 2.20462;
 
 /** Formats as `m:ss`, or `h:mm:ss` from one hour. */

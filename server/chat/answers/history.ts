@@ -1,6 +1,7 @@
-import type { Concept } from '../language/lexicon';
+import { findConcepts, type Concept } from '../language/lexicon';
 import { findAdjacentPeriod, findPeriods } from '../language/periods';
 import { findBareNumber, findDurationSec, findQuantity } from '../language/quantities';
+import { parseRideLimits, type RideLimit } from '../language/rideLimits';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, routeByAspect, type Turn } from '../turn';
@@ -25,6 +26,9 @@ const RIDE_MEASURES: Concept[] = [
   'hardest',
 ];
 const MEASURES: Concept[] = [...RIDE_MEASURES, 'hours', 'work', 'cadence', 'total'];
+const LIMIT_MEASURES: Concept[] = ['hours', 'distance', 'tss'];
+
+type LimitedTurn = Turn & { limits: RideLimit[] };
 
 /** Matches the "week" of "biggest week" but not of "longest ride last week". */
 function findRankedUnit({ text }: Turn) {
@@ -73,14 +77,32 @@ const reportHistory = routeByAspect<HistoryTurn>(
   reportTotals,
 );
 
+/** Moves "over 50 km" from the text to `limits`, so that it does not also ask for a distance. */
+function extractLimits(turn: Turn): LimitedTurn {
+  const isBareMinimum =
+    /\d \w+ (\w+ ){0,2}(ride|workout|session)/.test(turn.text) ||
+    hasConcept(turn, 'when', 'lastTime');
+  const isAboutEffort = hasConcept(turn, 'record') && !hasConcept(turn, 'distance', 'tss');
+  const { limits, remainingText } = parseRideLimits(turn.text, isBareMinimum && !isAboutEffort);
+  const remainingConcepts = findConcepts(remainingText.split(' '));
+  const concepts = [...turn.concepts].filter(
+    (concept) => !LIMIT_MEASURES.includes(concept) || remainingConcepts.has(concept),
+  );
+  return { ...turn, text: remainingText, concepts: new Set(concepts), limits };
+}
+
 /** "And in March?" repeats the previous question for another period. */
-function inheritConcepts(turn: Turn): Turn {
-  const isContinuation =
-    turn.previous.intent === 'query_ride_history' && !hasConcept(turn, ...MEASURES);
-  const inherited = (turn.previous.concepts ?? []).filter(
+function inheritQuestion(turn: LimitedTurn): LimitedTurn {
+  const { previous, limits } = turn;
+  if (previous.intent !== 'query_ride_history' || hasConcept(turn, ...MEASURES)) return turn;
+  const inherited = (previous.concepts ?? []).filter(
     (concept) => findCategories(turn).length === 0 || !concept.endsWith('Category'),
   );
-  return isContinuation ? { ...turn, concepts: new Set([...turn.concepts, ...inherited]) } : turn;
+  return {
+    ...turn,
+    concepts: new Set([...turn.concepts, ...inherited]),
+    limits: limits.length > 0 ? limits : (previous.limits ?? []),
+  };
 }
 
 /** Adds the period that "more than last year" and "this month than last" leave out. */
@@ -97,22 +119,18 @@ function findEffortSec({ text, previous }: Turn): number | undefined {
 }
 
 export async function queryRideHistory(question: Turn): Promise<Reply> {
-  const turn = inheritConcepts(question);
+  const turn = inheritQuestion(extractLimits(question));
   const { text, previous, rider } = turn;
   const adjacentPeriod = previous.period && findAdjacentPeriod(text, previous.period);
   const [period = previous.period, otherPeriod] = adjacentPeriod
     ? [adjacentPeriod]
     : findPeriods(completeComparison(text), turn.today);
   const durationSec = findEffortSec(turn);
-  const hasMinimum =
-    /\b(over|more than|longer than|at least|above) \d/.test(text) ||
-    hasConcept(turn, 'when', 'lastTime');
   const filter = {
     period: hasConcept(question, 'allTime') && period === previous.period ? undefined : period,
     category: findCategories(turn)[0],
     isHard: hasConcept(turn, 'hardDay'),
-    minDurationSec: hasMinimum ? findDurationSec(text) : undefined,
-    minTss: hasMinimum ? findQuantity(text, 'tss') : undefined,
+    limits: turn.limits,
   };
   const units = hasConcept(turn, 'miles')
     ? 'imperial'
@@ -132,6 +150,7 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
       ...reply.topic,
       concepts: [...turn.concepts],
       period: filter.period,
+      limits: turn.limits,
       effortSec: durationSec,
     },
   };

@@ -23,7 +23,8 @@ import { hasConcept } from '../language/utterance';
 import type { DateRange, Reply } from '../reply';
 import {
   describeDistance,
-  describePeriod,
+  describeLimits,
+  describeScope,
   describeSpeed,
   reportNoRides,
   reportTotals,
@@ -88,7 +89,7 @@ function selectRecord(turn: HistoryTurn): RideRecord {
 async function reportMissingData(turn: HistoryTurn, title: string): Promise<Reply> {
   const [ride] = await listRides(turn, turn.filter, 'latest');
   return ride
-    ? { text: `None of your rides ${describePeriod(turn)} has the data for your ${title}.` }
+    ? { text: `None of your rides ${describeScope(turn)} has the data for your ${title}.` }
     : reportNoRides(turn);
 }
 
@@ -97,15 +98,19 @@ export async function reportRideRecord(turn: HistoryTurn): Promise<Reply> {
   const ride = await findTopRide(turn, turn.filter, column);
   if (!ride) return reportMissingData(turn, title);
   return {
-    text: `Your ${title} ${describePeriod(turn)} is ${describeValue(ride, turn)}: ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
+    text: `Your ${title} ${describeScope(turn)} is ${describeValue(ride, turn)}: ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
     links: linkRide(ride),
   };
 }
 
 async function findBestPower(turn: HistoryTurn, period: DateRange | undefined, index: number) {
-  const ride = await findTopRide(turn, { period }, selectBestPower(index));
+  const ride = await findTopRide(
+    turn,
+    { period, limits: turn.filter.limits },
+    selectBestPower(index),
+  );
   if (!ride) return [];
-  const title = `Best ${describeEffortLength(BEST_POWER_DURATIONS_SEC[index]!)} power${period ? ` ${period.label}` : ''}`;
+  const title = `Best ${describeEffortLength(BEST_POWER_DURATIONS_SEC[index]!)} power${period ? ` ${period.label}` : ''}${describeLimits(turn)}`;
   return {
     ride,
     line: `${title}: ${ride.value} W, in ${ride.workoutName} ${describeOnDay(ride.localDate, turn.today)}.`,
@@ -146,14 +151,14 @@ export async function reportBiggestPeriod(
     ...turn,
     filter: { ...turn.filter, period: getCalendarRange(startDate, unit, `that ${unit}`) },
   });
-  return { text: joinSentences(`Your biggest ${unit} ${describePeriod(turn)} was ${name}.`, text) };
+  return { text: joinSentences(`Your biggest ${unit} ${describeScope(turn)} was ${name}.`, text) };
 }
 
 export async function reportFavourite(turn: HistoryTurn): Promise<Reply> {
   const [workout] = await selectFavouriteWorkout(turn, turn.filter);
   if (!workout) return reportNoRides(turn);
   return {
-    text: `Your most ridden workout ${describePeriod(turn)} is ${workout.name}: ${describeCount(workout.rideCount, 'time')}.`,
+    text: `Your most ridden workout ${describeScope(turn)} is ${workout.name}: ${describeCount(workout.rideCount, 'time')}.`,
   };
 }
 

@@ -27,17 +27,27 @@ export interface HistoryTurn extends Turn {
   durationSec?: number;
 }
 
-export function describePeriod({ filter }: HistoryTurn): string {
+function describePeriod({ filter }: HistoryTurn): string {
   return filter.period?.label ?? 'so far';
 }
 
-function describeRides(
-  { filter: { category, isHard, minDurationSec, minTss } }: HistoryTurn,
-  rideCount: number,
+/** Formats as `${prefix} over 2 h and under 80 km`, or as nothing without limits. */
+export function describeLimits(
+  { filter: { limits } }: HistoryTurn,
+  prefix = ' in rides of',
 ): string {
+  return limits?.length ? `${prefix} ${limits.map(({ label }) => label).join(' and ')}` : '';
+}
+
+/** Formats as `so far` or `last month in rides of over 2 h`. */
+export function describeScope(turn: HistoryTurn): string {
+  return describePeriod(turn) + describeLimits(turn);
+}
+
+function describeRides(turn: HistoryTurn, rideCount: number): string {
+  const { category, isHard } = turn.filter;
   const noun = `${category ? `${CATEGORY_GUIDES[category].name} ` : isHard ? 'hard ' : ''}ride`;
-  const minimum = minDurationSec ? describeDuration(minDurationSec) : minTss && `${minTss} TSS`;
-  return `${rideCount === 0 ? `no ${noun}s` : describeCount(rideCount, noun)}${minimum ? ` of ${minimum} or more` : ''}`;
+  return `${rideCount === 0 ? `no ${noun}s` : describeCount(rideCount, noun)}${describeLimits(turn, ' of')}`;
 }
 
 export function reportNoRides(turn: HistoryTurn): Reply {
@@ -83,14 +93,14 @@ async function describeTotals(turn: HistoryTurn): Promise<string> {
   const zoneNumber = findZoneNumber(turn);
   const totals = await sumRides(
     turn,
-    zoneNumber ? { period: turn.filter.period } : turn.filter,
+    zoneNumber ? { ...turn.filter, category: undefined } : turn.filter,
     zoneNumber,
   );
   if (totals.rideCount === 0) return reportNoRides(turn).text;
   const duration = describeDuration(totals.durationSec);
   const period = describePeriod(turn);
   if (zoneNumber)
-    return `You spent ${describeDuration(totals.zoneSec)} in zone ${zoneNumber} ${period}, out of ${duration}.`;
+    return `You spent ${describeDuration(totals.zoneSec)} in zone ${zoneNumber} ${describeScope(turn)}, out of ${duration}.`;
   const rides = describeRides(turn, totals.rideCount);
   const measure = MEASURES.find(([concept]) => hasConcept(turn, concept))?.[1](totals, turn);
   const subject = turn.filter.period ? `${period} you rode` : 'You have ridden';
@@ -126,7 +136,7 @@ export async function reportWeeklyAverage(turn: HistoryTurn): Promise<Reply> {
       : totals.firstDate;
   const weekCount = Math.max(1, (countDaysBetween(startDate, endDate) + 1) / 7);
   return {
-    text: `Your average week ${describePeriod(turn)} is ${describeDuration(totals.durationSec / weekCount)} in ${(totals.rideCount / weekCount).toFixed(1)} rides, for ${describeDistance(turn, totals.distanceM / weekCount)} and ${describeNumber(totals.tss / weekCount)} TSS.`,
+    text: `Your average week ${describeScope(turn)} is ${describeDuration(totals.durationSec / weekCount)} in ${(totals.rideCount / weekCount).toFixed(1)} rides, for ${describeDistance(turn, totals.distanceM / weekCount)} and ${describeNumber(totals.tss / weekCount)} TSS.`,
   };
 }
 
@@ -137,6 +147,6 @@ export async function reportStreak(turn: HistoryTurn): Promise<Reply> {
   ]);
   if (dayCount === 0) return reportNoRides(turn);
   return {
-    text: `You have ridden on ${describeCount(dayCount, 'day')} ${describePeriod(turn)}, and your longest streak is ${describeCount(maxStreakLength, 'day')} in a row.`,
+    text: `You have ridden on ${describeCount(dayCount, 'day')} ${describeScope(turn)}, and your longest streak is ${describeCount(maxStreakLength, 'day')} in a row.`,
   };
 }

@@ -9,6 +9,8 @@ import {
   gt,
   gte,
   isNotNull,
+  lt,
+  lte,
   not,
   sql,
   type SQLWrapper,
@@ -16,32 +18,32 @@ import {
 import type { LocalDate } from '@/domain/calendar';
 import type { WorkoutCategory } from '@/domain/workout/workout';
 import { rides } from '../../db/schema/rides';
+import type { RideLimit } from '../language/rideLimits';
 import type { DateRange } from '../reply';
 import type { Turn } from '../turn';
 
 const MIN_HARD_IF = 0.8;
+const OPERATORS = { over: gt, 'at least': gte, under: lt, 'at most': lte };
 
 /** These queries read only the figures stored with each ride, never its samples. */
 export interface RideFilter {
   period?: Pick<DateRange, 'startDate' | 'endDate'>;
   category?: WorkoutCategory;
   isHard?: boolean;
-  minDurationSec?: number;
-  minTss?: number;
+  limits?: RideLimit[];
   workoutId?: string;
 }
 
 function matchRides(
   { rider }: Turn,
-  { period, category, isHard, minDurationSec, minTss, workoutId }: RideFilter,
+  { period, category, isHard, limits = [], workoutId }: RideFilter,
 ) {
   return and(
     eq(rides.userId, rider.id),
     period && between(rides.localDate, period.startDate, period.endDate),
     category && eq(rides.workoutCategory, category),
     isHard ? gte(rides.intensityFactor, MIN_HARD_IF) : undefined,
-    minDurationSec ? gte(rides.durationSec, minDurationSec) : undefined,
-    minTss ? gte(rides.tss, minTss) : undefined,
+    ...limits.map(({ field, comparison, value }) => OPERATORS[comparison](rides[field], value)),
     workoutId ? eq(rides.workoutId, workoutId) : undefined,
   );
 }
