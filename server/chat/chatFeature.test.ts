@@ -339,6 +339,12 @@ describe('answers', () => {
     [['how many rides with tss over 70', 'and in december?'], /December.* 1 ride of over 70 TSS/],
     [['longest ride under 30 miles'], /longest ride .* under 30 mi is 60 min/],
     [['best 20 minute power in rides over 90 minutes'], /^Best 20-minute .* over 90 min: 150 W/],
+    [['hours in october, november and december'], /October.*November.*December 2026 you rode 3 h/s],
+    [['longest ride in november and december'], /Hour of power.*Long one/s],
+    [['how many hours outdoors last month'], /^I can’t search your rides by “outdoors”/],
+    [['hours on weekends last month'], /by “weekends”/],
+    [['how many rides over 200 watts'], /by “over 200 watts”/],
+    [['how many rides since my birthday'], /by “since my birthday”/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

@@ -1,10 +1,12 @@
+import { joinSentences } from '@/domain/analysis/wording';
 import { findConcepts, type Concept } from '../language/lexicon';
-import { findAdjacentPeriod, findPeriods } from '../language/periods';
+import { findAdjacentPeriod, parsePeriods } from '../language/periods';
 import { findBareNumber, findDurationSec, findQuantity } from '../language/quantities';
 import { parseRideLimits, type RideLimit } from '../language/rideLimits';
 import { hasConcept } from '../language/utterance';
 import type { Reply } from '../reply';
 import { findCategories, routeByAspect, type Turn } from '../turn';
+import { declineUnsupportedQualifier } from './historyQualifiers';
 import {
   listRecentRides,
   reportFavourite,
@@ -122,12 +124,16 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
   const turn = inheritQuestion(extractLimits(question));
   const { text, previous, rider } = turn;
   const adjacentPeriod = previous.period && findAdjacentPeriod(text, previous.period);
-  const [period = previous.period, otherPeriod] = adjacentPeriod
-    ? [adjacentPeriod]
-    : findPeriods(completeComparison(text), turn.today);
+  const { periods, remainingText } = adjacentPeriod
+    ? { periods: [adjacentPeriod], remainingText: '' }
+    : parsePeriods(completeComparison(text), turn.today);
+  const refusal = declineUnsupportedQualifier(turn, periods, remainingText);
+  if (refusal) return refusal;
+
+  const [period = hasConcept(question, 'allTime') ? undefined : previous.period, ...otherPeriods] =
+    periods;
   const durationSec = findEffortSec(turn);
   const filter = {
-    period: hasConcept(question, 'allTime') && period === previous.period ? undefined : period,
     category: findCategories(turn)[0],
     isHard: hasConcept(turn, 'hardDay'),
     limits: turn.limits,
@@ -137,19 +143,30 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
     : hasConcept(turn, 'kilometres')
       ? 'metric'
       : rider.units;
-  const reply = await reportHistory({
-    ...turn,
-    rider: { ...rider, units },
-    filter,
-    otherPeriod,
-    durationSec,
-  });
+  const replies = await Promise.all(
+    [period, ...otherPeriods].map(async (range) =>
+      reportHistory({
+        ...turn,
+        rider: { ...rider, units },
+        filter: { ...filter, period: range },
+        durationSec,
+      }),
+    ),
+  );
   return {
-    ...reply,
+    text: joinSentences(
+      replies.map((reply) => joinSentences(reply.text)).join('\n'),
+      periods.length > 1 &&
+        periods.some(({ endDate }) => endDate > turn.today) &&
+        'The current period isn’t over yet.',
+      hasConcept(turn, 'distance') &&
+        'Indoor distance is what your trainer reports, or an estimate from power.',
+    ),
+    links: replies.length === 1 ? replies[0]!.links : [],
     topic: {
-      ...reply.topic,
+      ...replies[0]!.topic,
       concepts: [...turn.concepts],
-      period: filter.period,
+      period,
       limits: turn.limits,
       effortSec: durationSec,
     },

@@ -20,7 +20,7 @@ import {
 import type { Concept } from '../language/lexicon';
 import { getCalendarRange } from '../language/periods';
 import { hasConcept } from '../language/utterance';
-import type { DateRange, Reply } from '../reply';
+import type { Reply } from '../reply';
 import {
   describeDistance,
   describeLimits,
@@ -103,12 +103,12 @@ export async function reportRideRecord(turn: HistoryTurn): Promise<Reply> {
   };
 }
 
-async function findBestPower(turn: HistoryTurn, period: DateRange | undefined, index: number) {
-  const ride = await findTopRide(
-    turn,
-    { period, limits: turn.filter.limits },
-    selectBestPower(index),
-  );
+async function findBestPower(turn: HistoryTurn, index: number) {
+  const { period, limits, category } = turn.filter;
+  // In "best sprint", the category names the effort and not the rides.
+  const namesRides = hasConcept(turn, 'workout') && !turn.words.includes('sprint');
+  const filter = { period, limits, category: namesRides ? category : undefined };
+  const ride = await findTopRide(turn, filter, selectBestPower(index));
   if (!ride) return [];
   const title = `Best ${describeEffortLength(BEST_POWER_DURATIONS_SEC[index]!)} power${period ? ` ${period.label}` : ''}${describeLimits(turn)}`;
   return {
@@ -125,12 +125,7 @@ export async function reportBestPower(turn: HistoryTurn): Promise<Reply> {
     (durationSec) => durationSec === requestedSec,
   );
   const indexes = requestedIndex >= 0 ? [requestedIndex] : [...BEST_POWER_DURATIONS_SEC.keys()];
-  const periods = turn.otherPeriod ? [turn.filter.period, turn.otherPeriod] : [turn.filter.period];
-  const results = (
-    await Promise.all(
-      periods.flatMap((period) => indexes.map((index) => findBestPower(turn, period, index))),
-    )
-  ).flat();
+  const results = (await Promise.all(indexes.map((index) => findBestPower(turn, index)))).flat();
   if (!results[0]) return reportMissingData(turn, 'best power');
   const lines = results.map(({ line }) => line);
   if (requestedSec && requestedIndex < 0)

@@ -21,8 +21,6 @@ import type { Turn } from '../turn';
 
 export interface HistoryTurn extends Turn {
   filter: RideFilter & { period?: DateRange };
-  /** The second period of a comparison. */
-  otherPeriod?: DateRange;
   /** A duration that the question names. */
   durationSec?: number;
 }
@@ -110,19 +108,7 @@ async function describeTotals(turn: HistoryTurn): Promise<string> {
 }
 
 export async function reportTotals(turn: HistoryTurn): Promise<Reply> {
-  const { filter, otherPeriod, today } = turn;
-  return {
-    text: joinSentences(
-      await describeTotals(turn),
-      otherPeriod &&
-        (await describeTotals({ ...turn, filter: { ...filter, period: otherPeriod } })),
-      otherPeriod &&
-        [filter.period, otherPeriod].some((period) => period && period.endDate > today) &&
-        'The current period isn’t over yet.',
-      hasConcept(turn, 'distance') &&
-        'Indoor distance is what your trainer reports, or an estimate from power.',
-    ),
-  };
+  return { text: joinSentences(await describeTotals(turn)) };
 }
 
 export async function reportWeeklyAverage(turn: HistoryTurn): Promise<Reply> {
