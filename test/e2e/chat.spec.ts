@@ -31,14 +31,21 @@ test('chat answers from the ride history, keeps the conversation and links a wor
   await expect(page.getByTestId('ride-button')).toBeVisible();
 });
 
-test('a move proposed in chat is applied with one tap', async ({ page }) => {
+test('an earlier proposal is applied with one tap and stays in view', async ({ page }) => {
   await openCoach(page);
   const [{ name }] = (await callApi(page, 'GET', '/plan')).days[3].items;
   await page.goto('/coach/chat');
 
   const reply = await askCoach(page, 'move thurs to fri');
+  for (const question of ['what is tss', 'carbs for 3 hours', 'how much should I drink'])
+    await expect(await askCoach(page, question)).toBeInViewport();
+  await expect(reply).not.toBeInViewport();
   await getButton(reply, 'Move to Friday').click();
   await expect(reply).toContainText('Plan updated');
+  await page.getByLabel('Message your coach').fill('a draft\nof two lines');
+  await expectAccessiblePage(page);
+  await expect(reply.getByText('Plan updated')).toBeInViewport();
+  await expect(await askCoach(page, 'what is ftp')).toBeInViewport();
   await reply.getByRole('link', { name: 'Weekly plan' }).click();
   await expect(getPlanDay(page, 'Friday')).toContainText(name);
 });

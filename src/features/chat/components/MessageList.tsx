@@ -17,9 +17,10 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
   const { query, exchanges, pendingQuestions, sendQuestion } = conversation;
   const isEmpty = exchanges.length + pendingQuestions.length === 0;
   const isSending = pendingQuestions.some(({ delivery }) => delivery.state === 'sending');
-  const { scrollViewRef, onViewportLayout, onReplyLayout, onContentSizeChange } =
+  const { scrollViewRef, onScroll, onViewportLayout, onReplyLayout, onContentSizeChange } =
     useConversationScroll({
       lastItem: isEmpty ? 'welcome' : pendingQuestions.length > 0 ? 'pending_question' : 'reply',
+      lastQuestionId: pendingQuestions.at(-1)?.question.id ?? exchanges.at(-1)?.id,
       pageCount: query.data?.pages.length ?? 0,
     });
   return (
@@ -32,6 +33,8 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={styles.content}
+      scrollEventThrottle={16}
+      onScroll={onScroll}
       onLayout={onViewportLayout}
       onContentSizeChange={onContentSizeChange}
     >
