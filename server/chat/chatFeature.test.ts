@@ -157,6 +157,7 @@ describe('plan proposals', () => {
     ['away 10 to 20 jan', 'Take Sun 10 Jan to Wed 20 Jan off'],
     ['away jan 15-22', 'Take Fri 15 Jan to Fri 22 Jan off'],
     ['away the 14th to the 18th', 'Take Thu 14 Jan to Mon 18 Jan off'],
+    ['away thursday the 14th', 'Take 14 January off'],
     ['away 28th-3rd', 'Take Thu 28 Jan to Wed 3 Feb off'],
     ['away from the 14th to the 18th of feb', 'Take Sun 14 Feb to Thu 18 Feb off'],
     ['away in 3 days for a week', 'Take Thu 7 Jan to Wed 13 Jan off'],
@@ -345,6 +346,10 @@ describe('answers', () => {
     [['hours on weekends last month'], /by “weekends”/],
     [['how many rides over 200 watts'], /by “over 200 watts”/],
     [['how many rides since my birthday'], /by “since my birthday”/],
+    [['compare last month to this month'], /^Last month you rode 3 h/],
+    [['did i ride more than 80 km last month'], /^Last month you rode 97 km/],
+    [['average hours a week before december'], /^Your average week before December 2026 is 60/],
+    [['what was my 20 minute power last month'], /^Best 20-minute power last month: 200 W/],
   ])('answers %j', async (questions, expectedPattern) => {
     let exchange;
     for (const question of questions) exchange = await askCoach(rider, question);

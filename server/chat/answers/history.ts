@@ -29,6 +29,9 @@ const RIDE_MEASURES: Concept[] = [
 ];
 const MEASURES: Concept[] = [...RIDE_MEASURES, 'hours', 'work', 'cadence', 'total'];
 const LIMIT_MEASURES: Concept[] = ['hours', 'distance', 'tss'];
+/** "Did I ride more than 80 km last month?" asks about the total and not about each ride. */
+const TOTAL_COMPARISON_PATTERN =
+  /^(did|have) i \w+ (over|under|more|less|at)\b(?!.*\b(ride|ever)\b)/;
 
 type LimitedTurn = Turn & { limits: RideLimit[] };
 
@@ -68,6 +71,11 @@ const reportHistory = routeByAspect<HistoryTurn>(
       }),
     ],
     [['record', 'farthest'], reportRecord],
+    [
+      (turn) =>
+        turn.durationSec !== undefined && hasConcept(turn, 'power') && !hasConcept(turn, 'average'),
+      reportBestPower,
+    ],
     [['when', 'lastTime', 'first'], reportRideDate],
     [(turn) => hasConcept(turn, 'listing') && !hasConcept(turn, 'average'), listRecentRides],
     [
@@ -86,6 +94,7 @@ function extractLimits(turn: Turn): LimitedTurn {
     hasConcept(turn, 'when', 'lastTime');
   const isAboutEffort = hasConcept(turn, 'record') && !hasConcept(turn, 'distance', 'tss');
   const { limits, remainingText } = parseRideLimits(turn.text, isBareMinimum && !isAboutEffort);
+  if (TOTAL_COMPARISON_PATTERN.test(turn.text)) return { ...turn, text: remainingText, limits: [] };
   const remainingConcepts = findConcepts(remainingText.split(' '));
   const concepts = [...turn.concepts].filter(
     (concept) => !LIMIT_MEASURES.includes(concept) || remainingConcepts.has(concept),
@@ -127,7 +136,7 @@ export async function queryRideHistory(question: Turn): Promise<Reply> {
   const { periods, remainingText } = adjacentPeriod
     ? { periods: [adjacentPeriod], remainingText: '' }
     : parsePeriods(completeComparison(text), turn.today);
-  const refusal = declineUnsupportedQualifier(turn, periods, remainingText);
+  const refusal = !adjacentPeriod && declineUnsupportedQualifier(turn, periods, remainingText);
   if (refusal) return refusal;
 
   const [period = hasConcept(question, 'allTime') ? undefined : previous.period, ...otherPeriods] =

@@ -13,6 +13,7 @@ const PARTIAL_PERIOD_PATTERN = compilePhrases(
   'weekends|weekdays?|(?<!last |this )weekend rides',
   '(?:on|every) (?:mon|tues|wednes|thurs|fri|satur|sun)day(?:s|(?<=every [a-z]+))',
   '(?<!this |last |day )(?:morning|afternoon|evening|night)s?',
+  String.raw`(?:the|\d+) (?:day|week|month)s? (?:before|after)(?! yesterday)`,
   '(?:early|mid|late) [a-z]+|(?:(?:first|second|last) (?:week|half)|end) of [a-z]+',
 );
 

@@ -97,6 +97,9 @@ export function parseDatePhrases(text: string, today: LocalDate): ParsedResult[]
     // It drops the weekday of "morning on friday", and reads "june 14" as June 2014.
     .replace(/(?<=(?:morning|afternoon|evening|night) +)on(?= )/g, replaceWithSeparator)
     .replace(MONTH_THEN_DAY_PATTERN, '$2 $1')
+    // It would read "thursday the 14 may" as two days, and "hours a week before may" as one.
+    .replace(/(?<=day )the(?= \d)/g, '   ')
+    .replace(/(?<=\ba week )(before|after)(?= )/g, replaceWithSeparator)
     .replace('day after tomorrow', (phrase) => 'in 2 days'.padEnd(phrase.length))
     .replace('day before yesterday', (phrase) => '2 days ago'.padEnd(phrase.length));
   return dateParser

@@ -157,7 +157,12 @@ export function parsePeriods(rawText: string, today: LocalDate) {
     const endsPrevious =
       /^ *(to|through|(and |but )?(until|before)) (the )?$/.test(precedingText) ||
       (/^ *and (the )?$/.test(precedingText) && /between (the )?$/.test(remainingText));
-    if (previous && endsPrevious && previous.startDate <= period.endDate) {
+    if (
+      previous &&
+      endsPrevious &&
+      !text.includes('compar') &&
+      previous.startDate <= period.endDate
+    ) {
       const start = /^(since|after) /.test(previous.label)
         ? previous.label
         : `from ${removePreposition(previous)}`;
