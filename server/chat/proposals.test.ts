@@ -101,6 +101,15 @@ describe('plan proposals', () => {
     );
   });
 
+  it.each(['sat in meetings all day, move thursday', 'my kid is off sick, move thursday'])(
+    'ignores the reason in "%s"',
+    async (question) => {
+      const rider = await createPlannedRider(server, '0 60 60 60 60 0 0');
+      const { reply } = await askCoach(rider, question);
+      expect(reply).toBe((await askCoach(rider, 'move thursday')).reply);
+    },
+  );
+
   it('moves a session to a day that is offered, and never to one that is ruled out', async () => {
     const rider = await createPlannedRider(server, '0 60 60 60 60 0 0');
     for (const question of [

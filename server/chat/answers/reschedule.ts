@@ -31,6 +31,13 @@ const UNKNOWN_DAYS_REPLY: Reply = {
   links: linkScreen('availability'),
 };
 
+function requestsDayOff(turn: PlanTurn): boolean {
+  // In "my kid is off school, move Thursday", "off" only gives the reason.
+  const isReason =
+    hasConcept(turn, 'move') && /\boff (?:sick|ill|school|work|to)\b/.test(turn.text);
+  return hasConcept(turn, 'dayOff') && !isReason;
+}
+
 /** True for "can't ride Thursday or Friday", whose second day is no destination. */
 function listsDaysOff(turn: PlanTurn): boolean {
   return (
@@ -174,7 +181,7 @@ async function rescheduleItem(turn: PlanTurn): Promise<Reply> {
           links: linkScreen('plan'),
         };
   }
-  if ((hasConcept(turn, 'dayOff') || listsDaysOff(turn)) && item.canEdit) {
+  if ((requestsDayOff(turn) || listsDaysOff(turn)) && item.canEdit) {
     return {
       text: joinSentences(
         `That drops ${describeSession(item)}, and the plan rearranges the rest of the week without stacking load.`,

@@ -33,6 +33,8 @@ const VAGUE_TIME_PATTERN =
 const HOMOGRAPH_PATTERN = new RegExp(
   [
     'the sunday (?:is|was|has|comes|came)',
+    'sunday (?:is|was) shining',
+    'saturday (?:in (?:meetings|traffic)|at (?:a|my) desk|around all)',
     '(?:in the|some) sunday(?! ride| workout| session)',
     '(?:i|ive|we|he|she|they) (?:saturday|may|march)',
     'getting wednesday',
