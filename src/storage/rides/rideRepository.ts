@@ -30,7 +30,7 @@ export interface RideFilter {
   uploadStates?: readonly SyncFields['uploadState'][];
 }
 
-export interface StoredRide {
+interface StoredRide {
   ride: Ride;
   samples: Sample[];
 }
