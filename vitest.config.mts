@@ -22,7 +22,11 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'app', include: ['{src,test}/**/*.test.ts'], exclude: ['test/server/**'] },
+        test: {
+          name: 'app',
+          include: ['{src,test}/**/*.test.ts'],
+          exclude: ['test/{native,server}/**'],
+        },
       },
       {
         extends: true,
