@@ -53,6 +53,7 @@ test('an hour at FTP ends on a Summary of TSS 100, and Save keeps it in History'
   await getButton(page, 'Save').click();
 
   await expect(page.getByTestId('week-totals')).toHaveText('1 ride · 60 min · 100 TSS');
+  await expect(page).toHaveURL('/history');
   await page.reload();
   await page.getByTestId('ride-row').click();
   await expect(page.getByTestId('summary-np')).toHaveText('250');
@@ -124,6 +125,8 @@ test('History reports a corrupt ride, shows the others and deletes on confirmati
   await getButton(page, 'Delete ride').click();
   await getButton(page, 'Delete').click();
   await expect(rows).toHaveText([/First ride/]);
+  // A back navigation changes the URL after the screen.
+  await expect(page).toHaveURL('/history');
   await page.reload();
   await expect(rows).toHaveText([/First ride/]);
 });

@@ -43,6 +43,7 @@ test('rides offline after one visit, within the CSP and its own origin', async (
   await endRide(page);
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('ride-row')).toHaveCount(1);
+  await expect(page).toHaveURL('/history');
   await page.reload();
   await expect(page.getByTestId('ride-row')).toHaveCount(1);
 
